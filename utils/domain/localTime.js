@@ -1,0 +1,44 @@
+import { DAY_MS, MINUTE_MS } from './durations.js';
+
+const formattersByTimeZone = new Map();
+
+function getFormatter(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const fields = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' };
+    formattersByTimeZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', { ...fields, hour12: false, timeZone }),
+    );
+  }
+  return formattersByTimeZone.get(timeZone);
+}
+
+/**
+ * Returns a Date whose UTC fields are what a clock shows at `instant`, to the minute, in `timeZone` or, when
+ * that is undefined, in the device's zone.
+ */
+export function getWallClock(instant, timeZone) {
+  const date = new Date(instant);
+  if (timeZone === undefined) {
+    return new Date((Math.floor(date.getTime() / MINUTE_MS) - date.getTimezoneOffset()) * MINUTE_MS);
+  }
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(date).match(/\d+/g).map(Number);
+  // Some engines write midnight as hour 24.
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+export function getDayIndex(wallClock) {
+  return Math.floor(wallClock.getTime() / DAY_MS);
+}
+
+/**
+ * Returns the wall clocks of an interval in `timeZone`. `lastMinute` lies in its last day, also when it ends
+ * at midnight; `isAllDay` is set when it spans whole days.
+ */
+export function getLocalInterval({ startsAt, endsAt }, timeZone) {
+  const start = getWallClock(startsAt, timeZone);
+  const end = getWallClock(endsAt, timeZone);
+  const lastMinute = getWallClock(Date.parse(endsAt) - 1, timeZone);
+  const endsWithDay = [0, DAY_MS - MINUTE_MS].includes(end.getTime() % DAY_MS);
+  return { start, end, lastMinute, isAllDay: start.getTime() % DAY_MS === 0 && endsWithDay };
+}
