@@ -1,0 +1,31 @@
+import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
+
+const COUNT_LABELS = {
+  invitationCount: 'Invitation e-mails',
+  skippedRowCount: 'Invalid rows skipped',
+};
+
+export function formatImportError({ file, row, column, value, message }) {
+  const location = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+  // JSON notation keeps control characters in a cell from reaching the terminal.
+  const subject = column ? `${value ? JSON.stringify(value) : 'a value'} ` : '';
+  return `${location}: ${subject}${message}.`;
+}
+
+function formatTypeCounts(typeName, counts) {
+  const parts = Object.entries(counts).map(
+    ([countName, count]) => `${count} ${countName.replace('Count', '')}`,
+  );
+  return `${typeName}: ${parts.join(', ')}`;
+}
+
+export function formatImportReport(report) {
+  return [
+    ...RECORD_TYPES.filter(({ name }) => report[name]).map(({ name }) =>
+      formatTypeCounts(name, report[name]),
+    ),
+    ...Object.entries(COUNT_LABELS)
+      .filter(([countName]) => report[countName] > 0)
+      .map(([countName, label]) => `${label}: ${report[countName]}`),
+  ].join('\n');
+}

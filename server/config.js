@@ -1,0 +1,64 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { OperatorError } from './errors.js';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  PUBLIC_URL: httpUrlSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  STORAGE_DIRECTORY: z.string(),
+  PROVIDER_NAME: z.string(),
+  PROVIDER_EMAIL: z.email('must be an e-mail address'),
+  PROVIDER_TIME_ZONE: z.string().refine(IANAZone.isValidZone, 'must be an IANA zone such as Europe/London'),
+  PROVIDER_PHONE: z.string().optional(),
+  IOS_APP_URL: httpUrlSchema.optional(),
+  ANDROID_APP_URL: httpUrlSchema.optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(3000),
+  TRUST_PROXY: z.string().default('loopback'),
+  CORS_ORIGINS: z.string().default(''),
+  LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+});
+
+/** Returns the process environment, completed from `.env` in the working directory. */
+export function readEnvironment() {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
+export function parseConfig(environment) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const { data: settings, error } = settingsSchema.safeParse(variables);
+  if (error) {
+    const lines = error.issues.map(
+      ({ path: [name], message }) => `  ${name}: ${variables[name] === undefined ? 'is required' : message}`,
+    );
+    throw new OperatorError(['Invalid settings (see .env.example):', ...lines].join('\n'));
+  }
+
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    storageDirectory: path.resolve(settings.STORAGE_DIRECTORY),
+    provider: {
+      name: settings.PROVIDER_NAME,
+      email: settings.PROVIDER_EMAIL,
+      phone: settings.PROVIDER_PHONE ?? null,
+    },
+    providerTimeZone: settings.PROVIDER_TIME_ZONE,
+    iosAppUrl: settings.IOS_APP_URL,
+    androidAppUrl: settings.ANDROID_APP_URL,
+    host: settings.HOST,
+    port: settings.PORT,
+    trustProxy: /^\d+$/.test(settings.TRUST_PROXY) ? Number(settings.TRUST_PROXY) : settings.TRUST_PROXY,
+    corsOrigins: settings.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    logLevel: settings.LOG_LEVEL,
+  };
+}

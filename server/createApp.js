@@ -1,0 +1,53 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { ApiError, OperatorError } from './errors.js';
+import { createAuthenticator } from './middleware/authenticate.js';
+import { createErrorHandler } from './middleware/handleErrors.js';
+import { createRequestLogger } from './middleware/logRequests.js';
+import { parseJsonBody } from './middleware/parseJsonBody.js';
+import { validateRequest } from './middleware/validateRequest.js';
+import { listRoutes } from './routes/listRoutes.js';
+import { PAGE_SCRIPT_SOURCE } from './templates/pageLayout.js';
+
+// Responses hold personal data, which a phone's HTTP cache would keep after sign-out.
+function disableCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp(dependencies) {
+  const { config, database, logger } = dependencies;
+  const app = express();
+  app.set('etag', false);
+  try {
+    app.set('trust proxy', config.trustProxy);
+  } catch (error) {
+    throw new OperatorError(`TRUST_PROXY must list addresses or give a hop count (${error.message})`);
+  }
+
+  app.use(createRequestLogger(logger));
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        directives: { scriptSrc: [PAGE_SCRIPT_SOURCE], upgradeInsecureRequests: null },
+      },
+    }),
+  );
+  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, maxAge: 7200 }));
+  app.use(disableCaching);
+
+  for (const route of listRoutes(dependencies)) {
+    app[route.method](
+      route.path,
+      createAuthenticator(database, route.access),
+      route.middleware ?? (route.body ? [parseJsonBody] : []),
+      (request, response) =>
+        route.handle({ request, auth: request.auth, ...validateRequest(route, request) }, response),
+    );
+  }
+
+  app.use((request, response, next) => next(new ApiError('not_found')));
+  app.use(createErrorHandler(dependencies));
+  return app;
+}

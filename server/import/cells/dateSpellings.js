@@ -1,0 +1,99 @@
+import { Info } from 'luxon';
+import { CellError } from '../importErrors.js';
+
+const MONTH_NAMES = Info.months('long', { locale: 'en' }).map((name) => name.toLowerCase());
+
+const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?`;
+const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|\.)?`;
+const YEAR = String.raw`(?<year>\d{4}|\d{2})`;
+const MONTH_NAME = String.raw`(?<monthName>[a-z]{3,9})\.?`;
+const CLOCK = String.raw`(?<hour>\d{1,2})(?=[:.h]\d| ?[ap])(?:[:.h](?<minute>\d\d)(?:[:.](?<seconds>\d\d(?:\.\d+)?))?)?`;
+const MERIDIEM = String.raw`(?: ?(?<meridiem>[ap])\.?m\.?)?`;
+const OFFSET = String.raw`(?: ?(?<utc>z|utc|gmt))?(?: ?(?<sign>[+-])(?<offsetHour>0\d|1[0-4])(?::?(?<offsetMinute>[0-5]\d))?)?`;
+
+const DATE_PATTERNS = [
+  String.raw`(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})`,
+  String.raw`(?<first>\d{1,2})(?<separator>[-/.]) ?(?<second>\d{1,2})\k<separator> ?${YEAR}`,
+  String.raw`${DAY}[-/ ]?${MONTH_NAME}(?:[-/ ]|, )?${YEAR}`,
+  String.raw`${MONTH_NAME} ${DAY},? ${YEAR}`,
+  String.raw`(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)`,
+].map((date) => new RegExp(`^${WEEKDAY}${date}(?:(?:t|,? (?:at )?)${CLOCK}${MERIDIEM}${OFFSET})?$`));
+
+function matchDate(text) {
+  const normalisedText = text.toLowerCase().replace(/\s+/g, ' ');
+  for (const pattern of DATE_PATTERNS) {
+    const match = pattern.exec(normalisedText);
+    if (match) return match.groups;
+  }
+  return undefined;
+}
+
+/** Returns 'dmy' or 'mdy' when the dates in the iterable `texts` allow only that order, else undefined. */
+export function inferDateOrder(texts) {
+  const dateOrders = new Set();
+  for (const text of texts) {
+    const { first, second } = matchDate(text) ?? {};
+    if (first > 12 && second <= 12) dateOrders.add('dmy');
+    if (second > 12 && first <= 12) dateOrders.add('mdy');
+  }
+  return dateOrders.size === 1 ? [...dateOrders][0] : undefined;
+}
+
+function readMonthAndDay({ month, monthName, day, first, second, separator }, getDateOrder) {
+  if (monthName) return [MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1, day];
+  if (month) return [month, day];
+
+  // No locale writes the month first in a date with full stops.
+  const isDayFirst = separator === '.' || first > 12 || Number(first) === Number(second);
+  const dateOrder = getDateOrder() ?? (isDayFirst ? 'dmy' : second > 12 && 'mdy');
+  if (!dateOrder) {
+    throw new CellError(
+      'could have the day or the month first, and the other dates in the file do not settle it. ' +
+        'Pass --date-order dmy or --date-order mdy, or write the date as 2031-03-27',
+    );
+  }
+  return dateOrder === 'dmy' ? [second, first] : [first, second];
+}
+
+function readHour({ hour = 0, meridiem }) {
+  if (!meridiem) return Number(hour);
+  if (hour < 1 || hour > 12) throw new CellError('has an hour outside 1 to 12 before AM or PM');
+  return (hour % 12) + (meridiem === 'p' ? 12 : 0);
+}
+
+function readOffsetMinutes({ utc, sign, offsetHour, offsetMinute = 0 }) {
+  if (sign) return Number(`${sign}1`) * (offsetHour * 60 + Number(offsetMinute));
+  return utc ? 0 : undefined;
+}
+
+/**
+ * Parses `text` into `{ wallClockMs, hasTime, offsetMinutes }`, where `wallClockMs` is the written date and
+ * time read as UTC. `getDateOrder` is called only for a numeric date that ends with its year.
+ */
+export function parseDateText(text, getDateOrder) {
+  const parts = matchDate(text);
+  if (!parts) throw new CellError('is not a date. Write it like 2031-03-27 09:00 or 27 March 2031');
+  if (/\s\d{1,2}[:.]\d\d ?-\d\d:?\d\d$/.test(text)) {
+    throw new CellError(
+      'looks like a range of times. Give one time, or write an offset like 2031-03-27T09:00-05:00',
+    );
+  }
+
+  const year = Number(parts.year) + (parts.year.length === 4 ? 0 : parts.year < 70 ? 2000 : 1900);
+  if (year < 1900 || year > 9000) throw new CellError('has a year outside 1900 to 9000');
+  const [month, day] = readMonthAndDay(parts, getDateOrder).map(Number);
+  const date = new Date(Date.UTC(year, month - 1, day));
+  if (date.getUTCMonth() !== month - 1)
+    throw new CellError(`is not a date: there is no day ${day} in month ${parts.monthName ?? month}`);
+
+  const { minute = 0, seconds = 0 } = parts;
+  const secondOfDay = readHour(parts) * 3600 + minute * 60 + Number(seconds);
+  if (minute > 59 || seconds >= 60 || secondOfDay > 24 * 3600)
+    throw new CellError('has an invalid time of day');
+
+  return {
+    wallClockMs: date.getTime() + Math.round(secondOfDay * 1000),
+    hasTime: parts.hour !== undefined,
+    offsetMinutes: readOffsetMinutes(parts),
+  };
+}

@@ -1,0 +1,47 @@
+const MAX_REPORTED_VALUE_LENGTH = 120;
+
+export function buildRowKey({ keyColumns }, cells) {
+  return keyColumns.map((name) => cells[name]).join('\0');
+}
+
+function abbreviateValue(value = '') {
+  const text = String(value);
+  return text.length > MAX_REPORTED_VALUE_LENGTH ? `${text.slice(0, MAX_REPORTED_VALUE_LENGTH)}…` : text;
+}
+
+/** Creates the collector of what an import will do to the records of `recordType`. */
+export function createPlan(recordType, context) {
+  const rejectedIds = new Set();
+  context.rejectedIdsByType.set(recordType, rejectedIds);
+
+  const plan = {
+    changes: [],
+    errors: [],
+    unchangedCount: 0,
+    /** The values that rejected rows have in the first key column. */
+    rejectedIds,
+
+    rejectRow({ source, rowIndex }, errors) {
+      const cells = source.getCells(rowIndex);
+      rejectedIds.add(cells[recordType.keyColumns[0]]);
+      context.report.skippedRowCount += 1;
+      // When the whole import is rejected, the dependants of an invalid row only repeat its error.
+      const reportedErrors = errors.filter(({ isDependant }) => context.options.skipInvalid || !isDependant);
+      for (const { column, message } of reportedErrors) {
+        plan.errors.push({
+          file: source.name,
+          row: source.getRowNumber(rowIndex),
+          column: column && source.getHeader(column),
+          value: column && abbreviateValue(cells[column]),
+          message,
+        });
+      }
+    },
+
+    rejectChange(change, error) {
+      change.action = 'reject';
+      plan.rejectRow(change, [error]);
+    },
+  };
+  return plan;
+}

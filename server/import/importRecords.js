@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+import { getTransactionTime } from '../queries/importRecords.js';
+import { acquireTransactionLock } from '../queries/locks.js';
+import { enqueueDueInvitations } from '../services/invitations.js';
+import { ImportRejectedError } from './importErrors.js';
+import { planChanges } from './planChanges.js';
+import { RECORD_TYPES } from './recordTypes/recordTypes.js';
+import { createReferenceCache } from './referenceCache.js';
+import { writeChanges } from './writeChanges.js';
+
+// Imports wait here before they wait for the database lock, so that they do not occupy the connection pool.
+const runExclusively = pLimit(1);
+
+const countRows = (sources) => sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
+
+async function importRecordType(recordType, sources, context) {
+  const { changes, errors, unchangedCount } = await planChanges(recordType, sources, context);
+  // Planning and writing each count for half of a row's progress.
+  const advanceWriteProgress = (fraction) => context.advanceProgress((fraction * countRows(sources)) / 2);
+  // Valid rows are written even when the import will be rejected, so that later types can be checked.
+  const { createdCount, updatedCount, deletedCount } = await writeChanges(
+    recordType,
+    changes,
+    context,
+    advanceWriteProgress,
+  );
+  if (changes.length === 0) advanceWriteProgress(1);
+
+  const { report } = context;
+  report[recordType.name] = {
+    createdCount,
+    updatedCount,
+    unchangedCount,
+    ...(deletedCount > 0 && { deletedCount }),
+  };
+  report.errors = report.errors.concat(errors);
+}
+
+async function applyImport(sources, context) {
+  const { transaction, report, options } = context;
+  for (const recordType of RECORD_TYPES) {
+    const typeSources = sources.filter((source) => source.recordType === recordType);
+    if (typeSources.length > 0) await importRecordType(recordType, typeSources, context);
+  }
+  if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
+  report.invitationCount = await enqueueDueInvitations(transaction);
+}
+
+/** Imports `sources` (see sources/createSource.js) in one transaction and returns the report. */
+export function importRecords({ config, database }, sources, options = {}) {
+  const totalRowCount = countRows(sources);
+  let processedRowCount = 0;
+
+  return runExclusively(() =>
+    database.runTransaction(async (transaction) => {
+      await acquireTransactionLock(transaction, 'import');
+      const context = {
+        config,
+        options,
+        transaction,
+        now: await getTransactionTime(transaction),
+        references: createReferenceCache(transaction),
+        rejectedIdsByType: new Map(),
+        report: { errors: [], skippedRowCount: 0 },
+        advanceProgress(rowCount) {
+          processedRowCount += rowCount;
+          options.onProgress?.(Math.round(processedRowCount), totalRowCount);
+        },
+      };
+      await applyImport(sources, context);
+      return context.report;
+    }),
+  );
+}

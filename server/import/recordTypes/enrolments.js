@@ -1,0 +1,21 @@
+import { ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
+import { createEnumerationType, IDENTIFIER, START_INSTANT } from '../cells/columnTypes.js';
+import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
+import { participants } from './participants.js';
+import { runs } from './runs.js';
+
+export const enrolments = defineRecordType({
+  name: 'enrolments',
+  table: 'enrolment',
+  keyColumns: ['participantId', 'runId'],
+  columns: {
+    participantId: { type: IDENTIFIER, references: participants },
+    runId: { type: IDENTIFIER, references: runs },
+    status: { type: createEnumerationType(ENROLMENT_STATUSES, { canceled: 'cancelled' }) },
+    completedAt: { type: START_INSTANT, isOptional: true },
+    deleted: DELETED_COLUMN,
+  },
+  completeRecord({ record, references }) {
+    if (references.runId.cancelled) record.status = 'cancelled';
+  },
+});

@@ -1,0 +1,9 @@
+import { courses } from './courses.js';
+import { courseSessions } from './courseSessions.js';
+import { enrolments } from './enrolments.js';
+import { participants } from './participants.js';
+import { runs } from './runs.js';
+import { venues } from './venues.js';
+
+/** Every record type, each after the types that it references. */
+export const RECORD_TYPES = [participants, venues, courses, runs, courseSessions, enrolments];

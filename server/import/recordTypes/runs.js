@@ -1,0 +1,31 @@
+import { cancelEnrolmentsOfRuns } from '../../queries/enrolments.js';
+import { END_INSTANT, FLAG, IDENTIFIER, RICH_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
+import { courses } from './courses.js';
+import { defineRecordType, validateInterval } from './defineRecordType.js';
+import { venues } from './venues.js';
+
+export const runs = defineRecordType({
+  name: 'runs',
+  table: 'course_run',
+  columns: {
+    id: { type: IDENTIFIER },
+    courseId: { type: IDENTIFIER, references: courses },
+    venueId: { type: IDENTIFIER, references: venues },
+    startsAt: { type: START_INSTANT },
+    endsAt: { type: END_INSTANT },
+    instructor: { type: SHORT_TEXT, isOptional: true },
+    practicalInfo: { type: RICH_TEXT, isOptional: true },
+    documentsEnabled: { type: FLAG, isOptional: true, defaultValue: true },
+    evaluationEnabled: { type: FLAG, isOptional: true, defaultValue: true },
+    messagesEnabled: { type: FLAG, isOptional: true, defaultValue: true },
+    bookable: { type: FLAG, isOptional: true, defaultValue: true },
+    cancelled: { type: FLAG, isOptional: true, defaultValue: false },
+  },
+  validateRecord: ({ record }) => validateInterval(record, 'startsAt', 'endsAt'),
+  async afterWrite(changes, { transaction }) {
+    const runIds = changes
+      .filter(({ record, stored }) => stored && record.cancelled)
+      .map(({ stored }) => stored.id);
+    await cancelEnrolmentsOfRuns(transaction, runIds);
+  },
+});

@@ -1,0 +1,20 @@
+import { unlockAbandonedJobs } from '../queries/jobs.js';
+import { createAccountJobs } from './accountJobs.js';
+
+function createQueueJobs({ database }) {
+  return { periodicTasks: { unlockAbandonedJobs: () => unlockAbandonedJobs(database) } };
+}
+
+const JOB_FACTORIES = [createQueueJobs, createAccountJobs];
+
+/**
+ * Returns every task by name: `queuedTasks` run once per enqueued payload, `periodicTasks` every minute.
+ * A task that throws is retried, so each must be safe to run twice.
+ */
+export function createTasks(dependencies) {
+  const jobGroups = JOB_FACTORIES.map((createJobs) => createJobs(dependencies));
+  return {
+    queuedTasks: Object.assign({}, ...jobGroups.map((group) => group.queuedTasks)),
+    periodicTasks: Object.assign({}, ...jobGroups.map((group) => group.periodicTasks)),
+  };
+}

@@ -1,0 +1,30 @@
+import { ApiError } from '../errors.js';
+import { renderErrorPage } from '../templates/passwordPages.js';
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  // The remaining errors with a status come from the body parsers and the router.
+  if (error.status === 413) {
+    const message = error.limit && `the request body must not exceed ${error.limit} bytes`;
+    return new ApiError('payload_too_large', { message });
+  }
+  if (error.status === 415) return new ApiError('unsupported_media_type', { message: error.message });
+  // The parser's own message quotes the body, which can hold a password.
+  if (error.status === 400)
+    return new ApiError('validation_failed', { message: 'the request is malformed', details: [] });
+  return new ApiError('internal_error');
+}
+
+export function createErrorHandler({ config, logger }) {
+  // Express recognises an error handler by its four parameters.
+  return (error, request, response, _next) => {
+    const apiError = convertToApiError(error);
+    if (apiError.status >= 500) logger.error({ error, route: request.route?.path }, 'request failed');
+    if (response.headersSent) return response.destroy();
+
+    response.status(apiError.status);
+    if (apiError.retryAfterSeconds !== undefined) response.set('Retry-After', apiError.retryAfterSeconds);
+    if (response.locals.isPage) response.send(renderErrorPage(config, apiError));
+    else response.type('json').json(apiError);
+  };
+}

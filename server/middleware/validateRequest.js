@@ -1,0 +1,26 @@
+import { ApiError } from '../errors.js';
+
+function parseInput(schema, value) {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const details = error.issues.map((issue) => ({ field: issue.path.join('.'), message: issue.message }));
+  const [{ field, message }] = details;
+  throw new ApiError('validation_failed', { message: field ? `${field}: ${message}` : message, details });
+}
+
+/** Returns the `params`, `query` and `body` of `request`, parsed by the schemas that `route` declares. */
+export function validateRequest(route, request) {
+  const params = route.params?.safeParse(request.params);
+  // A malformed identifier names no record.
+  if (params?.error) throw new ApiError('not_found');
+  if (route.body && request.body === undefined && request.headers['content-type']) {
+    throw new ApiError('unsupported_media_type', {
+      message: `Content-Type must be ${route.bodyType ?? 'application/json'}`,
+    });
+  }
+  return {
+    params: params?.data,
+    query: route.query && parseInput(route.query, request.query),
+    body: route.body && parseInput(route.body, request.body ?? {}),
+  };
+}

@@ -1,0 +1,70 @@
+export async function insertAuthSession(database, participantId) {
+  const { id } = await database.queryRow(
+    'INSERT INTO auth_session (participant_id) VALUES ($1) RETURNING id',
+    [participantId],
+  );
+  return id;
+}
+
+export async function insertTokenPair(database, tokenPair) {
+  const { authSessionId, accessHash, refreshHash, parentHash, accessLifetimeSeconds } = tokenPair;
+  await database.query(
+    `INSERT INTO auth_token (auth_session_id, access_hash, refresh_hash, parent_hash, access_expires_at)
+     VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5))`,
+    [authSessionId, accessHash, refreshHash, parentHash, accessLifetimeSeconds],
+  );
+}
+
+export function findAuthSessionByAccessHash(database, accessHash) {
+  return database.queryRow(
+    {
+      name: 'find_auth_session_by_access_hash',
+      text: `
+        SELECT auth_session_id AS "authSessionId", participant_id AS "participantId",
+               access_status AS "accessStatus", access_expires_at <= now() AS "isExpired"
+        FROM auth_token
+        JOIN auth_session ON auth_session.id = auth_session_id
+        JOIN participant ON participant.id = participant_id
+        WHERE access_hash = $1`,
+    },
+    [accessHash],
+  );
+}
+
+/** Locks the authSession that `refreshHash` belongs to, so that its refreshes run one at a time. */
+export function lockAuthSessionByRefreshHash(transaction, refreshHash) {
+  return transaction.queryRow(
+    `SELECT auth_session_id AS "authSessionId", access_status AS "accessStatus"
+     FROM auth_token
+     JOIN auth_session ON auth_session.id = auth_session_id
+     JOIN participant ON participant.id = participant_id
+     WHERE refresh_hash = $1
+     FOR UPDATE OF auth_session`,
+    [refreshHash],
+  );
+}
+
+export async function hasRefreshHash(database, refreshHash) {
+  const { rowCount } = await database.query('SELECT FROM auth_token WHERE refresh_hash = $1', [refreshHash]);
+  return rowCount > 0;
+}
+
+/** Deletes the token pairs of `authSessionId`, except `refreshHash` and those issued from it. */
+export async function deleteSupersededTokenPairs(database, authSessionId, refreshHash) {
+  await database.query(
+    `DELETE FROM auth_token
+     WHERE auth_session_id = $1 AND refresh_hash <> $2 AND parent_hash IS DISTINCT FROM $2`,
+    [authSessionId, refreshHash],
+  );
+}
+
+export async function deleteAuthSessionByRefreshHash(database, refreshHash) {
+  await database.query(
+    'DELETE FROM auth_session WHERE id = (SELECT auth_session_id FROM auth_token WHERE refresh_hash = $1)',
+    [refreshHash],
+  );
+}
+
+export async function deleteAuthSessions(database, participantId) {
+  await database.query('DELETE FROM auth_session WHERE participant_id = $1', [participantId]);
+}

@@ -1,0 +1,27 @@
+import { createAuthRoutes } from './auth.js';
+import { createEnrolmentRoutes } from './enrolments.js';
+import { createPasswordResetRoutes } from './passwordReset.js';
+import { createProfileRoutes } from './profile.js';
+import { createStatusRoutes } from './status.js';
+
+const ROUTE_FACTORIES = [
+  createEnrolmentRoutes,
+  createProfileRoutes,
+  createAuthRoutes,
+  createPasswordResetRoutes,
+  createStatusRoutes,
+];
+
+/**
+ * Returns the definition of every route:
+ *
+ * - `method`, `path`, `summary`.
+ * - `access`: a key of AUTHENTICATORS in middleware/authenticate.js.
+ * - `params`, `query`, `body`: zod schemas, each optional.
+ * - `middleware`, `bodyType`: replace the JSON body parser and name the media type that they read.
+ * - `responses`: per success status, a zod schema, a media type, or null for no body.
+ * - `handle({ auth, params, query, body, request }, response)`.
+ */
+export function listRoutes(dependencies) {
+  return ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(dependencies));
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { pingDatabase } from '../queries/health.js';
+
+export function createStatusRoutes({ config, database, pushSender }) {
+  return [
+    {
+      method: 'get',
+      path: '/health',
+      summary: 'Check that the server and its database answer',
+      access: 'public',
+      responses: { 200: z.object({ status: z.literal('ok') }) },
+      async handle(input, response) {
+        await pingDatabase(database);
+        response.json({ status: 'ok' });
+      },
+    },
+    {
+      method: 'get',
+      path: '/provider',
+      summary: "Get the provider's contact details",
+      access: 'public',
+      responses: {
+        200: z.object({
+          name: z.string(),
+          email: z.string(),
+          phone: z.string().nullable(),
+          remotePushEnabled: z.boolean(),
+        }),
+      },
+      handle(input, response) {
+        response.json({ ...config.provider, remotePushEnabled: Boolean(pushSender) });
+      },
+    },
+  ];
+}

@@ -1,0 +1,39 @@
+import { hash } from 'node:crypto';
+import ipaddr from 'ipaddr.js';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { ApiError } from '../errors.js';
+
+/** Returns the rate limit key of `ipAddress`. One IPv6 subscriber controls a whole /64 network. */
+export function getNetworkKey(ipAddress) {
+  if (!ipaddr.isValid(ipAddress)) return 'unknown';
+  const address = ipaddr.process(ipAddress);
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** Creates a counter, shared by all server processes, that allows `maxCount` events per key and window. */
+export function createRateLimit(database, { name, maxCount, windowSeconds }) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database,
+    storeType: 'pool',
+    tableName: 'rate_limit',
+    tableCreated: true,
+    keyPrefix: name,
+    points: maxCount,
+    duration: windowSeconds,
+  });
+  // Keys contain e-mail and IP addresses, which the table must not hold.
+  const hashKey = (key) => hash('sha256', key, 'base64url');
+
+  return {
+    async assertBelowLimit(key) {
+      const state = await limiter.get(hashKey(key));
+      if (state?.remainingPoints === 0) {
+        throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(state.msBeforeNext / 1000) });
+      }
+    },
+    /** Counts one event for `key` and returns whether it is within the limit. */
+    async recordEvent(key) {
+      return (await limiter.penalty(hashKey(key))).consumedPoints <= maxCount;
+    },
+  };
+}

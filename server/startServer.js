@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './createApp.js';
+import { OperatorError } from './errors.js';
+import { startWorker } from './jobs/startWorker.js';
+import { createMailer } from './mailer.js';
+import { openDependencies } from './openDependencies.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Longer than a reverse proxy's idle timeout, so the proxy never reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
+async function bindPort(httpServer, { host, port }) {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new OperatorError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that uses it or set PORT.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`,
+    );
+  }
+}
+
+/** Stops accepting connections and waits up to SHUTDOWN_TIMEOUT_MS for the requests in progress. */
+async function drainConnections(httpServer) {
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+/** Starts the HTTP server and the job worker. Without a `pushSender` the server sends no push. */
+export async function startServer({ config, logger, pushSender }) {
+  const dependencies = {
+    ...(await openDependencies({ config, logger })),
+    mailer: createMailer(config),
+    pushSender,
+  };
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  await bindPort(httpServer, config);
+  const worker = startWorker(dependencies);
+
+  return {
+    port: httpServer.address().port,
+    dependencies,
+    async stop() {
+      await Promise.all([drainConnections(httpServer), worker.stop()]);
+      dependencies.mailer.close();
+      await dependencies.database.close();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createTemporaryDirectory } from './temporaryFiles.js';
+import { waitUntil } from './waitUntil.js';
+
+export const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
+
+/** Starts `scriptPath` with only `environment`, in an empty directory so that no .env is read. */
+export function startScript(scriptPath, scriptArguments, environment) {
+  const child = spawn(process.execPath, [path.join(PROJECT_DIRECTORY, scriptPath), ...scriptArguments], {
+    cwd: createTemporaryDirectory(),
+    env: environment,
+  });
+  const output = { stdout: '', stderr: '' };
+  for (const streamName of ['stdout', 'stderr']) {
+    child[streamName].setEncoding('utf8').on('data', (text) => (output[streamName] += text));
+  }
+  const completion = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
+
+  function stopProcess(signal = 'SIGTERM') {
+    child.kill(signal);
+    return completion;
+  }
+  return { output, completion, stopProcess };
+}
+
+/** Starts the production server as a process of its own and waits until it listens. */
+export async function startServerProcess(environment) {
+  const script = startScript('server/index.js', [], environment);
+  const [, port] = await waitUntil(() => script.output.stdout.match(/"port":(\d+)/));
+  return { ...script, url: `http://127.0.0.1:${port}` };
+}

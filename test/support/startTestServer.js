@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+import supertest from 'supertest';
+import { dropDatabase, ensureDatabase } from '../../dev/backend/databases.js';
+import { SAMPLE_PROVIDER_SETTINGS } from '../../dev/backend/settings.js';
+import { startSmtpServer } from '../../dev/backend/smtpServer.js';
+import { parseConfig } from '../../server/config.js';
+import { createTasks } from '../../server/jobs/tasks.js';
+import { createLogger } from '../../server/logger.js';
+import { startServer } from '../../server/startServer.js';
+import { createFixtures } from './fixtures.js';
+import { startScript } from './processes.js';
+import { createTemporaryDirectory } from './temporaryFiles.js';
+import { waitUntil } from './waitUntil.js';
+
+/** Starts the real server with a database, a storage directory and an SMTP server of its own. */
+export async function startTestServer({ pushSender, settings } = {}) {
+  const databaseName = `courseday_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = await ensureDatabase(databaseName);
+  const mailbox = await startSmtpServer();
+  const environment = {
+    ...SAMPLE_PROVIDER_SETTINGS,
+    PUBLIC_URL: 'https://courses.example.com',
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailbox.url,
+    STORAGE_DIRECTORY: createTemporaryDirectory(),
+    PORT: '0',
+    ...settings,
+  };
+  const logLines = [];
+  const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+  const { port, dependencies, stop } = await startServer({
+    config: parseConfig(environment),
+    logger,
+    pushSender,
+  });
+  const { database } = dependencies;
+  const url = `http://127.0.0.1:${port}`;
+
+  const waitForJobs = () =>
+    waitUntil(
+      async () => !(await database.queryRow('SELECT FROM graphile_worker.jobs WHERE run_at <= now()')),
+    );
+
+  return {
+    url,
+    api: supertest(url),
+    database,
+    dependencies,
+    environment,
+    logLines,
+    mailbox,
+    ...createFixtures(dependencies, url),
+    waitForJobs,
+    runPeriodicTask: (taskName) => createTasks(dependencies).periodicTasks[taskName](),
+    runAdmin: (...commandArguments) =>
+      startScript('server/cli/index.js', commandArguments, environment).completion,
+    /** Resolves, once every due job has run, with the e-mails sent to `address`. */
+    async listEmails(address) {
+      await waitForJobs();
+      return mailbox.emails.filter((email) => email.to === address);
+    },
+    async stop() {
+      await stop();
+      await mailbox.stop();
+      await dropDatabase(databaseName);
+    },
+  };
+}
+
+export function extractPasswordToken(email) {
+  return email.text.match(/https:\/\/courses\.example\.com\/auth\/reset\?token=([\w-]+)/)[1];
+}
