@@ -1,0 +1,55 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '@/components/EmptyState';
+import EnrolmentCard from '@/components/enrolments/EnrolmentCard';
+import NextSessionCard from '@/components/enrolments/NextSessionCard';
+import QueryList from '@/components/QueryList';
+import Screen from '@/components/Screen';
+import SegmentedControl from '@/components/SegmentedControl';
+import { SPACING } from '@/constants/theme';
+import { useEnrolments } from '@/hooks/useEnrolments';
+
+const SEGMENTS = { upcoming: 'Upcoming', history: 'History' };
+
+export default function HomeScreen({ navigation }) {
+  const { enrolmentsQuery, upcoming, history, next } = useEnrolments();
+  const [segment, setSegment] = useState('upcoming');
+  const isUpcoming = segment === 'upcoming';
+  const openCourse = useCallback((runId) => navigation.navigate('Course', { runId }), [navigation]);
+
+  return (
+    <Screen title="My courses" isTab>
+      <QueryList
+        testID="enrolment-list"
+        query={enrolmentsQuery}
+        items={isUpcoming ? upcoming : history}
+        renderItem={({ item }) => <EnrolmentCard enrolment={item} onOpen={openCourse} />}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <SegmentedControl label="My courses" options={SEGMENTS} value={segment} onChange={setSegment} />
+            {isUpcoming && next && <NextSessionCard {...next} onOpen={openCourse} />}
+          </View>
+        }
+        emptyState={
+          isUpcoming ? (
+            <EmptyState
+              icon="school-outline"
+              title="You have no upcoming courses"
+              description="Courses appear here once you are enrolled."
+            />
+          ) : (
+            <EmptyState
+              icon="time-outline"
+              title="No course history yet."
+              description="Past courses and their certificates will appear here."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.md },
+});

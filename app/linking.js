@@ -1,0 +1,24 @@
+import { BRAND } from '@/brand';
+
+const prefixes = [`${BRAND.linkScheme}://`];
+const PUBLIC_PATHS = { Help: 'help' };
+
+export const SIGNED_OUT_LINKING = {
+  prefixes,
+  config: {
+    initialRouteName: 'SignIn',
+    screens: { SignIn: 'sign-in', ForgotPassword: 'forgot-password', ...PUBLIC_PATHS },
+  },
+};
+
+export const SIGNED_IN_LINKING = {
+  prefixes,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Courses: '', Profile: 'profile' } },
+      Course: 'courses/:runId',
+      ...PUBLIC_PATHS,
+    },
+  },
+};

@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import logo from '@/assets/logo.png';
+import { BRAND } from '@/brand';
+import AppText from '@/components/AppText';
+import Banner from '@/components/Banner';
+import Button from '@/components/Button';
+import EmailField from '@/components/EmailField';
+import PasswordField from '@/components/PasswordField';
+import ScreenFrame from '@/components/ScreenFrame';
+import ScrollContent from '@/components/ScrollContent';
+import TextButton from '@/components/TextButton';
+import { SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useAuth } from '@/hooks/useAuth';
+import { useProvider } from '@/hooks/useProvider';
+import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
+import { ACCESS_REVOKED_MESSAGE, describeError } from '@/utils/errors';
+
+export default function SignInScreen({ navigation }) {
+  const { signIn, wasAccessLost } = useAuth();
+  const { provider } = useProvider();
+  const { runAction: runSignIn, isPending, error } = useAction(signIn);
+  const [email, setEmail] = useState('');
+  const [password, setPassword] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const passwordInputRef = useRef(null);
+
+  function submitForm() {
+    setWasSubmitted(true);
+    const credentials = { email: normaliseEmail(email), password };
+    if (isValidEmail(credentials.email) && password) runSignIn(credentials);
+  }
+
+  return (
+    <ScreenFrame>
+      <ScrollContent>
+        <View style={styles.form}>
+          <View style={styles.masthead}>
+            <Image source={logo} aria-hidden style={styles.logo} />
+            <AppText role="heading" variant="display">
+              {BRAND.appName}
+            </AppText>
+            <AppText color="textSecondary" style={styles.centredText}>
+              {provider ? `Your courses with ${provider.name}` : 'Your courses'}
+            </AppText>
+          </View>
+          <EmailField
+            value={email}
+            onChangeText={setEmail}
+            wasSubmitted={wasSubmitted}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInputRef.current.focus()}
+          />
+          <PasswordField
+            ref={passwordInputRef}
+            value={password}
+            onChangeText={setPassword}
+            error={wasSubmitted && !password ? 'Enter your password.' : undefined}
+            onSubmitEditing={submitForm}
+          />
+          {(error || wasAccessLost) && (
+            <Banner message={error ? describeError(error) : ACCESS_REVOKED_MESSAGE} />
+          )}
+          <Button label="Sign in" isBusy={isPending} onPress={submitForm} />
+          <TextButton
+            label="Forgot password?"
+            onPress={() => navigation.navigate('ForgotPassword', { email })}
+          />
+        </View>
+        <View>
+          <AppText variant="detail" color="textSecondary" style={styles.centredText}>
+            Your account is created when you enrol.
+          </AppText>
+          <TextButton label="Need help?" onPress={() => navigation.navigate('Help')} />
+        </View>
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  masthead: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xl },
+  logo: { width: 72, height: 72 },
+  centredText: { textAlign: 'center' },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TINT_ALPHA } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import Notice from './Notice';
+
+/** An inline Notice on a background tinted with `color`. */
+export default function Banner({ icon = 'alert-circle', color = 'error', message, action }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[color] + TINT_ALPHA }]}>
+      <Notice
+        icon={icon}
+        iconColor={color}
+        textColor={color}
+        message={message}
+        action={action && { ...action, color, isUnderlined: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+/** A row with an icon, a title and `details` lines. With `onPress`, `trailing` defaults to a chevron. */
+export default function ListRow({
+  icon,
+  title,
+  details = [],
+  color,
+  trailing,
+  children,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+  const detailLines = details.filter(Boolean);
+  const hasChevron = containerProps.onPress && trailing === undefined;
+  return (
+    <Container
+      accessible
+      aria-label={containerProps.onPress && [title, ...detailLines].join(', ')}
+      style={[styles.row, style]}
+      {...containerProps}
+    >
+      <IconTile icon={icon} color={color} />
+      <View style={styles.content}>
+        <AppText variant="heading" color={color} style={styles.title}>
+          {title}
+        </AppText>
+        {detailLines.map((detail) => (
+          <AppText key={detail} variant="detail" color="textSecondary">
+            {detail}
+          </AppText>
+        ))}
+        {children}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" color="textSecondary" /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  content: { flex: 1 },
+  title: { fontWeight: '600' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import AppText from './AppText';
+import Icon from './Icon';
+import TextButton from './TextButton';
+
+/** A `message` that screen readers announce, with the props of a TextButton as its optional `action`. */
+export default function Notice({ icon, iconColor, textColor, message, action }) {
+  useAnnouncement(message);
+  return (
+    <View role="alert" style={styles.notice}>
+      <Icon name={icon} color={iconColor} size={18} />
+      <View style={styles.content}>
+        <AppText variant="label" color={textColor} style={styles.message}>
+          {message}
+        </AppText>
+        {action && <TextButton {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm, fontWeight: '600' },
+});

@@ -1,0 +1,16 @@
+import { useAccount } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useNow';
+import { useStore } from '@/hooks/useStore';
+import { formatOfflineStatus } from '@/utils/scheduleText';
+import Banner from './Banner';
+
+export default function OfflineBar() {
+  const { updatedAtMs } = useStore(useAccount().sync.store);
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      color="warning"
+      message={formatOfflineStatus(updatedAtMs, useToday())}
+    />
+  );
+}

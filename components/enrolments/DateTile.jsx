@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { formatShortMonth } from '@/utils/domain/dateText';
+import { getWallClock } from '@/utils/domain/localTime';
+
+export default function DateTile({ instant, timeZone, color }) {
+  const { colors } = useTheme();
+  const wallClock = getWallClock(instant, timeZone);
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.tint }]}>
+      <AppText variant="overline" color={color}>
+        {formatShortMonth(wallClock)}
+      </AppText>
+      <AppText variant="title" color={color}>
+        {wallClock.getUTCDate()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', minWidth: 50, padding: SPACING.sm - 2, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import Badge from '@/components/Badge';
+import Card from '@/components/Card';
+import DetailLine from '@/components/DetailLine';
+import { ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
+import { SPACING } from '@/constants/theme';
+import { useToday } from '@/hooks/useNow';
+import { formatIntervalDays } from '@/utils/scheduleText';
+import DateTile from './DateTile';
+
+function EnrolmentCard({ enrolment, onOpen }) {
+  const { run, status } = enrolment;
+  const dateRange = formatIntervalDays(run, run.venue.timeZone, useToday());
+  const badge = ENROLMENT_BADGES[status];
+  const isCancelled = status === 'cancelled';
+
+  return (
+    <Card
+      aria-label={`${run.course.title}, ${dateRange}, ${run.venue.name}, ${badge.label}`}
+      onPress={() => onOpen(run.id)}
+      style={[styles.card, isCancelled && styles.cancelledCard]}
+    >
+      <DateTile
+        instant={run.startsAt}
+        timeZone={run.venue.timeZone}
+        color={isCancelled ? 'textSecondary' : 'primary'}
+      />
+      <View style={styles.content}>
+        <AppText variant="heading" color={isCancelled ? 'textSecondary' : 'text'}>
+          {run.course.title}
+        </AppText>
+        <DetailLine icon="calendar-outline" text={dateRange} />
+        <DetailLine icon="location-outline" text={run.venue.name} />
+        <Badge {...badge} />
+      </View>
+    </Card>
+  );
+}
+
+export default memo(EnrolmentCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  cancelledCard: { backgroundColor: 'transparent' },
+  content: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+export const AccountContext = createContext(null);
+AccountContext.displayName = 'AccountContext';

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+export const ServicesContext = createContext(null);
+ServicesContext.displayName = 'ServicesContext';

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+export const ThemeContext = createContext(null);
+ThemeContext.displayName = 'ThemeContext';

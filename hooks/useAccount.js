@@ -1,0 +1,6 @@
+import { AccountContext } from '@/context/AccountContext';
+import { useRequiredContext } from './useRequiredContext';
+
+export function useAccount() {
+  return useRequiredContext(AccountContext);
+}

@@ -1,0 +1,6 @@
+import { ServicesContext } from '@/context/ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+export function useServices() {
+  return useRequiredContext(ServicesContext);
+}

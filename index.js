@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import App from '@/app/App';
+import { createServices } from '@/services/createServices';
+import { createDevice } from '@/services/device/createDevice';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL.replace(/\/+$/, '');
+const services = createServices({ apiUrl, device: createDevice() });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,26 @@
+import { ignoreError } from '@/utils/concurrency';
+import { createStore } from '@/utils/createStore';
+
+const DEFAULT_SETTINGS = { themePreference: 'system', hasAnsweredReminderOffer: false, provider: null };
+
+/** Holds what belongs to the device and outlives a sign-out, the provider's contact details included. */
+export function createSettingsService({ deviceStorage, http, signal }) {
+  const store = createStore(DEFAULT_SETTINGS);
+
+  async function loadSettings() {
+    store.setState(await deviceStorage.readValue('settings').catch(ignoreError));
+  }
+
+  function updateSettings(changedSettings) {
+    store.setState(changedSettings);
+    return deviceStorage.writeValue('settings', store.getState());
+  }
+
+  async function refreshProvider() {
+    const provider = await http.sendRequest('/provider', { signal });
+    if (JSON.stringify(provider) === JSON.stringify(store.getState().provider)) return;
+    await updateSettings({ provider }).catch(ignoreError);
+  }
+
+  return { store, loadSettings, updateSettings, refreshProvider };
+}

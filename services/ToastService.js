@@ -1,0 +1,17 @@
+import { createEmitter } from '@/utils/createEmitter';
+import { CancelledError, describeError, isRejection } from '@/utils/errors';
+
+export function createToastService() {
+  const { subscribe, emit } = createEmitter();
+  return {
+    subscribe,
+    /** Shows `{ message, tone, action }`: `tone` is a colour name, `action` is `{ label, onPress }`. */
+    showToast: emit,
+    /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
+    showError(error, onRetry) {
+      if (error instanceof CancelledError) return;
+      const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
+      emit({ message: describeError(error), tone: 'error', action });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import HtmlView from './HtmlView';
+import { Lifecycle } from './Lifecycle';
+import { createNetwork } from './Network';
+import { SecureStore } from './SecureStore';
+import { createSystem } from './System';
+
+export function createDevice() {
+  return {
+    HtmlView,
+    keyValueStore: AsyncStorage,
+    lifecycle: Lifecycle,
+    network: createNetwork(),
+    secureStore: SecureStore,
+    system: createSystem(),
+  };
+}

@@ -1,0 +1,46 @@
+import { createApiClient } from './ApiClient';
+import { createClockService } from './ClockService';
+import { createResourceCache } from './ResourceCache';
+import { restrictStorage } from './Storage';
+import { createSyncService } from './SyncService';
+
+/**
+ * The services of a signed-in participant. Each factory receives the app's services and those listed before
+ * it. A service may have `restoreState()`, awaited before the first screen, and `startService()`, which
+ * returns its unsubscribe functions.
+ */
+const ACCOUNT_SERVICE_FACTORIES = {
+  cache: createResourceCache,
+  sync: createSyncService,
+  clock: createClockService,
+};
+
+/**
+ * Creates the services for one authSession. After `closeAccount` they can neither send nor store anything,
+ * so work that was in progress at sign-out cannot reach the next participant.
+ */
+export async function openAccount(services, { tokens, participant, onAccessLost }) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const account = {
+    signal,
+    api: createApiClient({ ...services, tokens, signal, onAccessLost }),
+    storage: restrictStorage(services.accountStorage, signal),
+    closeAccount: () => controller.abort(),
+  };
+  const accountServices = Object.entries(ACCOUNT_SERVICE_FACTORIES).map(
+    ([name, createService]) => (account[name] = createService({ ...services, ...account })),
+  );
+
+  await Promise.all(accountServices.map((service) => service.restoreState?.()));
+  if (participant) account.cache.updateResource('participant', participant);
+  for (const unsubscribe of accountServices.flatMap((service) => service.startService?.() ?? [])) {
+    signal.addEventListener('abort', unsubscribe);
+  }
+  return account;
+}
+
+/** Deletes everything that the services of an account have put on the device, except calendar events. */
+export async function clearAccountData({ accountStorage }) {
+  await accountStorage.removeAllValues();
+}

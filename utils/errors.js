@@ -1,0 +1,48 @@
+/** The server answered with an error; `code` is the one in its JSON body. */
+export class ResponseError extends Error {
+  constructor(status, code) {
+    super(`the server answered with status ${status} (${code})`);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+/** The server did not answer. `isIntercepted` is set when something else did, such as a Wi-Fi portal. */
+export class NetworkError extends Error {
+  constructor({ isIntercepted }) {
+    super(isIntercepted ? 'the response did not come from the API' : 'the request received no response');
+    this.isIntercepted = isIntercepted;
+  }
+}
+
+/** The operation was abandoned, by the user or by a sign-out. Nothing is shown for it. */
+export class CancelledError extends Error {}
+
+/** Writing to the device's storage failed. */
+export class StorageError extends Error {}
+
+export function rethrowAsStorageError(cause) {
+  throw new StorageError('writing to device storage failed', { cause });
+}
+
+/** Returns whether the server refused the request itself, so that repeating it cannot succeed. */
+export function isRejection(error) {
+  return error instanceof ResponseError && [400, 404, 409, 413, 415].includes(error.status);
+}
+
+const MESSAGES_BY_CODE = {
+  invalid_credentials: 'Incorrect e-mail or password.',
+  access_revoked: 'Your access has been withdrawn.',
+  evaluation_closed: 'This evaluation has closed.',
+  not_found: 'This is no longer available.',
+  rate_limited: 'Too many attempts. Try again in a few minutes.',
+};
+
+export const ACCESS_REVOKED_MESSAGE = MESSAGES_BY_CODE.access_revoked;
+
+/** Returns the text that tells the user about `error`. */
+export function describeError(error) {
+  if (error instanceof NetworkError) return 'No connection. Check your network.';
+  if (error instanceof StorageError) return 'Could not save on this phone. Free up some space.';
+  return MESSAGES_BY_CODE[error.code] ?? 'Something went wrong.';
+}
