@@ -1,0 +1,35 @@
+import App from '@/app/App';
+import { createServices } from '@/services/createServices';
+import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
+import Panel from './panel/Panel';
+import Workbench from './panel/Workbench';
+import { createBrowserDevice } from './standIns/createBrowserDevice';
+import { createPhone } from './standIns/createPhone';
+import { watchOutbox } from './standIns/watchOutbox';
+
+const PHONE_STORAGE_KEY = 'standInPhone';
+
+// Browser tests share one exported bundle and set DEVELOPMENT_URLS to their own servers.
+const { apiUrl, outboxUrl } = window.DEVELOPMENT_URLS ?? {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  outboxUrl: process.env.EXPO_PUBLIC_OUTBOX_URL,
+};
+
+const phone = createPhone(JSON.parse(localStorage.getItem(PHONE_STORAGE_KEY)));
+phone.subscribe((state) => localStorage.setItem(PHONE_STORAGE_KEY, JSON.stringify(state)));
+const outbox = watchOutbox(outboxUrl);
+const device = createBrowserDevice(phone, outbox);
+const services = createServices({ apiUrl, device });
+
+// What the panel does is also available to browser tests and the browser's console.
+window.standIns = { phone, device };
+
+// Without this, inactive tabs stay focusable in a browser.
+enableScreens();
+
+registerRootComponent(() => (
+  <Workbench panel={<Panel phone={phone} outbox={outbox} services={services} />}>
+    <App services={services} />
+  </Workbench>
+));

@@ -1,0 +1,65 @@
+import { useStore } from '@/hooks/useStore';
+import { splitTextLinks } from '@/utils/domain/textLinks';
+import { TEST_ACCOUNTS } from '../testAccounts';
+
+function SentEmail({ email }) {
+  return (
+    <details>
+      <summary>
+        {email.subject} ({email.to})
+      </summary>
+      <p>
+        {splitTextLinks(email.text).map(({ text, url }, index) =>
+          url ? (
+            <a key={index} href={url} target="_blank" rel="noreferrer">
+              {text}
+            </a>
+          ) : (
+            text
+          ),
+        )}
+      </p>
+    </details>
+  );
+}
+
+export default function Panel({ phone, outbox, services }) {
+  const phoneState = useStore(phone);
+  const { emails } = useStore(outbox);
+
+  async function switchAccount(credentials) {
+    await services.auth.signOut();
+    await services.auth.signIn(credentials).catch(services.toasts.showError);
+  }
+
+  return (
+    <>
+      <h2>Test accounts</h2>
+      {Object.entries(TEST_ACCOUNTS).map(([name, credentials]) => (
+        <button
+          key={name}
+          title={`${credentials.email} / ${credentials.password}`}
+          onClick={() => switchAccount(credentials)}
+        >
+          {name}
+        </button>
+      ))}
+
+      <h2>Phone</h2>
+      <label>
+        <input
+          type="checkbox"
+          checked={phoneState.isAirplaneMode}
+          onChange={(event) => phone.setState({ isAirplaneMode: event.target.checked })}
+        />{' '}
+        Airplane mode
+      </label>
+      {phoneState.lastOpenedUrl && <p>Last opened link: {phoneState.lastOpenedUrl}</p>}
+
+      <h2>Sent e-mail ({emails.length})</h2>
+      {emails.map((email, index) => (
+        <SentEmail key={index} email={email} />
+      ))}
+    </>
+  );
+}

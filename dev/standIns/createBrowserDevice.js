@@ -1,0 +1,28 @@
+import { Lifecycle } from '@/services/device/Lifecycle';
+import { createNetwork } from '@/services/device/Network';
+import { createSystem } from '@/services/device/System';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import HtmlFrame from './HtmlFrame';
+import { createNetworkStandIn } from './network';
+import { createSecureStoreStandIn } from './secureStore';
+
+function createSystemStandIn(phone) {
+  async function openUrl(url) {
+    phone.setState({ lastOpenedUrl: url });
+    // A desktop browser has no handler for the other schemes; the panel shows them.
+    if (/^(https?|mailto):/.test(url)) window.open(url, '_blank', 'noopener');
+  }
+  return { ...createSystem(), openUrl, openSettings: () => openUrl('app-settings:'), setColorScheme() {} };
+}
+
+/** Combines the real adapters that work in a browser with stand-ins for the others. */
+export function createBrowserDevice(phone) {
+  return {
+    HtmlView: HtmlFrame,
+    keyValueStore: AsyncStorage,
+    lifecycle: Lifecycle,
+    network: createNetworkStandIn(phone, createNetwork()),
+    secureStore: createSecureStoreStandIn(phone),
+    system: createSystemStandIn(phone),
+  };
+}
