@@ -34,3 +34,15 @@ export class ApiError extends Error {
 
 /** An error that the operator can correct from its message alone. */
 export class OperatorError extends Error {}
+
+/** Returns `record`, or throws `not_found` when the lookup that produced it found nothing. */
+export function requireRecord(record, message) {
+  if (!record) throw new ApiError('not_found', { message });
+  return record;
+}
+
+/** Creates `validation_failed` from `details`, a non-empty array of `{ field, message }`. */
+export function createValidationError(details) {
+  const [{ field, message }] = details;
+  return new ApiError('validation_failed', { message: field ? `${field}: ${message}` : message, details });
+}

@@ -18,3 +18,9 @@ export class ImportRejectedError extends ApiError {
     super('validation_failed', { message, details: errors });
   }
 }
+
+/** Returns the message for a failed file system call, and rethrows any other `error`. */
+export function describeFileSystemError(error) {
+  if (!error.syscall) throw error;
+  return error.code === 'ENOENT' ? 'does not exist' : `cannot be read (${error.code})`;
+}

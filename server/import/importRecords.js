@@ -47,17 +47,18 @@ async function applyImport(sources, context) {
 }
 
 /** Imports `sources` (see sources/createSource.js) in one transaction and returns the report. */
-export function importRecords({ config, database }, sources, options = {}) {
+export function importRecords({ config, storage }, sources, options = {}) {
   const totalRowCount = countRows(sources);
   let processedRowCount = 0;
 
   return runExclusively(() =>
-    database.runTransaction(async (transaction) => {
+    storage.runTransaction(async (transaction, files) => {
       await acquireTransactionLock(transaction, 'import');
       const context = {
         config,
         options,
         transaction,
+        files,
         now: await getTransactionTime(transaction),
         references: createReferenceCache(transaction),
         rejectedIdsByType: new Map(),

@@ -23,11 +23,11 @@ function* readBatches(sources) {
   }
 }
 
-function parseValidRows(rows, { plan, rowKeys }, context) {
+function parseValidRows(rows, plan, context) {
   return rows.flatMap((row) => {
     const { source, rowIndex, cells } = row;
     const { record, references, errors } = parseRow(source, cells, context);
-    const rowErrors = [source.findRowError(rowIndex), rowKeys.findDuplicateError(row), ...errors].filter(
+    const rowErrors = [source.findRowError(rowIndex), plan.findDuplicateError(row), ...errors].filter(
       Boolean,
     );
     if (rowErrors.length === 0) return { source, rowIndex, record, references };
@@ -78,17 +78,14 @@ async function compareWithStoredRecords(recordType, rows, plan, context) {
 
 /** Validates the rows of `sources` and compares them with the stored records, without writing. */
 export async function planChanges(recordType, sources, context) {
-  const plan = createPlan(recordType, context);
-  const rowKeys = indexRowKeys(recordType, sources, context.options);
+  const plan = Object.assign(
+    createPlan(recordType, context),
+    indexRowKeys(recordType, sources, context.options),
+  );
 
   for (const rows of readBatches(sources)) {
     await context.references.load(recordType, rows);
-    await compareWithStoredRecords(
-      recordType,
-      parseValidRows(rows, { plan, rowKeys }, context),
-      plan,
-      context,
-    );
+    await compareWithStoredRecords(recordType, parseValidRows(rows, plan, context), plan, context);
     context.advanceProgress(rows.length / 2);
   }
 

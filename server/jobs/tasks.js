@@ -1,11 +1,16 @@
 import { unlockAbandonedJobs } from '../queries/jobs.js';
 import { createAccountJobs } from './accountJobs.js';
 
-function createQueueJobs({ database }) {
-  return { periodicTasks: { unlockAbandonedJobs: () => unlockAbandonedJobs(database) } };
+function createRecoveryJobs({ database, storage }) {
+  return {
+    periodicTasks: {
+      unlockAbandonedJobs: () => unlockAbandonedJobs(database),
+      settleAbandonedJournals: storage.settleAbandonedJournals,
+    },
+  };
 }
 
-const JOB_FACTORIES = [createQueueJobs, createAccountJobs];
+const JOB_FACTORIES = [createRecoveryJobs, createAccountJobs];
 
 /**
  * Returns every task by name: `queuedTasks` run once per enqueued payload, `periodicTasks` every minute.

@@ -1,11 +1,14 @@
-import { ApiError } from '../errors.js';
+import { ApiError, createValidationError } from '../errors.js';
 
 function parseInput(schema, value) {
   const { data, error } = schema.safeParse(value);
   if (!error) return data;
-  const details = error.issues.map((issue) => ({ field: issue.path.join('.'), message: issue.message }));
-  const [{ field, message }] = details;
-  throw new ApiError('validation_failed', { message: field ? `${field}: ${message}` : message, details });
+  throw createValidationError(error.issues.map(({ path, message }) => ({ field: path.join('.'), message })));
+}
+
+// "?runId=" means no filter, as an empty form field does.
+function omitEmptyParameters(query) {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 /** Returns the `params`, `query` and `body` of `request`, parsed by the schemas that `route` declares. */
@@ -20,7 +23,9 @@ export function validateRequest(route, request) {
   }
   return {
     params: params?.data,
-    query: route.query && parseInput(route.query, request.query),
+    query:
+      route.query &&
+      parseInput(route.query, route.method === 'get' ? omitEmptyParameters(request.query) : request.query),
     body: route.body && parseInput(route.body, request.body ?? {}),
   };
 }

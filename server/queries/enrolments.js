@@ -4,7 +4,12 @@ const LIST_ENROLMENTS = {
     SELECT coalesce(json_agg(item), '[]')::text AS items
     FROM (
       SELECT enrolment.id, participant_id AS "participantId", run_id AS "runId", status,
-             format_instant(completed_at) AS "completedAt", NULL AS "certificateId", run
+             format_instant(completed_at) AS "completedAt", run,
+             CASE WHEN status = 'completed' THEN (
+               SELECT id FROM visible_document
+               WHERE viewer_id = $1 AND participant_id = $1 AND run_id = enrolment.run_id AND kind = 'certificate'
+               ORDER BY published_at DESC LIMIT 1
+             ) END AS "certificateId"
       FROM enrolment
       JOIN course_run ON course_run.id = run_id
       CROSS JOIN LATERAL (

@@ -15,6 +15,7 @@ function convertToRows(records, fields) {
 
 // What a referring row needs to know about a referenced record, where that is more than its id.
 const REFERENCE_SOURCES = {
+  question: 'SELECT id AS external_id, id FROM evaluation_form',
   venue: 'SELECT external_id, id, time_zone AS "timeZone" FROM venue',
   course_run: `
     SELECT course_run.external_id, course_run.id, cancelled, time_zone AS "timeZone"

@@ -7,3 +7,14 @@ export async function acquireSessionLock(client, lockName) {
 export async function acquireTransactionLock(transaction, lockName) {
   await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [lockName]);
 }
+
+/** Like acquireTransactionLock, but returns false instead of waiting. */
+export async function tryTransactionLock(transaction, lockName) {
+  const statement = 'SELECT pg_try_advisory_xact_lock(hashtextextended($1, 0)) AS "isAcquired"';
+  return (await transaction.queryRow(statement, [lockName])).isAcquired;
+}
+
+/** Like acquireTransactionLock, but other transactions can hold the shared lock at the same time. */
+export async function acquireSharedTransactionLock(transaction, lockName) {
+  await transaction.query('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [lockName]);
+}

@@ -1,7 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
-import { ApiError } from '../errors.js';
+import { createValidationError } from '../errors.js';
 import { parseJsonBody } from '../middleware/parseJsonBody.js';
 import { createPasswordResetService } from '../services/passwordReset.js';
 import {
@@ -81,10 +81,7 @@ export function createPasswordResetRoutes({ config, database }) {
       async handle({ body }, response) {
         if (response.locals.isPage) return submitPasswordForm(body, response);
         if (!hasValidLength(body.password)) {
-          throw new ApiError('validation_failed', {
-            message: `password: ${PASSWORD_RULE}`,
-            details: [{ field: 'password', message: PASSWORD_RULE }],
-          });
+          throw createValidationError([{ field: 'password', message: PASSWORD_RULE }]);
         }
         await resetPassword(body);
         response.status(204).end();

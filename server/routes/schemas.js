@@ -3,6 +3,8 @@ import { MAX_EMAIL_LENGTH, normaliseEmail } from '../../utils/domain/credentials
 import { createTextSchema } from '../textSchema.js';
 
 export const idSchema = z.guid();
+export const idParamsSchema = z.object({ id: idSchema });
+export const runFilterSchema = idSchema.optional();
 export const instantSchema = z.iso.datetime();
 export const tokenSchema = createTextSchema(200).min(1);
 export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).overwrite(normaliseEmail).min(1);

@@ -15,14 +15,12 @@ const runServer = (settings) =>
 
 test('GET /health and GET /provider need no token', async () => {
   await server.api.get('/health').expect(200);
-  await server.api
-    .get('/provider')
-    .expect(200, {
-      name: 'Northgate Training',
-      email: 'courses@example.com',
-      phone: '+44 117 496 0123',
-      remotePushEnabled: false,
-    });
+  await server.api.get('/provider').expect(200, {
+    name: 'Northgate Training',
+    email: 'courses@example.com',
+    phone: '+44 117 496 0123',
+    remotePushEnabled: false,
+  });
 });
 
 test('an unknown route is a JSON not_found', async () => {

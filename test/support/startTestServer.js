@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import supertest from 'supertest';
 import { dropDatabase, ensureDatabase } from '../../dev/backend/databases.js';
 import { SAMPLE_PROVIDER_SETTINGS } from '../../dev/backend/settings.js';
@@ -7,6 +8,7 @@ import { parseConfig } from '../../server/config.js';
 import { createTasks } from '../../server/jobs/tasks.js';
 import { createLogger } from '../../server/logger.js';
 import { startServer } from '../../server/startServer.js';
+import { createContentFixtures } from './contentFixtures.js';
 import { createFixtures } from './fixtures.js';
 import { startScript } from './processes.js';
 import { createTemporaryDirectory } from './temporaryFiles.js';
@@ -36,6 +38,7 @@ export async function startTestServer({ pushSender, settings } = {}) {
   const { database } = dependencies;
   const url = `http://127.0.0.1:${port}`;
 
+  const fixtures = createFixtures(dependencies, url);
   const waitForJobs = () =>
     waitUntil(
       async () => !(await database.queryRow('SELECT FROM graphile_worker.jobs WHERE run_at <= now()')),
@@ -49,7 +52,13 @@ export async function startTestServer({ pushSender, settings } = {}) {
     environment,
     logLines,
     mailbox,
-    ...createFixtures(dependencies, url),
+    ...fixtures,
+    ...createContentFixtures(fixtures),
+    /** Resolves with the paths of the files and journal entries in the storage directory. */
+    listStoredPaths: async () =>
+      (await readdir(environment.STORAGE_DIRECTORY, { recursive: true }))
+        .filter((entry) => entry.includes('/'))
+        .sort(),
     waitForJobs,
     runPeriodicTask: (taskName) => createTasks(dependencies).periodicTasks[taskName](),
     runAdmin: (...commandArguments) =>

@@ -1,10 +1,11 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { ImportRejectedError, SourceError } from '../importErrors.js';
+import { describeFileSystemError, ImportRejectedError, SourceError } from '../importErrors.js';
 import { normaliseName } from '../normaliseName.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
 import { readCsvRows } from './readCsvRows.js';
 import { readWorksheets } from './readWorksheets.js';
+import { resolveDocumentFile } from './resolveDocumentFile.js';
 import { createTableSource } from './tableSource.js';
 
 const MAX_CSV_MEGABYTES = 200;
@@ -73,8 +74,7 @@ async function listFilePaths(inputPath) {
 
 function describeFileError(error) {
   if (error instanceof SourceError) return { row: error.rowNumber, message: error.message };
-  if (!error.syscall) throw error;
-  return { message: error.code === 'ENOENT' ? 'does not exist' : `cannot be read (${error.code})` };
+  return { message: describeFileSystemError(error) };
 }
 
 /**
@@ -97,14 +97,10 @@ export async function readFileSources(inputPaths, options = {}) {
   async function addFile(filePath, isExplicit) {
     const tables = await readTables(filePath, options);
     if (isExplicit && !tables.some((table) => table.recordType)) throw new SourceError(UNKNOWN_TYPE_MESSAGE);
+    const resolveFile = (relativePath) => resolveDocumentFile(path.dirname(filePath), relativePath);
     for (const table of tables) {
       const mapping = options.mapping?.[table.recordType?.name];
-      const description = {
-        ...table,
-        mapping,
-        dateOrder: options.dateOrder,
-        directory: path.dirname(filePath),
-      };
+      const description = { ...table, mapping, dateOrder: options.dateOrder, resolveFile };
       if (table.recordType)
         await collectErrors(table.name, () => sources.push(createTableSource(description)));
       else ignoredFiles.push(table.name);

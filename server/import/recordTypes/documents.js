@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { lookup as lookUpMimeType } from 'mime-types';
+import {
+  createEnumerationType,
+  END_INSTANT,
+  IDENTIFIER,
+  MEDIUM_TEXT,
+  SHORT_TEXT,
+  START_INSTANT,
+} from '../cells/columnTypes.js';
+import { CellError, describeFileSystemError } from '../importErrors.js';
+import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
+import { participants } from './participants.js';
+import { runs } from './runs.js';
+
+export const MAX_DOCUMENT_MEGABYTES = 200;
+
+async function* readFileChunks(filePath) {
+  yield* createReadStream(filePath);
+}
+
+async function inspectFile(source, fileCell) {
+  const filePath = await source.resolveFile(fileCell);
+  const fileStats = await stat(filePath);
+  if (!fileStats.isFile() || fileStats.size === 0) throw new CellError('is empty or is not a file');
+  if (fileStats.size > MAX_DOCUMENT_MEGABYTES * 2 ** 20)
+    throw new CellError(`is larger than ${MAX_DOCUMENT_MEGABYTES} MB`);
+
+  const hash = createHash('sha256');
+  for await (const chunk of readFileChunks(filePath)) hash.update(chunk);
+  return { filePath, sizeBytes: fileStats.size, contentHash: hash.digest('hex') };
+}
+
+const findExtension = (fileName) => fileName.match(/\.[a-z0-9]{1,10}$/i)?.[0].toLowerCase();
+const hasNewContent = ({ record, stored }) => record.contentHash !== stored?.contentHash;
+
+export const documents = defineRecordType({
+  name: 'documents',
+  table: 'document',
+  columns: {
+    id: { type: IDENTIFIER },
+    runId: { type: IDENTIFIER, references: runs },
+    // Required as a column, so that a misspelt header cannot share personal documents with a whole run.
+    participantId: { type: IDENTIFIER, references: participants, allowsEmpty: true },
+    kind: { type: createEnumerationType(['material', 'certificate']) },
+    name: { type: SHORT_TEXT },
+    file: { type: MEDIUM_TEXT, isStored: false },
+    publishedAt: { type: START_INSTANT, isOptional: true, defaultValue: ({ now }) => now },
+    expiresAt: { type: END_INSTANT, isOptional: true },
+    deleted: DELETED_COLUMN,
+  },
+  derivedFields: ['mimeType', 'fileExtension', 'sizeBytes', 'contentHash', 'storageKey', 'announced'],
+
+  async completeRecord({ record, stored, source }) {
+    try {
+      Object.assign(record, await inspectFile(source, record.file));
+    } catch (error) {
+      record.fileError = error instanceof CellError ? error.message : describeFileSystemError(error);
+    }
+    record.fileExtension = findExtension(record.file) ?? findExtension(record.name) ?? '';
+    record.mimeType = lookUpMimeType(record.fileExtension) || 'application/octet-stream';
+    if (hasNewContent({ record, stored }) || record.participantId !== stored.participantId)
+      record.announced = false;
+  },
+
+  validateRecord({ record }) {
+    if (record.kind === 'certificate' && !record.participantId) {
+      return { column: 'participantId', message: 'is required for a certificate' };
+    }
+    return record.fileError && { column: 'file', message: record.fileError };
+  },
+
+  async beforeWrite(changes, { files }) {
+    for (const { action, record, stored } of changes.filter(hasNewContent)) {
+      if (stored) await files.releaseFile(stored.storageKey);
+      if (action !== 'delete') record.storageKey = await files.addFile(readFileChunks(record.filePath));
+    }
+  },
+});

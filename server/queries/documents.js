@@ -1,0 +1,39 @@
+const LIST_DOCUMENTS = {
+  name: 'list_documents',
+  text: `
+    SELECT coalesce(json_agg(item), '[]')::text AS items
+    FROM (
+      SELECT id, run_id AS "runId", participant_id AS "participantId", kind, name, mime_type AS "mimeType",
+             file_extension AS "fileExtension", size_bytes AS "sizeBytes", storage_key AS "storageKey",
+             format_instant(published_at) AS "publishedAt", format_instant(expires_at) AS "expiresAt"
+      FROM visible_document
+      WHERE viewer_id = $1 AND run_id = coalesce($2, run_id)
+      ORDER BY published_at, name, id
+    ) item`,
+};
+
+/** Returns the documents that `participantId` may open, in `runId` or in all runs, as JSON text. */
+export async function listDocumentsAsJson(database, participantId, runId) {
+  return (await database.queryRow(LIST_DOCUMENTS, [participantId, runId])).items;
+}
+
+export function findVisibleDocument(database, participantId, documentId) {
+  return database.queryRow(
+    {
+      name: 'find_visible_document',
+      text: `
+        SELECT name, mime_type AS "mimeType", file_extension AS "fileExtension", storage_key AS "storageKey"
+        FROM visible_document WHERE viewer_id = $1 AND id = $2`,
+    },
+    [participantId, documentId],
+  );
+}
+
+/** Counts the certificates whose participant has no completed enrolment in their run. */
+export async function countHiddenCertificates(database) {
+  const { count } = await database.queryRow(
+    `SELECT count(*)::int FROM document LEFT JOIN enrolment USING (participant_id, run_id)
+     WHERE kind = 'certificate' AND status IS DISTINCT FROM 'completed'`,
+  );
+  return count;
+}

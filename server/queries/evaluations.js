@@ -1,0 +1,55 @@
+// The evaluations that participant $1 may see. Those that have not opened are included, so that the app can
+// open them on time while it is offline.
+const VISIBLE_EVALUATIONS = `
+  SELECT evaluation.id, evaluation.run_id AS "runId",
+         format_instant(opens_at) AS "opensAt", format_instant(closes_at) AS "closesAt",
+         ARRAY(SELECT fields FROM (
+           SELECT external_id AS id, type, label, required, options FROM question
+           WHERE form_id = evaluation.form_id AND (sort_order IS NOT NULL OR response.answers ? external_id)
+           ORDER BY sort_order
+         ) fields) AS questions,
+         CASE WHEN response.id IS NOT NULL THEN json_build_object(
+           'id', response.id, 'evaluationId', evaluation_id, 'participantId', response.participant_id,
+           'answers', answers, 'submittedAt', format_instant(submitted_at)
+         ) END AS response
+  FROM enrolment
+  JOIN course_run ON course_run.id = enrolment.run_id
+  JOIN evaluation ON evaluation.run_id = enrolment.run_id
+  LEFT JOIN evaluation_response response ON evaluation_id = evaluation.id AND response.participant_id = $1
+  WHERE enrolment.participant_id = $1 AND status IN ('attending', 'completed') AND evaluation_enabled`;
+
+const LIST_EVALUATIONS = {
+  name: 'list_evaluations',
+  text: `SELECT coalesce(json_agg(item), '[]')::text AS items
+         FROM (${VISIBLE_EVALUATIONS} ORDER BY closes_at, evaluation.id) item`,
+};
+
+export async function listEvaluationsAsJson(database, participantId) {
+  return (await database.queryRow(LIST_EVALUATIONS, [participantId])).items;
+}
+
+export function findVisibleEvaluation(database, participantId, evaluationId) {
+  return database.queryRow(
+    { name: 'find_visible_evaluation', text: `${VISIBLE_EVALUATIONS} AND evaluation.id = $2` },
+    [participantId, evaluationId],
+  );
+}
+
+/** Returns the stored response, or undefined when the participant already has one. */
+export function insertEvaluationResponse(database, { participantId, evaluationId, answers }) {
+  return database.queryRow(
+    `INSERT INTO evaluation_response (participant_id, evaluation_id, answers) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING
+     RETURNING id, evaluation_id AS "evaluationId", participant_id AS "participantId", answers,
+               submitted_at AS "submittedAt"`,
+    [participantId, evaluationId, JSON.stringify(answers)],
+  );
+}
+
+export async function listAnsweredEvaluationIds(database, evaluationIds) {
+  const rows = await database.queryRows(
+    'SELECT DISTINCT evaluation_id AS id FROM evaluation_response WHERE evaluation_id = ANY($1)',
+    [evaluationIds],
+  );
+  return rows.map((row) => row.id);
+}
