@@ -28,6 +28,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/default': 'error',
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

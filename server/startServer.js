@@ -5,6 +5,7 @@ import { OperatorError } from './errors.js';
 import { startWorker } from './jobs/startWorker.js';
 import { createMailer } from './mailer.js';
 import { openDependencies } from './openDependencies.js';
+import { startRealtime } from './realtime/startRealtime.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than a reverse proxy's idle timeout, so the proxy never reuses a connection that is being closed.
@@ -31,7 +32,7 @@ async function drainConnections(httpServer) {
   clearTimeout(deadlineTimer);
 }
 
-/** Starts the HTTP server and the job worker. Without a `pushSender` the server sends no push. */
+/** Starts the HTTP and WebSocket server and the job worker. Without a `pushSender` the server sends no push. */
 export async function startServer({ config, logger, pushSender }) {
   const dependencies = {
     ...(await openDependencies({ config, logger })),
@@ -40,13 +41,14 @@ export async function startServer({ config, logger, pushSender }) {
   };
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   await bindPort(httpServer, config);
+  const realtime = await startRealtime(httpServer, dependencies);
   const worker = startWorker(dependencies);
 
   return {
     port: httpServer.address().port,
     dependencies,
     async stop() {
-      await Promise.all([drainConnections(httpServer), worker.stop()]);
+      await Promise.all([drainConnections(httpServer), realtime.stop(), worker.stop()]);
       dependencies.mailer.close();
       await dependencies.database.close();
     },

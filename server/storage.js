@@ -71,8 +71,9 @@ export async function openStorage({ directory, database, logger }) {
         return callback(transaction, { addFile, releaseFile: recordKey });
       });
     } finally {
-      if (journalId)
+      if (journalId) {
         await settleJournal(journalId).catch((error) => logger.warn({ error }, 'journal not settled'));
+      }
     }
   }
 

@@ -2,6 +2,9 @@ import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
 
 const COUNT_LABELS = {
   invitationCount: 'Invitation e-mails',
+  changeNoticeCount: 'Change notices, to the inbox and by e-mail',
+  certificateNoticeCount: 'Certificate notices',
+  deliveredMessageCount: 'Messages delivered',
   skippedRowCount: 'Invalid rows skipped',
 };
 

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { getTransactionTime } from '../queries/importRecords.js';
-import { acquireTransactionLock } from '../queries/locks.js';
-import { enqueueDueInvitations } from '../services/invitations.js';
+import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
+import { listRunSchedules } from '../queries/schedules.js';
 import { ImportRejectedError } from './importErrors.js';
+import { notifyParticipants } from './notices/notifyParticipants.js';
 import { planChanges } from './planChanges.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
 import { createReferenceCache } from './referenceCache.js';
@@ -38,12 +39,14 @@ async function importRecordType(recordType, sources, context) {
 
 async function applyImport(sources, context) {
   const { transaction, report, options } = context;
+  const hasAnyType = (...typeNames) => sources.some((source) => typeNames.includes(source.recordType.name));
+  const previousRuns = hasAnyType('venues', 'runs', 'sessions') ? await listRunSchedules(transaction) : [];
   for (const recordType of RECORD_TYPES) {
     const typeSources = sources.filter((source) => source.recordType === recordType);
     if (typeSources.length > 0) await importRecordType(recordType, typeSources, context);
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
-  report.invitationCount = await enqueueDueInvitations(transaction);
+  Object.assign(report, await notifyParticipants(context, previousRuns));
 }
 
 /** Imports `sources` (see sources/createSource.js) in one transaction and returns the report. */
@@ -53,7 +56,7 @@ export function importRecords({ config, storage }, sources, options = {}) {
 
   return runExclusively(() =>
     storage.runTransaction(async (transaction, files) => {
-      await acquireTransactionLock(transaction, 'import');
+      await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
       const context = {
         config,
         options,

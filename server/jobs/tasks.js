@@ -1,5 +1,7 @@
 import { unlockAbandonedJobs } from '../queries/jobs.js';
 import { createAccountJobs } from './accountJobs.js';
+import { createMessageJobs } from './messageJobs.js';
+import { createPushJobs } from './pushJobs.js';
 
 function createRecoveryJobs({ database, storage }) {
   return {
@@ -10,7 +12,7 @@ function createRecoveryJobs({ database, storage }) {
   };
 }
 
-const JOB_FACTORIES = [createRecoveryJobs, createAccountJobs];
+const JOB_FACTORIES = [createRecoveryJobs, createAccountJobs, createMessageJobs, createPushJobs];
 
 /**
  * Returns every task by name: `queuedTasks` run once per enqueued payload, `periodicTasks` every minute.

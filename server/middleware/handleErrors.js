@@ -10,8 +10,9 @@ function convertToApiError(error) {
   }
   if (error.status === 415) return new ApiError('unsupported_media_type', { message: error.message });
   // The parser's own message quotes the body, which can hold a password.
-  if (error.status === 400)
+  if (error.status === 400) {
     return new ApiError('validation_failed', { message: 'the request is malformed', details: [] });
+  }
   return new ApiError('internal_error');
 }
 

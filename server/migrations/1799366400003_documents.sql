@@ -13,13 +13,13 @@ CREATE TABLE document (
   storage_key text NOT NULL UNIQUE,
   published_at timestamptz NOT NULL,
   expires_at timestamptz,
-  -- Whether the participant has been told about this version of a certificate.
-  announced boolean NOT NULL,
+  -- The content_hash of the certificate that the participant was last told about.
+  announced_hash text,
   CHECK (kind = 'material' OR participant_id IS NOT NULL)
 );
 CREATE INDEX ON document (run_id) WHERE participant_id IS NULL;
 CREATE INDEX ON document (participant_id, run_id) WHERE participant_id IS NOT NULL;
-CREATE INDEX ON document (published_at) WHERE kind = 'certificate' AND NOT announced;
+CREATE INDEX ON document (published_at) WHERE kind = 'certificate' AND announced_hash IS DISTINCT FROM content_hash;
 
 -- The visibility rules of documents: one row per document and participant (viewer_id) who may open it.
 CREATE VIEW visible_document AS

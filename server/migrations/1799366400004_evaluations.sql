@@ -25,7 +25,7 @@ CREATE TABLE evaluation (
   CHECK (closes_at > opens_at)
 );
 CREATE INDEX ON evaluation (run_id);
-CREATE INDEX ON evaluation (opens_at);
+CREATE INDEX ON evaluation (closes_at);
 
 CREATE TABLE evaluation_response (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -37,3 +37,14 @@ export async function countHiddenCertificates(database) {
   );
   return count;
 }
+
+/** Marks as announced, and returns, the visible certificates whose current content has not been announced. */
+export function claimUnannouncedCertificates(database) {
+  return database.queryRows(
+    `UPDATE document SET announced_hash = document.content_hash
+     FROM visible_document due
+     WHERE due.id = document.id AND due.kind = 'certificate' AND due.announced_hash IS DISTINCT FROM due.content_hash
+     RETURNING due.participant_id AS "participantId", due.run_id AS "runId", due.name,
+               due.announced_hash IS NOT NULL AS "isReplacement"`,
+  );
+}

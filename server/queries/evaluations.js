@@ -1,13 +1,16 @@
+/** The condition on a join of enrolment and course_run under which the participant is asked to evaluate. */
+export const IS_ELIGIBLE_FOR_EVALUATION = "status IN ('attending', 'completed') AND evaluation_enabled";
+
 // The evaluations that participant $1 may see. Those that have not opened are included, so that the app can
 // open them on time while it is offline.
 const VISIBLE_EVALUATIONS = `
   SELECT evaluation.id, evaluation.run_id AS "runId",
          format_instant(opens_at) AS "opensAt", format_instant(closes_at) AS "closesAt",
-         ARRAY(SELECT fields FROM (
+         to_json(ARRAY(SELECT fields FROM (
            SELECT external_id AS id, type, label, required, options FROM question
            WHERE form_id = evaluation.form_id AND (sort_order IS NOT NULL OR response.answers ? external_id)
            ORDER BY sort_order
-         ) fields) AS questions,
+         ) fields)) AS questions,
          CASE WHEN response.id IS NOT NULL THEN json_build_object(
            'id', response.id, 'evaluationId', evaluation_id, 'participantId', response.participant_id,
            'answers', answers, 'submittedAt', format_instant(submitted_at)
@@ -16,7 +19,7 @@ const VISIBLE_EVALUATIONS = `
   JOIN course_run ON course_run.id = enrolment.run_id
   JOIN evaluation ON evaluation.run_id = enrolment.run_id
   LEFT JOIN evaluation_response response ON evaluation_id = evaluation.id AND response.participant_id = $1
-  WHERE enrolment.participant_id = $1 AND status IN ('attending', 'completed') AND evaluation_enabled`;
+  WHERE enrolment.participant_id = $1 AND ${IS_ELIGIBLE_FOR_EVALUATION}`;
 
 const LIST_EVALUATIONS = {
   name: 'list_evaluations',

@@ -1,3 +1,6 @@
+/** Held by imports and by everything else that writes the provider's records, so that none of them deadlock. */
+export const IMPORT_LOCK_NAME = 'import';
+
 /** Waits for the advisory lock `lockName` and holds it until the connection closes. */
 export async function acquireSessionLock(client, lockName) {
   await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);

@@ -56,19 +56,18 @@ export async function clearInvitedAt(database, participantIds) {
   await database.query('UPDATE participant SET invited_at = NULL WHERE id = ANY($1)', [participantIds]);
 }
 
-/** Marks as invited, and returns the ids of, the participants who are due their first invitation. */
-export async function claimDueInvitations(database) {
-  const rows = await database.queryRows(
+/** Marks as invited, and returns, the participants who are due their first invitation. */
+export function claimDueInvitations(database) {
+  return database.queryRows(
     `UPDATE participant SET invited_at = now()
      WHERE invited_at IS NULL AND password_hash IS NULL AND access_status = 'active'
        AND id IN (
          SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id
          WHERE status = ANY($1) AND ends_at >= now()
        )
-     RETURNING id`,
+     RETURNING id, email`,
     [ACTIVE_ENROLMENT_STATUSES],
   );
-  return rows.map((row) => row.id);
 }
 
 export function listEmailOwners(database, emails) {

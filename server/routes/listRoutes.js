@@ -1,5 +1,9 @@
 import { createAuthRoutes } from './auth.js';
+import { createDocumentRoutes } from './documents.js';
 import { createEnrolmentRoutes } from './enrolments.js';
+import { createEvaluationRoutes } from './evaluations.js';
+import { createMessageRoutes } from './messages.js';
+import { createNotificationPrefsRoutes } from './notificationPrefs.js';
 import { createPasswordResetRoutes } from './passwordReset.js';
 import { createProfileRoutes } from './profile.js';
 import { createStatusRoutes } from './status.js';
@@ -7,6 +11,10 @@ import { createStatusRoutes } from './status.js';
 const ROUTE_FACTORIES = [
   createEnrolmentRoutes,
   createProfileRoutes,
+  createDocumentRoutes,
+  createEvaluationRoutes,
+  createMessageRoutes,
+  createNotificationPrefsRoutes,
   createAuthRoutes,
   createPasswordResetRoutes,
   createStatusRoutes,

@@ -5,7 +5,8 @@ import { createTextSchema } from '../textSchema.js';
 export const idSchema = z.guid();
 export const idParamsSchema = z.object({ id: idSchema });
 export const runFilterSchema = idSchema.optional();
-export const instantSchema = z.iso.datetime();
+// PostgreSQL has no year 0.
+export const instantSchema = z.iso.datetime().refine((instant) => !instant.startsWith('0000'));
 export const tokenSchema = createTextSchema(200).min(1);
 export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).overwrite(normaliseEmail).min(1);
 

@@ -1,4 +1,5 @@
-/** Sends `{ items }` from `itemsJson`, the text of a JSON array built by PostgreSQL, without parsing it. */
-export function sendJsonList(response, itemsJson) {
-  response.type('json').send(`{"items":${itemsJson}}`);
+/** Sends `{ items, ...otherFields }`, where `itemsJson` is JSON text from PostgreSQL that needs no parsing. */
+export function sendJsonList(response, itemsJson, otherFields) {
+  const suffix = otherFields ? `,${JSON.stringify(otherFields).slice(1)}` : '}';
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(`{"items":${itemsJson}${suffix}`);
 }

@@ -4,10 +4,10 @@ import { claimDueInvitations } from '../queries/participants.js';
 // One import can enqueue thousands of invitations, so every other job runs before them.
 const BULK_INVITATION_PRIORITY = 10;
 
-/** Enqueues the first invitation of every participant who is due one, and returns their count. */
+/** Enqueues the first invitation of every participant who is due one, and returns them as `{ id, email }`. */
 export async function enqueueDueInvitations(transaction) {
-  const participantIds = await claimDueInvitations(transaction);
-  const payloads = participantIds.map((participantId) => ({ participantId }));
+  const invitees = await claimDueInvitations(transaction);
+  const payloads = invitees.map(({ id }) => ({ participantId: id }));
   await enqueueJobs(transaction, 'sendInvitation', payloads, { priority: BULK_INVITATION_PRIORITY });
-  return participantIds.length;
+  return invitees;
 }

@@ -75,8 +75,9 @@ test('missing, out-of-range, unknown and over-long answers are refused', async (
     { unknown: 1 },
     { comment: 'x'.repeat(2001) },
   ];
-  for (const answers of invalidAnswers)
+  for (const answers of invalidAnswers) {
     await assertApiError(postAnswers({ useful: 3, ...answers }), 400, 'validation_failed');
+  }
   await postAnswers({ useful: 3, comment: 'x'.repeat(2000) }).expect(201);
 });
 

@@ -11,8 +11,9 @@ const postLogin = (email, password, ipAddress = '192.0.2.1') =>
   server.api.post('/auth/login').set('X-Forwarded-For', ipAddress).send({ email, password });
 
 async function failSignIns(email, attemptCount, ipAddress) {
-  for (let attempt = 0; attempt < attemptCount; attempt += 1)
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) {
     await postLogin(email, 'incorrect', ipAddress).expect(401);
+  }
 }
 
 test('POST /auth/login ignores case and surrounding spaces in email', async () => {

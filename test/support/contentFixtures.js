@@ -45,5 +45,17 @@ export function createContentFixtures({ importRows, importFiles, findUuid }) {
     return { ...evaluation, questions, uuid: await findUuid('evaluation', evaluation.id) };
   }
 
-  return { insertDocument, insertCertificate, insertEvaluation };
+  async function insertMessage(fields, options) {
+    const message = {
+      id: generateId('message'),
+      audience: 'participant',
+      title: 'Welcome',
+      body: 'Hello',
+      ...fields,
+    };
+    await importRows({ messages: [message] }, options);
+    return { ...message, uuid: await findUuid('message', message.id) };
+  }
+
+  return { insertDocument, insertCertificate, insertEvaluation, insertMessage };
 }

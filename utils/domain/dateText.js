@@ -29,7 +29,8 @@ export function formatDateRange(first, last, options = {}) {
   const lastText = formatDate(last, options);
   if (formatDate(first, options) === lastText) return lastText;
   if (first.getUTCFullYear() !== last.getUTCFullYear()) return `${formatDate(first, options)} – ${lastText}`;
-  if (first.getUTCMonth() === last.getUTCMonth() && !options.hasWeekday)
+  if (first.getUTCMonth() === last.getUTCMonth() && !options.hasWeekday) {
     return `${first.getUTCDate()}–${lastText}`;
+  }
   return `${formatDate(first, { ...options, omittedYear: first.getUTCFullYear() })} – ${lastText}`;
 }

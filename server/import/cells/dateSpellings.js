@@ -83,13 +83,15 @@ export function parseDateText(text, getDateOrder) {
   if (year < 1900 || year > 9000) throw new CellError('has a year outside 1900 to 9000');
   const [month, day] = readMonthAndDay(parts, getDateOrder).map(Number);
   const date = new Date(Date.UTC(year, month - 1, day));
-  if (date.getUTCMonth() !== month - 1)
+  if (date.getUTCMonth() !== month - 1) {
     throw new CellError(`is not a date: there is no day ${day} in month ${parts.monthName ?? month}`);
+  }
 
   const { minute = 0, seconds = 0 } = parts;
   const secondOfDay = readHour(parts) * 3600 + minute * 60 + Number(seconds);
-  if (minute > 59 || seconds >= 60 || secondOfDay > 24 * 3600)
+  if (minute > 59 || seconds >= 60 || secondOfDay > 24 * 3600) {
     throw new CellError('has an invalid time of day');
+  }
 
   return {
     wallClockMs: date.getTime() + Math.round(secondOfDay * 1000),

@@ -1,6 +1,4 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 import { lookup as lookUpMimeType } from 'mime-types';
 import {
   createEnumerationType,
@@ -17,20 +15,16 @@ import { runs } from './runs.js';
 
 export const MAX_DOCUMENT_MEGABYTES = 200;
 
-async function* readFileChunks(filePath) {
-  yield* createReadStream(filePath);
-}
-
 async function inspectFile(source, fileCell) {
-  const filePath = await source.resolveFile(fileCell);
-  const fileStats = await stat(filePath);
-  if (!fileStats.isFile() || fileStats.size === 0) throw new CellError('is empty or is not a file');
-  if (fileStats.size > MAX_DOCUMENT_MEGABYTES * 2 ** 20)
+  const { sizeBytes, readChunks } = await source.openFile(fileCell);
+  if (sizeBytes === 0) throw new CellError('is an empty file');
+  if (sizeBytes > MAX_DOCUMENT_MEGABYTES * 2 ** 20) {
     throw new CellError(`is larger than ${MAX_DOCUMENT_MEGABYTES} MB`);
+  }
 
   const hash = createHash('sha256');
-  for await (const chunk of readFileChunks(filePath)) hash.update(chunk);
-  return { filePath, sizeBytes: fileStats.size, contentHash: hash.digest('hex') };
+  for await (const chunk of readChunks()) hash.update(chunk);
+  return { sizeBytes, readChunks, contentHash: hash.digest('hex') };
 }
 
 const findExtension = (fileName) => fileName.match(/\.[a-z0-9]{1,10}$/i)?.[0].toLowerCase();
@@ -51,7 +45,7 @@ export const documents = defineRecordType({
     expiresAt: { type: END_INSTANT, isOptional: true },
     deleted: DELETED_COLUMN,
   },
-  derivedFields: ['mimeType', 'fileExtension', 'sizeBytes', 'contentHash', 'storageKey', 'announced'],
+  derivedFields: ['mimeType', 'fileExtension', 'sizeBytes', 'contentHash', 'storageKey', 'announcedHash'],
 
   async completeRecord({ record, stored, source }) {
     try {
@@ -61,8 +55,7 @@ export const documents = defineRecordType({
     }
     record.fileExtension = findExtension(record.file) ?? findExtension(record.name) ?? '';
     record.mimeType = lookUpMimeType(record.fileExtension) || 'application/octet-stream';
-    if (hasNewContent({ record, stored }) || record.participantId !== stored.participantId)
-      record.announced = false;
+    if (record.participantId !== stored?.participantId) record.announcedHash = null;
   },
 
   validateRecord({ record }) {
@@ -75,7 +68,7 @@ export const documents = defineRecordType({
   async beforeWrite(changes, { files }) {
     for (const { action, record, stored } of changes.filter(hasNewContent)) {
       if (stored) await files.releaseFile(stored.storageKey);
-      if (action !== 'delete') record.storageKey = await files.addFile(readFileChunks(record.filePath));
+      if (action !== 'delete') record.storageKey = await files.addFile(record.readChunks());
     }
   },
 });

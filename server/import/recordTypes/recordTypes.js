@@ -3,6 +3,7 @@ import { courseSessions } from './courseSessions.js';
 import { documents } from './documents.js';
 import { enrolments } from './enrolments.js';
 import { evaluations } from './evaluations.js';
+import { messages } from './messages.js';
 import { participants } from './participants.js';
 import { questions } from './questions.js';
 import { runs } from './runs.js';
@@ -17,6 +18,7 @@ export const RECORD_TYPES = [
   courseSessions,
   enrolments,
   documents,
+  messages,
   questions,
   evaluations,
 ];

@@ -1,4 +1,5 @@
 import { inferDateOrder } from '../cells/dateSpellings.js';
+import { CellError } from '../importErrors.js';
 
 function* readDateCells({ recordType, rowCount, getCells }) {
   const dateColumns = recordType.columns.filter((column) => column.type.isInstant);
@@ -15,6 +16,7 @@ function* readDateCells({ recordType, rowCount, getCells }) {
  * - `getCells(rowIndex)`: the normalised cells by column name; a missing column is undefined.
  * - `getRowNumber(rowIndex)`, `getHeader(columnName)`: the row and the column as the provider sees them.
  * - `findRowError(rowIndex)`: `{ message }` when the row as a whole is malformed.
+ * - `openFile(fileCell)`: `{ sizeBytes, readChunks }` for the file of a document.
  * - `dateOrder`: 'dmy' or 'mdy'; inferred from the rows when undefined.
  */
 export function createSource(description) {
@@ -23,6 +25,9 @@ export function createSource(description) {
     getRowNumber: (rowIndex) => rowIndex + 1,
     getHeader: (columnName) => columnName,
     findRowError: () => undefined,
+    openFile() {
+      throw new CellError('cannot be read from JSON. Upload it with PUT /admin/documents/:id');
+    },
     getDateOrder() {
       inference ??= { dateOrder: description.dateOrder ?? inferDateOrder(readDateCells(description)) };
       return inference.dateOrder;

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { describeFileSystemError, ImportRejectedError, SourceError } from '../importErrors.js';
 import { normaliseName } from '../normaliseName.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
+import { openDocumentFile } from './openDocumentFile.js';
 import { readCsvRows } from './readCsvRows.js';
 import { readWorksheets } from './readWorksheets.js';
-import { resolveDocumentFile } from './resolveDocumentFile.js';
 import { createTableSource } from './tableSource.js';
 
 const MAX_CSV_MEGABYTES = 200;
@@ -37,8 +37,9 @@ async function readBytes(filePath, maxMegabytes) {
 /** Returns the tables in `filePath` as `{ name, recordType, rows }`; an unknown `recordType` is undefined. */
 async function readTables(filePath, options) {
   const { base, name: baseName, ext } = path.parse(filePath);
-  if (/^\.(xls|ods|numbers)$/i.test(ext))
+  if (/^\.(xls|ods|numbers)$/i.test(ext)) {
     throw new SourceError('has an unsupported format. Save it as xlsx or CSV');
+  }
   const fileRecordType = findRecordType(baseName, options);
 
   if (ext.toLowerCase() === '.xlsx') {
@@ -97,13 +98,13 @@ export async function readFileSources(inputPaths, options = {}) {
   async function addFile(filePath, isExplicit) {
     const tables = await readTables(filePath, options);
     if (isExplicit && !tables.some((table) => table.recordType)) throw new SourceError(UNKNOWN_TYPE_MESSAGE);
-    const resolveFile = (relativePath) => resolveDocumentFile(path.dirname(filePath), relativePath);
+    const openFile = (relativePath) => openDocumentFile(path.dirname(filePath), relativePath);
     for (const table of tables) {
       const mapping = options.mapping?.[table.recordType?.name];
-      const description = { ...table, mapping, dateOrder: options.dateOrder, resolveFile };
-      if (table.recordType)
+      const description = { ...table, mapping, dateOrder: options.dateOrder, openFile };
+      if (table.recordType) {
         await collectErrors(table.name, () => sources.push(createTableSource(description)));
-      else ignoredFiles.push(table.name);
+      } else ignoredFiles.push(table.name);
     }
   }
 
@@ -115,8 +116,9 @@ export async function readFileSources(inputPaths, options = {}) {
     });
   }
 
-  if (sources.length === 0)
+  if (sources.length === 0) {
     errors.push(...ignoredFiles.map((file) => ({ file, message: UNKNOWN_TYPE_MESSAGE })));
+  }
   if (errors.length > 0) throw new ImportRejectedError(errors);
   return { sources, ignoredFiles };
 }

@@ -20,8 +20,9 @@ function assertCompleteHeader({ rowIndex, columns, missingHeaders }) {
     throw new SourceError(message, rowIndex + 1);
   }
   const repeatedColumn = columns.find((column) => column.isRepeated);
-  if (repeatedColumn)
+  if (repeatedColumn) {
     throw new SourceError(`has two columns for ${repeatedColumn.name}. Remove one`, rowIndex + 1);
+  }
 }
 
 // A value of only punctuation, such as "-", must not be mistaken for an empty cell.
@@ -74,8 +75,9 @@ export function createTableSource({ rows, recordType, mapping, ...description })
     },
     getCells(rowIndex) {
       const cells = {};
-      for (const [columnName, readCell] of cellReaders)
+      for (const [columnName, readCell] of cellReaders) {
         cells[columnName] = readCell(rows[dataRowIndexes[rowIndex]]);
+      }
       return cells;
     },
     findRowError(rowIndex) {

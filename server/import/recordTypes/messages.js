@@ -1,0 +1,52 @@
+import { enqueueJobs } from '../../queries/jobs.js';
+import {
+  createEnumerationType,
+  IDENTIFIER,
+  LONG_TEXT,
+  SHORT_TEXT,
+  START_INSTANT,
+} from '../cells/columnTypes.js';
+import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
+import { participants } from './participants.js';
+import { runs } from './runs.js';
+
+function validateRecipient({ record, stored }) {
+  const { audience, participantId, runId } = record;
+  if ((audience === 'participant') !== Boolean(participantId)) {
+    const rule = participantId ? 'is not allowed' : 'is required';
+    return { column: 'participantId', message: `${rule} when audience is ${audience}` };
+  }
+  if (audience === 'run' && !runId) return { column: 'runId', message: 'is required when audience is run' };
+
+  const recipientColumns = ['audience', audience === 'run' ? 'runId' : 'participantId'];
+  const column = stored?.deliveredAt && recipientColumns.find((name) => record[name] !== stored[name]);
+  return (
+    column && {
+      column,
+      message: 'cannot replace the stored value, because the message has been sent. Give it a new id',
+    }
+  );
+}
+
+export const messages = defineRecordType({
+  name: 'messages',
+  table: 'message',
+  columns: {
+    id: { type: IDENTIFIER },
+    audience: { type: createEnumerationType(['participant', 'run', 'all', 'marketing']) },
+    participantId: { type: IDENTIFIER, references: participants, isOptional: true },
+    runId: { type: IDENTIFIER, references: runs, isOptional: true },
+    title: { type: SHORT_TEXT },
+    body: { type: LONG_TEXT },
+    sentAt: { type: START_INSTANT, isOptional: true, defaultValue: ({ now }) => now },
+    deleted: DELETED_COLUMN,
+  },
+  derivedFields: ['deliveredAt'],
+  validateRecord: validateRecipient,
+  async afterWrite(changes, { transaction, now }) {
+    const scheduledRecords = changes.map(({ record }) => record).filter(({ sentAt }) => sentAt > now);
+    for (const runAt of new Set(scheduledRecords.map(({ sentAt }) => sentAt.toISOString()))) {
+      await enqueueJobs(transaction, 'deliverScheduledMessages', [{}], { runAt });
+    }
+  },
+});

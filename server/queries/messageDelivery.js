@@ -1,0 +1,43 @@
+/** Delivers the messages whose sent_at has come, and returns their ids in sending order. */
+export async function markDueMessagesDelivered(database) {
+  const rows = await database.queryRows(
+    `WITH delivered AS (
+       UPDATE message SET delivered_at = statement_timestamp()
+       WHERE delivered_at IS NULL AND sent_at <= statement_timestamp()
+       RETURNING id, sent_at, sequence_number
+     )
+     SELECT id FROM delivered ORDER BY sent_at, sequence_number`,
+  );
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Stores `notices` (`{ participantId, runId, title, body }`) as undelivered messages. Returns
+ * `{ messageId, participantId, email, title }` for those whose participant has access.
+ */
+export function insertNotices(database, notices) {
+  return database.queryRows(
+    `WITH inserted AS (
+       INSERT INTO message (audience, participant_id, run_id, title, body)
+       SELECT 'participant', * FROM json_to_recordset($1)
+         AS notice("participantId" uuid, "runId" uuid, title text, body text)
+       RETURNING id, participant_id, title
+     )
+     SELECT inserted.id AS "messageId", participant_id AS "participantId", email, title
+     FROM inserted JOIN participant ON participant.id = participant_id
+     WHERE access_status = 'active' ORDER BY email, title`,
+    [JSON.stringify(notices)],
+  );
+}
+
+export function findNoticeWithRecipient(database, messageId) {
+  return database.queryRow(
+    `SELECT email, full_name AS "fullName", message.title, body, course.title AS "courseTitle"
+     FROM message
+     JOIN participant ON participant.id = participant_id
+     JOIN course_run ON course_run.id = run_id
+     JOIN course ON course.id = course_id
+     WHERE message.id = $1 AND access_status = 'active'`,
+    [messageId],
+  );
+}

@@ -1,0 +1,111 @@
+const MESSAGE_FIELDS = `
+  message.id, message.participant_id AS "participantId", message.run_id AS "runId", title, body,
+  format_instant(message.sent_at) AS "sentAt"`;
+
+const READ_AT_FIELD = `(
+  SELECT format_instant(read_at) FROM message_read WHERE participant_id = $1 AND message_id = message.id
+) AS "readAt"`;
+
+const IS_UNREAD = 'id NOT IN (SELECT message_id FROM message_read WHERE participant_id = $1)';
+
+// The unread count reads the keys of the whole inbox, so the page is taken from the same scan.
+const LIST_MESSAGES = {
+  name: 'list_messages',
+  text: `
+    WITH inbox AS MATERIALIZED (SELECT * FROM visible_message WHERE viewer_id = $1),
+    page AS MATERIALIZED (
+      SELECT id, sent_at, sequence_number FROM inbox
+      WHERE ($2::uuid IS NULL OR run_id = $2) AND (sent_at, sequence_number) < ($3, $4)
+      ORDER BY sent_at DESC, sequence_number DESC LIMIT $5 + 1
+    )
+    SELECT array_to_json(ARRAY(
+             SELECT (SELECT item FROM (
+               SELECT ${MESSAGE_FIELDS}, ${READ_AT_FIELD} FROM message WHERE id = page.id
+             ) item)
+             FROM page LIMIT $5
+           ))::text AS items,
+           (SELECT json_build_array(format_instant(sent_at), sequence_number) FROM page
+            WHERE (SELECT count(*) FROM page) > $5 OFFSET $5 - 1 LIMIT 1) AS "lastSortKey",
+           (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount"`,
+};
+
+/** Returns `{ items, lastSortKey, unreadCount }`: `items` is JSON text, `lastSortKey` null on the last page. */
+export function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
+  return database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
+}
+
+export function findVisibleMessage(database, participantId, messageId) {
+  return database.queryRow(
+    {
+      name: 'find_visible_message',
+      text: `
+        SELECT ${MESSAGE_FIELDS}, ${READ_AT_FIELD} FROM message
+        WHERE id = $2 AND EXISTS (SELECT FROM visible_message WHERE viewer_id = $1 AND id = $2)`,
+    },
+    [participantId, messageId],
+  );
+}
+
+export async function countUnreadMessages(database, participantId) {
+  const text = `SELECT count(*)::int FROM visible_message WHERE viewer_id = $1 AND ${IS_UNREAD}`;
+  return (await database.queryRow({ name: 'count_unread_messages', text }, [participantId])).count;
+}
+
+function buildMarkReadStatement(eventField, selectedIds) {
+  return {
+    name: `mark_read_by_${eventField}`,
+    text: `
+      WITH target AS (SELECT * FROM visible_message WHERE viewer_id = $1 AND id = $2 LIMIT 1),
+      inserted AS (
+        INSERT INTO message_read (participant_id, message_id)
+        SELECT $1, id FROM (${selectedIds}) selected ORDER BY id
+        ON CONFLICT DO NOTHING RETURNING 1
+      )
+      SELECT CASE WHEN EXISTS (SELECT FROM inserted) THEN
+        publish_event(json_build_object('type', 'messagesRead', 'participantId', $1, '${eventField}', $2))
+      END FROM target`,
+  };
+}
+
+const MARK_ONE_READ = buildMarkReadStatement('messageId', 'SELECT id FROM target');
+const MARK_OLDER_READ = buildMarkReadStatement(
+  'upToMessageId',
+  `SELECT id FROM visible_message
+   WHERE viewer_id = $1 AND ${IS_UNREAD}
+     AND (sent_at, sequence_number) <= (SELECT sent_at, sequence_number FROM target)`,
+);
+
+/**
+ * Marks `messageId` read, with every older message when `includesOlder` is set, and publishes the change.
+ * Returns undefined when the participant's inbox does not have `messageId`.
+ */
+export function markMessagesRead(database, participantId, { messageId, includesOlder = false }) {
+  return database.queryRow(includesOlder ? MARK_OLDER_READ : MARK_ONE_READ, [participantId, messageId]);
+}
+
+/** Returns `messageIds` in sending order. `recipientIds` is null for a broadcast. */
+export function listMessagesWithRecipients(database, messageIds) {
+  return database.queryRows(
+    {
+      name: 'list_messages_with_recipients',
+      text: `
+        SELECT ${MESSAGE_FIELDS}, NULL AS "readAt",
+               CASE WHEN audience IN ('participant', 'run') THEN
+                 to_json(ARRAY(SELECT viewer_id FROM visible_message WHERE id = message.id))
+               END AS "recipientIds"
+        FROM message WHERE id = ANY($1) ORDER BY sent_at, sequence_number`,
+    },
+    [messageIds],
+  );
+}
+
+/** Returns those of `participantIds` whose inbox has `messageId`. */
+export async function filterRecipients(database, messageId, participantIds) {
+  const { ids } = await database.queryRow(
+    `SELECT to_json(ARRAY(
+       SELECT viewer_id FROM visible_message WHERE id = $1 AND viewer_id = ANY($2)
+     )) AS ids`,
+    [messageId, participantIds],
+  );
+  return ids;
+}

@@ -1,0 +1,45 @@
+const PREFS_FIELDS = `
+  push_reminders AS "pushReminders", push_messages AS "pushMessages", push_evaluations AS "pushEvaluations",
+  ARRAY(
+    SELECT token FROM auth_session JOIN device_token ON auth_session_id = auth_session.id
+    WHERE participant_id = $1 ORDER BY created_at
+  ) AS "deviceTokens"`;
+
+export function findNotificationPrefs(database, participantId) {
+  const text = `SELECT ${PREFS_FIELDS} FROM participant WHERE id = $1`;
+  return database.queryRow({ name: 'find_notification_prefs', text }, [participantId]);
+}
+
+/** Stores the given flags; one that is undefined keeps its value. */
+export function updateNotificationPrefs(
+  database,
+  participantId,
+  { pushReminders, pushMessages, pushEvaluations },
+) {
+  return database.queryRow(
+    {
+      name: 'update_notification_prefs',
+      text: `
+        UPDATE participant
+        SET push_reminders = coalesce($2, push_reminders), push_messages = coalesce($3, push_messages),
+            push_evaluations = coalesce($4, push_evaluations)
+        WHERE id = $1 RETURNING ${PREFS_FIELDS}`,
+    },
+    [participantId, pushReminders, pushMessages, pushEvaluations],
+  );
+}
+
+/** Makes `token` the only device token of `authSessionId`, and takes it from any other authSession. */
+export async function assignDeviceToken(database, authSessionId, token) {
+  await database.query(
+    {
+      name: 'assign_device_token',
+      text: `
+        WITH replaced AS (DELETE FROM device_token WHERE auth_session_id = $1 AND token <> $2)
+        INSERT INTO device_token (auth_session_id, token)
+        SELECT id, $2 FROM auth_session WHERE id = $1 FOR KEY SHARE
+        ON CONFLICT (token) DO UPDATE SET auth_session_id = $1`,
+    },
+    [authSessionId, token],
+  );
+}

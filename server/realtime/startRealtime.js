@@ -1,0 +1,78 @@
+import pLimit from 'p-limit';
+import { WebSocketServer } from 'ws';
+import { ApiError } from '../errors.js';
+import { authenticateAccessToken } from '../services/authSessions.js';
+import { createEventHandlers, SIGNED_OUT_CLOSE_CODE } from './eventHandlers.js';
+import { createSocketRegistry } from './socketRegistry.js';
+import { startEventListener } from './startEventListener.js';
+
+const MAX_INCOMING_FRAME_BYTES = 1024;
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
+/** Serves /ws on `httpServer`. Whenever an event may have been missed it drops every socket, so clients refetch. */
+export async function startRealtime(httpServer, { config, database, logger }) {
+  const registry = createSocketRegistry();
+  const eventHandlers = createEventHandlers(database, registry);
+  const runInOrder = pLimit(1);
+
+  async function authenticateRequest(request) {
+    if (!listener.isListening()) throw new ApiError('service_unavailable');
+    return authenticateAccessToken(database, new URLSearchParams(request.url.split('?')[1]).get('token'));
+  }
+
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_INCOMING_FRAME_BYTES,
+    async verifyClient({ req: request }, completeHandshake) {
+      try {
+        request.auth = await authenticateRequest(request);
+        completeHandshake(true);
+      } catch (error) {
+        const apiError = error instanceof ApiError ? error : new ApiError('internal_error');
+        completeHandshake(false, apiError.status, JSON.stringify(apiError), {
+          'Content-Type': 'application/json',
+        });
+      }
+    },
+  });
+
+  function acceptSocket(socket, request) {
+    socket.on('error', (error) => logger.debug({ error }, 'socket failed'));
+    registry.addSocket(socket, request.auth);
+    // A sign-out between the handshake's check and the registration has closed no socket.
+    authenticateRequest(request).catch(() => socket.close(SIGNED_OUT_CLOSE_CODE));
+  }
+
+  const dropAllSockets = () => socketServer.clients.forEach((socket) => socket.terminate());
+
+  async function relayEvent(payload) {
+    try {
+      const event = JSON.parse(payload);
+      await eventHandlers[event.type](event);
+    } catch (error) {
+      logger.error({ error }, 'event not relayed');
+      dropAllSockets();
+    }
+  }
+
+  const listener = await startEventListener({
+    databaseUrl: config.databaseUrl,
+    logger,
+    onEvent: (payload) => runInOrder(relayEvent, payload),
+    onInterruption: dropAllSockets,
+  });
+  httpServer.on('upgrade', (request, socket, head) =>
+    socketServer.handleUpgrade(request, socket, head, acceptSocket),
+  );
+  const heartbeatTimer = setInterval(registry.pingSockets, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(heartbeatTimer);
+      socketServer.close();
+      dropAllSockets();
+      await listener.stop();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { requireRecord } from '../errors.js';
+import { findVisibleMessage, listMessagePage, markMessagesRead } from '../queries/messages.js';
+import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
+import { idParamsSchema, idSchema, instantSchema, runFilterSchema } from './schemas.js';
+import { sendJsonList } from './sendJsonList.js';
+
+const messageSchema = z.object({
+  id: idSchema,
+  participantId: idSchema.nullable(),
+  runId: idSchema.nullable(),
+  title: z.string(),
+  body: z.string().describe('Plain text'),
+  sentAt: instantSchema,
+  readAt: instantSchema.nullable(),
+});
+
+export function createMessageRoutes({ database }) {
+  return [
+    {
+      method: 'get',
+      path: '/messages',
+      summary: 'List messages, newest first; unreadCount covers the whole inbox',
+      access: 'participant',
+      query: createPageQuerySchema([instantSchema, z.int()]).extend({ runId: runFilterSchema }),
+      responses: { 200: createPageSchema(messageSchema).extend({ unreadCount: z.int() }) },
+      async handle({ auth, query }, response) {
+        const { items, lastSortKey, unreadCount } = await listMessagePage(
+          database,
+          auth.participantId,
+          query,
+        );
+        sendJsonList(response, items, { nextCursor: encodeCursor(lastSortKey), unreadCount });
+      },
+    },
+    {
+      method: 'get',
+      path: '/messages/:id',
+      summary: 'Get one message',
+      access: 'participant',
+      params: idParamsSchema,
+      responses: { 200: messageSchema },
+      async handle({ auth, params }, response) {
+        response.json(requireRecord(await findVisibleMessage(database, auth.participantId, params.id)));
+      },
+    },
+    {
+      method: 'put',
+      path: '/messages/:id/read',
+      summary: 'Mark a message read',
+      access: 'participant',
+      params: idParamsSchema,
+      responses: { 204: null },
+      async handle({ auth, params }, response) {
+        requireRecord(await markMessagesRead(database, auth.participantId, { messageId: params.id }));
+        response.status(204).end();
+      },
+    },
+    {
+      method: 'put',
+      path: '/messages/read',
+      summary: 'Mark a message and every older one read',
+      access: 'participant',
+      body: z.object({ upToMessageId: idSchema }),
+      responses: { 204: null },
+      async handle({ auth, body }, response) {
+        const selection = { messageId: body.upToMessageId, includesOlder: true };
+        requireRecord(await markMessagesRead(database, auth.participantId, selection));
+        response.status(204).end();
+      },
+    },
+  ];
+}

@@ -1,0 +1,32 @@
+import { claimUnannouncedCertificates } from '../queries/documents.js';
+import { publishEvents } from '../queries/events.js';
+import { enqueueJobs } from '../queries/jobs.js';
+import { markDueMessagesDelivered } from '../queries/messageDelivery.js';
+
+// A NOTIFY payload holds less than 8,000 bytes.
+const MAX_IDS_PER_EVENT = 150;
+
+/** Delivers every due message to inboxes and sockets, and as a push when `sendsPush` is set. Returns their count. */
+export async function deliverDueMessages(transaction, { sendsPush }) {
+  const dueIds = await markDueMessagesDelivered(transaction);
+  const batches = Array.from({ length: Math.ceil(dueIds.length / MAX_IDS_PER_EVENT) }, (_, index) => ({
+    messageIds: dueIds.slice(index * MAX_IDS_PER_EVENT, (index + 1) * MAX_IDS_PER_EVENT),
+  }));
+  await publishEvents(
+    transaction,
+    batches.map((batch) => ({ type: 'messagesDelivered', ...batch })),
+  );
+  if (sendsPush) await enqueueJobs(transaction, 'sendMessagePushes', batches);
+  return dueIds.length;
+}
+
+/** Returns one notice per certificate that has become visible or been replaced since the last call. */
+export async function claimCertificateNotices(transaction) {
+  const certificates = await claimUnannouncedCertificates(transaction);
+  return certificates.map(({ participantId, runId, name, isReplacement }) => ({
+    participantId,
+    runId,
+    title: isReplacement ? 'Your certificate has been updated' : 'Your certificate is ready',
+    body: `You can open “${name}” under Profile, Certificates.`,
+  }));
+}
