@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { recomputeNextStarts } from '../queries/courses.js';
 import { getTransactionTime } from '../queries/importRecords.js';
 import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
 import { listRunSchedules } from '../queries/schedules.js';
@@ -46,6 +47,7 @@ async function applyImport(sources, context) {
     if (typeSources.length > 0) await importRecordType(recordType, typeSources, context);
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
+  if (hasAnyType('courses', 'runs')) await recomputeNextStarts(transaction);
   Object.assign(report, await notifyParticipants(context, previousRuns));
 }
 

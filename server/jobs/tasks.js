@@ -1,5 +1,6 @@
 import { unlockAbandonedJobs } from '../queries/jobs.js';
 import { createAccountJobs } from './accountJobs.js';
+import { createCatalogueJobs } from './catalogueJobs.js';
 import { createMessageJobs } from './messageJobs.js';
 import { createPushJobs } from './pushJobs.js';
 
@@ -12,7 +13,13 @@ function createRecoveryJobs({ database, storage }) {
   };
 }
 
-const JOB_FACTORIES = [createRecoveryJobs, createAccountJobs, createMessageJobs, createPushJobs];
+const JOB_FACTORIES = [
+  createRecoveryJobs,
+  createAccountJobs,
+  createCatalogueJobs,
+  createMessageJobs,
+  createPushJobs,
+];
 
 /**
  * Returns every task by name: `queuedTasks` run once per enqueued payload, `periodicTasks` every minute.

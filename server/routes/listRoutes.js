@@ -1,4 +1,5 @@
 import { createAuthRoutes } from './auth.js';
+import { createCourseRoutes } from './courses.js';
 import { createDocumentRoutes } from './documents.js';
 import { createEnrolmentRoutes } from './enrolments.js';
 import { createEvaluationRoutes } from './evaluations.js';
@@ -7,6 +8,7 @@ import { createNotificationPrefsRoutes } from './notificationPrefs.js';
 import { createPasswordResetRoutes } from './passwordReset.js';
 import { createProfileRoutes } from './profile.js';
 import { createStatusRoutes } from './status.js';
+import { createWishlistRoutes } from './wishlist.js';
 
 const ROUTE_FACTORIES = [
   createEnrolmentRoutes,
@@ -15,6 +17,8 @@ const ROUTE_FACTORIES = [
   createEvaluationRoutes,
   createMessageRoutes,
   createNotificationPrefsRoutes,
+  createCourseRoutes,
+  createWishlistRoutes,
   createAuthRoutes,
   createPasswordResetRoutes,
   createStatusRoutes,

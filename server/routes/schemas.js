@@ -20,6 +20,19 @@ export const participantSchema = z.object({
   updatedAt: instantSchema,
 });
 
+export const courseSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  description: z.string().nullable(),
+  category: z.string(),
+  bookable: z.boolean(),
+  city: z.string(),
+  nextStart: instantSchema.nullable(),
+});
+
+/** Documents the file of a multipart body. The upload parser checks it and leaves it out of the body. */
+export const fileFieldSchema = z.string().meta({ format: 'binary', description: 'Required' }).optional();
+
 export function createListSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema) });
 }

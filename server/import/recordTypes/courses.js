@@ -1,3 +1,4 @@
+import { foldText } from '../../foldText.js';
 import { FLAG, IDENTIFIER, LONG_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
 
@@ -12,5 +13,9 @@ export const courses = defineRecordType({
     city: { type: SHORT_TEXT },
     bookable: { type: FLAG, isOptional: true, defaultValue: true },
     nextStart: { type: START_INSTANT, isOptional: true, field: 'announcedStart' },
+  },
+  derivedFields: ['searchText'],
+  completeRecord({ record }) {
+    record.searchText = foldText(`${record.title}\n${record.description ?? ''}`);
   },
 });

@@ -1,0 +1,30 @@
+// Letters and quotes that Unicode does not decompose into a base character and an accent.
+const CHARACTER_REPLACEMENTS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ŧ: 't',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** Removes case and accents from `text`, independently of the database's locale. */
+export function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/(?=\p{Diacritic})\p{Mark}/gu, '')
+    .replace(REPLACED_CHARACTER_PATTERN, (character) => CHARACTER_REPLACEMENTS[character])
+    .normalize('NFC');
+}

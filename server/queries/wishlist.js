@@ -1,0 +1,26 @@
+import { COURSE_FIELDS } from './courses.js';
+
+const LIST_WISHLIST = {
+  name: 'list_wishlist',
+  text: `
+    SELECT coalesce(json_agg(item), '[]')::text AS items
+    FROM (
+      SELECT course_id AS "courseId", format_instant(added_at) AS "addedAt",
+             (SELECT fields FROM (SELECT ${COURSE_FIELDS} FROM course WHERE id = course_id) fields) AS course
+      FROM wishlist_item WHERE participant_id = $1 ORDER BY added_at DESC
+    ) item`,
+};
+
+export async function listWishlistAsJson(database, participantId) {
+  return (await database.queryRow(LIST_WISHLIST, [participantId])).items;
+}
+
+export async function insertWishlistItem(database, participantId, courseId) {
+  const text = 'INSERT INTO wishlist_item (participant_id, course_id) VALUES ($1, $2) ON CONFLICT DO NOTHING';
+  await database.query({ name: 'insert_wishlist_item', text }, [participantId, courseId]);
+}
+
+export async function deleteWishlistItem(database, participantId, courseId) {
+  const text = 'DELETE FROM wishlist_item WHERE participant_id = $1 AND course_id = $2';
+  await database.query({ name: 'delete_wishlist_item', text }, [participantId, courseId]);
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { MAX_SEARCH_LENGTH } from '../../utils/domain/limits.js';
+import { requireRecord } from '../errors.js';
+import { findVisibleCourse, listCourseFilters, listCoursePage } from '../queries/courses.js';
+import { createTextSchema } from '../textSchema.js';
+import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
+import { courseSchema, idParamsSchema, idSchema, instantSchema } from './schemas.js';
+import { sendJsonList } from './sendJsonList.js';
+
+const nameSchema = createTextSchema(300);
+
+export function createCourseRoutes({ database }) {
+  return [
+    {
+      method: 'get',
+      path: '/courses',
+      summary:
+        'List bookable courses, soonest first; every word of query must occur in the title or description',
+      access: 'participant',
+      query: createPageQuerySchema([instantSchema.nullable(), nameSchema, idSchema]).extend({
+        query: createTextSchema(MAX_SEARCH_LENGTH).optional(),
+        category: nameSchema.optional(),
+        city: nameSchema.optional(),
+      }),
+      responses: { 200: createPageSchema(courseSchema) },
+      async handle({ query }, response) {
+        const { items, lastSortKey } = await listCoursePage(database, query);
+        sendJsonList(response, items, { nextCursor: encodeCursor(lastSortKey) });
+      },
+    },
+    {
+      method: 'get',
+      path: '/courses/filters',
+      summary: 'List the categories and cities of bookable courses',
+      access: 'participant',
+      responses: { 200: z.object({ categories: z.array(z.string()), cities: z.array(z.string()) }) },
+      async handle(input, response) {
+        response.json(await listCourseFilters(database));
+      },
+    },
+    {
+      method: 'get',
+      path: '/courses/:id',
+      summary: 'Get a course that is bookable or on the wishlist',
+      access: 'participant',
+      params: idParamsSchema,
+      responses: { 200: courseSchema },
+      async handle({ auth, params }, response) {
+        response.json(requireRecord(await findVisibleCourse(database, auth.participantId, params.id)));
+      },
+    },
+  ];
+}

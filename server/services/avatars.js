@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+import { MAX_AVATAR_SIDE_PIXELS } from '../../utils/domain/limits.js';
+import { ApiError, requireRecord } from '../errors.js';
+import { lockAvatarKey, updateAvatarKey } from '../queries/avatars.js';
+
+const MAX_MEGAPIXELS = 25;
+
+// Uploads reach no decoder except those of JPEG and PNG.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
+
+function rejectUndecodableImage() {
+  throw new ApiError('unsupported_media_type', { message: 'avatar must be a complete JPEG or PNG image' });
+}
+
+/** Converts `uploadedBytes` to an upright JPEG within MAX_AVATAR_SIDE_PIXELS that has no metadata. */
+export async function normaliseAvatar(uploadedBytes) {
+  const image = sharp(uploadedBytes, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(rejectUndecodableImage);
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new ApiError('payload_too_large', {
+      message: `avatar must not exceed ${MAX_MEGAPIXELS} megapixels`,
+    });
+  }
+  return image
+    .autoOrient()
+    .resize(MAX_AVATAR_SIDE_PIXELS, MAX_AVATAR_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(rejectUndecodableImage);
+}
+
+/** Stores `jpegBytes` as the avatar, or removes the avatar when it is null. Returns the participant. */
+export function replaceAvatar(storage, participantId, jpegBytes) {
+  return storage.runTransaction(async (transaction, files) => {
+    const previousKey = await lockAvatarKey(transaction, participantId);
+    if (previousKey) await files.releaseFile(previousKey);
+    const avatarKey = jpegBytes && (await files.addFile(jpegBytes));
+    return requireRecord(await updateAvatarKey(transaction, participantId, avatarKey));
+  });
+}
