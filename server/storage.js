@@ -5,7 +5,7 @@ import { ApiError, OperatorError } from './errors.js';
 import { acquireTransactionLock, tryTransactionLock } from './queries/locks.js';
 import { listUnreferencedStorageKeys } from './queries/storedFiles.js';
 
-function rethrowStorageError(error) {
+export function rethrowStorageError(error) {
   if (!error.syscall) throw error;
   throw new ApiError('service_unavailable', {
     message: `STORAGE_DIRECTORY cannot be written (${error.code})`,

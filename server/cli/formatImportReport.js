@@ -5,6 +5,8 @@ const COUNT_LABELS = {
   changeNoticeCount: 'Change notices, to the inbox and by e-mail',
   certificateNoticeCount: 'Certificate notices',
   deliveredMessageCount: 'Messages delivered',
+  hiddenCertificateCount: 'Certificates hidden because the enrolment is not completed',
+  erasedRowCount: 'Rows of erased participants skipped',
   skippedRowCount: 'Invalid rows skipped',
 };
 
@@ -30,5 +32,9 @@ export function formatImportReport(report) {
     ...Object.entries(COUNT_LABELS)
       .filter(([countName]) => report[countName] > 0)
       .map(([countName, label]) => `${label}: ${report[countName]}`),
+    ...report.ignoredColumns.map(({ file, columns }) => `Ignored columns in ${file}: ${columns.join(', ')}`),
+    ...report.ignoredFiles.map((file) => `Ignored, because it is not named after a record type: ${file}`),
+    ...(report.outgoing ?? []).map(({ email, title }) => `Would send to ${email}: ${title}`),
+    ...(report.isDryRun ? ['Dry run: nothing was stored or sent.'] : []),
   ].join('\n');
 }

@@ -1,14 +1,49 @@
+import { Presets, SingleBar } from 'cli-progress';
+import { InvalidArgumentError, Option } from 'commander';
 import { ImportRejectedError } from '../import/importErrors.js';
 import { importRecords } from '../import/importRecords.js';
+import { readMapping } from '../import/readMapping.js';
+import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
 import { readFileSources } from '../import/sources/fileSources.js';
 import { formatImportError, formatImportReport } from './formatImportReport.js';
 
+const SKIPPED_ROWS_EXIT_CODE = 2;
+
+function parseEncoding(label) {
+  try {
+    return new TextDecoder(label).encoding;
+  } catch {
+    throw new InvalidArgumentError('Use a name such as windows-1252 or utf-16le.');
+  }
+}
+
+const printErrors = (errors) => errors.forEach((error) => console.error(formatImportError(error)));
+
+async function importWithProgress(dependencies, sources, options) {
+  // The bar draws on standard error, and only when that is a terminal.
+  const progressBar = new SingleBar(
+    { format: '{bar} {percentage}% of {total} rows', clearOnComplete: true, linewrap: true },
+    Presets.shades_classic,
+  );
+  const onProgress = (rowCount, totalRowCount) =>
+    progressBar.isActive ? progressBar.update(rowCount) : progressBar.start(totalRowCount, rowCount);
+  try {
+    return await importRecords(dependencies, sources, { ...options, onProgress });
+  } finally {
+    progressBar.stop();
+  }
+}
+
 async function runImport(dependencies, paths, options) {
   try {
-    const { sources } = await readFileSources(paths, options);
-    console.log(formatImportReport(await importRecords(dependencies, sources, options)));
+    const mapping = options.mapping && (await readMapping(options.mapping));
+    const { sources, ignoredFiles } = await readFileSources(paths, { ...options, mapping });
+    const report = await importWithProgress(dependencies, sources, options);
+    printErrors(report.errors);
+    console.log(formatImportReport({ ...report, ignoredFiles, isDryRun: options.dryRun }));
+    if (report.skippedRowCount > 0) process.exitCode = SKIPPED_ROWS_EXIT_CODE;
   } catch (error) {
-    if (error instanceof ImportRejectedError) console.error(error.details.map(formatImportError).join('\n'));
+    if (error instanceof ImportRejectedError) printErrors(error.details);
     throw error;
   }
 }
@@ -16,7 +51,20 @@ async function runImport(dependencies, paths, options) {
 export function addImportCommand(program, createAction) {
   program
     .command('import')
-    .description('add and update records from CSV files, in one transaction')
+    .description('add and update records from CSV or xlsx files, in one transaction')
     .argument('<path...>', 'files, or directories of files, named after their record type')
+    .option('--dry-run', 'report what would change and be sent, and store nothing')
+    .option('--no-notify', 'send no notice or push; invitations wait for the next import')
+    .option('--snapshot', 'in runs that have not ended, cancel absent enrolments and delete absent sessions')
+    .option('--force', 'apply a snapshot that looks truncated')
+    .option('--skip-invalid', 'apply the valid rows, list the others and exit with status 2')
+    .option('--mapping <file>', 'JSON that translates your file names, columns and values')
+    .addOption(
+      new Option('--type <type>', 'record type of the files').choices(RECORD_TYPES.map(({ name }) => name)),
+    )
+    .option('--encoding <name>', 'encoding of CSV files that are not UTF-8', parseEncoding)
+    .addOption(
+      new Option('--date-order <order>', 'how to read a date such as 03/04/2031').choices(['dmy', 'mdy']),
+    )
     .action(createAction(runImport));
 }

@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 import { createLogger } from '../logger.js';
 import { openDependencies } from '../openDependencies.js';
+import { addApiKeyCommands } from './apiKeyCommands.js';
 import { addImportCommand } from './importCommand.js';
 import { addParticipantCommands } from './participantCommands.js';
+import { addReportCommands } from './reportCommands.js';
 
 /** Runs the command in `process.argv`. `loadConfig` is called only by commands, so help needs no settings. */
 export async function runCli(loadConfig) {
@@ -23,6 +25,13 @@ export async function runCli(loadConfig) {
   const program = new Command('npm run admin --')
     .description("The provider's command line.")
     .showHelpAfterError();
-  for (const addCommands of [addImportCommand, addParticipantCommands]) addCommands(program, createAction);
+  for (const addCommands of [
+    addImportCommand,
+    addReportCommands,
+    addParticipantCommands,
+    addApiKeyCommands,
+  ]) {
+    addCommands(program, createAction);
+  }
   await program.parseAsync();
 }

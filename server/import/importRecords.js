@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
 import { recomputeNextStarts } from '../queries/courses.js';
+import { countHiddenCertificates } from '../queries/documents.js';
 import { getTransactionTime } from '../queries/importRecords.js';
 import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
 import { listRunSchedules } from '../queries/schedules.js';
+import { loadErasureCheck } from '../services/erasure.js';
 import { ImportRejectedError } from './importErrors.js';
 import { notifyParticipants } from './notices/notifyParticipants.js';
 import { planChanges } from './planChanges.js';
@@ -12,6 +14,9 @@ import { writeChanges } from './writeChanges.js';
 
 // Imports wait here before they wait for the database lock, so that they do not occupy the connection pool.
 const runExclusively = pLimit(1);
+
+/** Thrown to roll back the transaction of a dry run. */
+class DryRunCompleted extends Error {}
 
 const countRows = (sources) => sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
 
@@ -42,39 +47,60 @@ async function applyImport(sources, context) {
   const { transaction, report, options } = context;
   const hasAnyType = (...typeNames) => sources.some((source) => typeNames.includes(source.recordType.name));
   const previousRuns = hasAnyType('venues', 'runs', 'sessions') ? await listRunSchedules(transaction) : [];
+
   for (const recordType of RECORD_TYPES) {
     const typeSources = sources.filter((source) => source.recordType === recordType);
     if (typeSources.length > 0) await importRecordType(recordType, typeSources, context);
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
+
   if (hasAnyType('courses', 'runs')) await recomputeNextStarts(transaction);
+  if (hasAnyType('documents', 'enrolments')) {
+    report.hiddenCertificateCount = await countHiddenCertificates(transaction);
+  }
   Object.assign(report, await notifyParticipants(context, previousRuns));
 }
 
-/** Imports `sources` (see sources/createSource.js) in one transaction and returns the report. */
-export function importRecords({ config, storage }, sources, options = {}) {
+/**
+ * Imports `sources` (see sources/createSource.js) in one transaction and returns the report. `options` has
+ * `dryRun`, `notify`, `snapshot`, `force`, `skipInvalid` and `onProgress(processedRowCount, totalRowCount)`.
+ */
+export async function importRecords({ config, storage }, sources, options = {}) {
   const totalRowCount = countRows(sources);
   let processedRowCount = 0;
+  const report = {
+    errors: [],
+    skippedRowCount: 0,
+    erasedRowCount: 0,
+    ignoredColumns: sources
+      .filter((source) => source.ignoredColumns.length > 0)
+      .map((source) => ({ file: source.name, columns: source.ignoredColumns })),
+  };
 
-  return runExclusively(() =>
-    storage.runTransaction(async (transaction, files) => {
-      await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
-      const context = {
-        config,
-        options,
-        transaction,
-        files,
-        now: await getTransactionTime(transaction),
-        references: createReferenceCache(transaction),
-        rejectedIdsByType: new Map(),
-        report: { errors: [], skippedRowCount: 0 },
-        advanceProgress(rowCount) {
-          processedRowCount += rowCount;
-          options.onProgress?.(Math.round(processedRowCount), totalRowCount);
-        },
-      };
-      await applyImport(sources, context);
-      return context.report;
-    }),
-  );
+  async function runImport(transaction, files) {
+    await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
+    await applyImport(sources, {
+      config,
+      options,
+      report,
+      transaction,
+      files,
+      now: await getTransactionTime(transaction),
+      isErased: await loadErasureCheck(transaction),
+      references: createReferenceCache(transaction),
+      rejectedIdsByType: new Map(),
+      advanceProgress(rowCount) {
+        processedRowCount += rowCount;
+        options.onProgress?.(Math.round(processedRowCount), totalRowCount);
+      },
+    });
+    if (options.dryRun) throw new DryRunCompleted();
+  }
+
+  try {
+    await runExclusively(() => storage.runTransaction(runImport));
+  } catch (error) {
+    if (!(error instanceof DryRunCompleted)) throw error;
+  }
+  return report;
 }

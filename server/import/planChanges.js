@@ -3,6 +3,7 @@ import { listStoredRecords } from '../queries/importRecords.js';
 import { createPlan } from './createPlan.js';
 import { indexRowKeys } from './indexRowKeys.js';
 import { parseRow } from './parseRow.js';
+import { planSnapshot } from './planSnapshot.js';
 
 export const BATCH_SIZE = 5000;
 
@@ -26,6 +27,10 @@ function* readBatches(sources) {
 function parseValidRows(rows, plan, context) {
   return rows.flatMap((row) => {
     const { source, rowIndex, cells } = row;
+    if (context.isErased(cells[source.recordType.participantColumn])) {
+      context.report.erasedRowCount += 1;
+      return [];
+    }
     const { record, references, errors } = parseRow(source, cells, context);
     const rowErrors = [source.findRowError(rowIndex), plan.findDuplicateError(row), ...errors].filter(
       Boolean,
@@ -92,5 +97,6 @@ export async function planChanges(recordType, sources, context) {
   await recordType.reviewChanges?.(plan.changes, context, plan);
   plan.changes = plan.changes.filter((change) => change.action !== 'reject');
   plan.errors.sort((left, right) => left.file.localeCompare(right.file) || left.row - right.row);
+  if (context.options.snapshot && recordType.snapshot) await planSnapshot(recordType, plan, context);
   return plan;
 }

@@ -1,4 +1,5 @@
 import { deleteExpiredPasswordTokens, insertPasswordToken } from '../queries/passwordTokens.js';
+import { deleteExpiredRateLimits } from '../queries/rateLimits.js';
 import { generateToken, hashToken } from '../services/tokens.js';
 import { renderInvitationEmail, renderPasswordResetEmail } from '../templates/accountEmails.js';
 
@@ -25,6 +26,7 @@ export function createAccountJobs({ config, database, mailer }) {
     },
     periodicTasks: {
       deleteExpiredPasswordTokens: () => deleteExpiredPasswordTokens(database),
+      deleteExpiredRateLimits: () => deleteExpiredRateLimits(database),
     },
   };
 }

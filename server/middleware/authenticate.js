@@ -1,9 +1,11 @@
+import { authenticateApiKey } from '../services/apiKeys.js';
 import { authenticateAccessToken } from '../services/authSessions.js';
 
 /** The credential check of each `access` level that a route can declare. */
 const AUTHENTICATORS = {
   public: () => undefined,
   participant: authenticateAccessToken,
+  apiKey: authenticateApiKey,
 };
 
 /** Creates middleware that checks the bearer token for `access` and stores its owner in `request.auth`. */

@@ -4,10 +4,7 @@ import { renderErrorPage } from '../templates/passwordPages.js';
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   // The remaining errors with a status come from the body parsers and the router.
-  if (error.status === 413) {
-    const message = error.limit && `the request body must not exceed ${error.limit} bytes`;
-    return new ApiError('payload_too_large', { message });
-  }
+  if (error.status === 413) return new ApiError('payload_too_large');
   if (error.status === 415) return new ApiError('unsupported_media_type', { message: error.message });
   // The parser's own message quotes the body, which can hold a password.
   if (error.status === 400) {

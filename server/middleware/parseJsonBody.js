@@ -1,3 +1,14 @@
 import express from 'express';
+import { ApiError } from '../errors.js';
 
-export const parseJsonBody = express.json({ limit: '256kb' });
+/** Creates a JSON body parser that names its `limit`, such as '20 MB', when a body exceeds it. */
+export function createJsonBodyParser(limit) {
+  const parseBody = express.json({ limit });
+  const message = `the request body must not exceed ${limit}`;
+  return (request, response, next) =>
+    parseBody(request, response, (error) =>
+      next(error?.status === 413 ? new ApiError('payload_too_large', { message }) : error),
+    );
+}
+
+export const parseJsonBody = createJsonBodyParser('256 kB');

@@ -12,12 +12,14 @@ export function findParticipant(database, participantId) {
   );
 }
 
+const ACCOUNT_FIELDS = 'id, email, password_hash AS "passwordHash", access_status AS "accessStatus"';
+
 export function findAccountByEmail(database, email) {
-  return database.queryRow(
-    `SELECT id, password_hash AS "passwordHash", access_status AS "accessStatus"
-     FROM participant WHERE email = $1`,
-    [email],
-  );
+  return database.queryRow(`SELECT ${ACCOUNT_FIELDS} FROM participant WHERE email = $1`, [email]);
+}
+
+export function findAccountByExternalId(database, externalId) {
+  return database.queryRow(`SELECT ${ACCOUNT_FIELDS} FROM participant WHERE external_id = $1`, [externalId]);
 }
 
 /** Returns the participant, or undefined when `passwordHash` was replaced after it was verified. */
@@ -52,8 +54,11 @@ export async function updateAccessStatus(database, participantId, accessStatus) 
   return rowCount > 0;
 }
 
-export async function clearInvitedAt(database, participantIds) {
-  await database.query('UPDATE participant SET invited_at = NULL WHERE id = ANY($1)', [participantIds]);
+export async function setInvitedAt(database, participantIds, invitedAt) {
+  await database.query('UPDATE participant SET invited_at = $2 WHERE id = ANY($1)', [
+    participantIds,
+    invitedAt,
+  ]);
 }
 
 /** Marks as invited, and returns, the participants who are due their first invitation. */

@@ -1,3 +1,6 @@
+import { createAdminImportRoutes } from './admin/imports.js';
+import { createAdminParticipantRoutes } from './admin/participants.js';
+import { createAdminReportRoutes } from './admin/reports.js';
 import { createAuthRoutes } from './auth.js';
 import { createCourseRoutes } from './courses.js';
 import { createDocumentRoutes } from './documents.js';
@@ -5,6 +8,7 @@ import { createEnrolmentRoutes } from './enrolments.js';
 import { createEvaluationRoutes } from './evaluations.js';
 import { createMessageRoutes } from './messages.js';
 import { createNotificationPrefsRoutes } from './notificationPrefs.js';
+import { createOpenApiRoute } from './openApi.js';
 import { createPasswordResetRoutes } from './passwordReset.js';
 import { createProfileRoutes } from './profile.js';
 import { createStatusRoutes } from './status.js';
@@ -19,6 +23,9 @@ const ROUTE_FACTORIES = [
   createNotificationPrefsRoutes,
   createCourseRoutes,
   createWishlistRoutes,
+  createAdminImportRoutes,
+  createAdminParticipantRoutes,
+  createAdminReportRoutes,
   createAuthRoutes,
   createPasswordResetRoutes,
   createStatusRoutes,
@@ -30,10 +37,12 @@ const ROUTE_FACTORIES = [
  * - `method`, `path`, `summary`.
  * - `access`: a key of AUTHENTICATORS in middleware/authenticate.js.
  * - `params`, `query`, `body`: zod schemas, each optional.
+ * - `documentedBody`: the full schema, where `handle` applies its parts itself to report errors by row.
  * - `middleware`, `bodyType`: replace the JSON body parser and name the media type that they read.
  * - `responses`: per success status, a zod schema, a media type, or null for no body.
  * - `handle({ auth, params, query, body, request }, response)`.
  */
 export function listRoutes(dependencies) {
-  return ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(dependencies));
+  const routes = ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(dependencies));
+  return [...routes, createOpenApiRoute(routes, dependencies.config)];
 }

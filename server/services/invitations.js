@@ -1,5 +1,6 @@
+import { createValidationError } from '../errors.js';
 import { enqueueJobs } from '../queries/jobs.js';
-import { claimDueInvitations } from '../queries/participants.js';
+import { claimDueInvitations, setInvitedAt } from '../queries/participants.js';
 
 // One import can enqueue thousands of invitations, so every other job runs before them.
 const BULK_INVITATION_PRIORITY = 10;
@@ -10,4 +11,23 @@ export async function enqueueDueInvitations(transaction) {
   const payloads = invitees.map(({ id }) => ({ participantId: id }));
   await enqueueJobs(transaction, 'sendInvitation', payloads, { priority: BULK_INVITATION_PRIORITY });
   return invitees;
+}
+
+/** Enqueues an invitation for each of `accounts`, whether or not they have had one. */
+export function inviteParticipants(database, accounts) {
+  const revokedAccount = accounts.find((account) => account.accessStatus === 'revoked');
+  if (revokedAccount) {
+    throw createValidationError([
+      { field: '', message: `${revokedAccount.email} is revoked. Reinstate the participant first.` },
+    ]);
+  }
+  const participantIds = accounts.map((account) => account.id);
+  return database.runTransaction(async (transaction) => {
+    await setInvitedAt(transaction, participantIds, new Date());
+    await enqueueJobs(
+      transaction,
+      'sendInvitation',
+      participantIds.map((participantId) => ({ participantId })),
+    );
+  });
 }

@@ -9,6 +9,10 @@ import { hashToken } from './tokens.js';
 const ADDRESS_REQUEST_LIMIT = { name: 'reset_address', maxCount: 5, windowSeconds: 3600 };
 const NETWORK_REQUEST_LIMIT = { name: 'reset_network', maxCount: 500, windowSeconds: 3600 };
 
+export function clearResetRequestCount(database, email) {
+  return createRateLimit(database, ADDRESS_REQUEST_LIMIT).clearEvents(email);
+}
+
 export function createPasswordResetService({ database }) {
   const addressLimit = createRateLimit(database, ADDRESS_REQUEST_LIMIT);
   const networkLimit = createRateLimit(database, NETWORK_REQUEST_LIMIT);

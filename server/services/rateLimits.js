@@ -17,6 +17,7 @@ export function createRateLimit(database, { name, maxCount, windowSeconds }) {
     storeType: 'pool',
     tableName: 'rate_limit',
     tableCreated: true,
+    clearExpiredByTimeout: false,
     keyPrefix: name,
     points: maxCount,
     duration: windowSeconds,
@@ -31,6 +32,7 @@ export function createRateLimit(database, { name, maxCount, windowSeconds }) {
         throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(state.msBeforeNext / 1000) });
       }
     },
+    clearEvents: (key) => limiter.delete(hashKey(key)),
     /** Counts one event for `key` and returns whether it is within the limit. */
     async recordEvent(key) {
       return (await limiter.penalty(hashKey(key))).consumedPoints <= maxCount;

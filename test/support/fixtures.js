@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import { importRecords } from '../../server/import/importRecords.js';
 import { readFileSources } from '../../server/import/sources/fileSources.js';
 import { createJsonSources } from '../../server/import/sources/jsonSources.js';
+import { createApiKey } from '../../server/services/apiKeys.js';
 import { hashPassword } from '../../server/services/passwordHashing.js';
 import { buildInterval } from './instants.js';
 import { createTemporaryDirectory } from './temporaryFiles.js';
@@ -93,6 +94,11 @@ export function createFixtures(dependencies, url) {
     return enrolment;
   }
 
+  /** Creates an API key and returns an agent that sends it. */
+  async function createAdminApi() {
+    return supertest.agent(url).auth(await createApiKey(database, generateId()), { type: 'bearer' });
+  }
+
   async function expireAccessTokens() {
     await database.query('UPDATE auth_token SET access_expires_at = now()');
   }
@@ -108,6 +114,7 @@ export function createFixtures(dependencies, url) {
     insertRun,
     enrolParticipant,
     insertEnrolment,
+    createAdminApi,
     expireAccessTokens,
   };
 }

@@ -44,8 +44,18 @@ export async function startTestServer({ pushSender, settings } = {}) {
       async () => !(await database.queryRow('SELECT FROM graphile_worker.jobs WHERE run_at <= now()')),
     );
 
+  /** Resolves with every row of every table, the job queue's included, as text. */
+  async function dumpDatabase() {
+    const tables = await database.queryRows(
+      "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname IN ('public', 'graphile_worker')",
+    );
+    const statement = tables.map(({ name }) => `SELECT stored::text FROM ${name} stored`).join(' UNION ALL ');
+    return JSON.stringify(await database.queryRows(statement));
+  }
+
   return {
     url,
+    dumpDatabase,
     api: supertest(url),
     database,
     dependencies,

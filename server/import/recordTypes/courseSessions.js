@@ -1,3 +1,4 @@
+import { listOpenCourseSessionKeys } from '../../queries/snapshots.js';
 import { END_INSTANT, IDENTIFIER, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType, DELETED_COLUMN, validateInterval } from './defineRecordType.js';
 import { runs } from './runs.js';
@@ -13,5 +14,6 @@ export const courseSessions = defineRecordType({
     room: { type: SHORT_TEXT, isOptional: true },
     deleted: DELETED_COLUMN,
   },
+  snapshot: { listStoredKeys: listOpenCourseSessionKeys, removal: { action: 'delete' } },
   validateRecord: ({ record }) => validateInterval(record, 'startsAt', 'endsAt'),
 });

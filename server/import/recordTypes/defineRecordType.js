@@ -14,6 +14,9 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  *   - `field`: the stored field, when its name differs. `isStored: false` for none.
  * - `keyColumns`: the columns that identify a row; `['id']` by default.
  * - `derivedFields`: stored fields that have no column.
+ * - `participantColumn`: the column that names the row's participant; `participantId` by default.
+ * - `snapshot`: `listStoredKeys` gives the records that a snapshot must list, `removal` the change for an
+ *   absent one.
  *
  * Optional hooks, in the order they run. A `change` is `{ action, record, stored, source, rowIndex }`.
  *
@@ -31,6 +34,7 @@ export function defineRecordType({ columns, keyColumns = ['id'], derivedFields =
   }));
   const listFields = (predicate) => columnList.filter(predicate).map((column) => column.field);
   return {
+    participantColumn: 'participantId',
     ...description,
     columns: columnList,
     keyColumns,

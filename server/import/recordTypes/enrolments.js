@@ -1,4 +1,5 @@
 import { ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
+import { listOpenEnrolmentKeys } from '../../queries/snapshots.js';
 import { createEnumerationType, IDENTIFIER, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
 import { participants } from './participants.js';
@@ -14,6 +15,10 @@ export const enrolments = defineRecordType({
     status: { type: createEnumerationType(ENROLMENT_STATUSES, { canceled: 'cancelled' }) },
     completedAt: { type: START_INSTANT, isOptional: true },
     deleted: DELETED_COLUMN,
+  },
+  snapshot: {
+    listStoredKeys: listOpenEnrolmentKeys,
+    removal: { action: 'update', record: { status: 'cancelled' } },
   },
   completeRecord({ record, references }) {
     if (references.runId.cancelled) record.status = 'cancelled';

@@ -1,4 +1,4 @@
-import { clearInvitedAt, listEmailOwners, replaceCredentials } from '../../queries/participants.js';
+import { listEmailOwners, replaceCredentials, setInvitedAt } from '../../queries/participants.js';
 import { createEnumerationType, EMAIL, IDENTIFIER, SHORT_TEXT } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
 
@@ -35,6 +35,7 @@ async function rejectSharedEmails(changes, { transaction }, plan) {
 export const participants = defineRecordType({
   name: 'participants',
   table: 'participant',
+  participantColumn: 'id',
   columns: {
     id: { type: IDENTIFIER },
     email: { type: EMAIL },
@@ -56,6 +57,6 @@ export const participants = defineRecordType({
       .filter((change) => change.stored && hasNewEmail(change))
       .map(({ stored }) => stored.id);
     await replaceCredentials(transaction, participantIds, null);
-    await clearInvitedAt(transaction, participantIds);
+    await setInvitedAt(transaction, participantIds, null);
   },
 });

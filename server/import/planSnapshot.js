@@ -1,0 +1,22 @@
+import { ImportRejectedError } from './importErrors.js';
+
+const MAX_ABSENT_COUNT = 10;
+const MAX_ABSENT_FRACTION = 0.1;
+
+/** Adds to `plan` the removal of the stored records that the rows of `recordType` do not list. */
+export async function planSnapshot({ name, snapshot }, plan, { transaction, options }) {
+  const storedKeys = await snapshot.listStoredKeys(transaction);
+  const absentKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
+
+  if (
+    !options.force &&
+    absentKeys.length > Math.max(MAX_ABSENT_COUNT, storedKeys.length * MAX_ABSENT_FRACTION)
+  ) {
+    const message =
+      `lacks ${absentKeys.length} of the ${storedKeys.length} stored ${name} of runs that have not ended, ` +
+      'so the export may be truncated. Pass --force if it is complete';
+    throw new ImportRejectedError([...plan.errors, { file: name, message }]);
+  }
+
+  for (const { recordId } of absentKeys) plan.changes.push({ ...snapshot.removal, stored: { id: recordId } });
+}

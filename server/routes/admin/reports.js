@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { IDENTIFIER } from '../../import/cells/columnTypes.js';
+import { EXPORT_NAMES } from '../../queries/exports.js';
+import { buildRunReport, writeExport } from '../../services/reports.js';
+import { instantSchema } from '../schemas.js';
+
+const questionResultSchema = z.object({
+  id: z.string(),
+  type: z.string(),
+  label: z.string(),
+  counts: z.array(z.object({ answer: z.union([z.int(), z.string()]), count: z.int() })).optional(),
+  average: z.number().optional(),
+  answers: z.array(z.string()).optional(),
+});
+
+const runReportSchema = z.object({
+  runId: z.string(),
+  course: z.string(),
+  runDate: z.iso.date(),
+  instructor: z.string().nullable(),
+  evaluations: z.array(
+    z.object({
+      id: z.string(),
+      responseCount: z.int(),
+      eligibleCount: z.int(),
+      responseRate: z.number(),
+      questions: z.array(questionResultSchema),
+    }),
+  ),
+  messages: z.array(
+    z.object({
+      id: z.string().nullable(),
+      title: z.string(),
+      sentAt: instantSchema,
+      recipientCount: z.int(),
+      readCount: z.int(),
+    }),
+  ),
+});
+
+export function createAdminReportRoutes({ database }) {
+  return [
+    {
+      method: 'get',
+      path: '/admin/exports/:name',
+      summary: 'Download an export as CSV',
+      access: 'apiKey',
+      params: z.object({ name: z.enum(EXPORT_NAMES) }),
+      query: z.object({ runId: IDENTIFIER.schema.optional() }),
+      responses: { 200: 'text/csv' },
+      async handle({ params, query }, response) {
+        const selection = { exportName: params.name, runId: query.runId };
+        await writeExport(database, selection, () => response.attachment(`${params.name}.csv`));
+      },
+    },
+    {
+      method: 'get',
+      path: '/admin/runs/:id/report',
+      summary: "Get a run's evaluation results and message read counts",
+      access: 'apiKey',
+      params: z.object({ id: IDENTIFIER.schema }),
+      responses: { 200: runReportSchema },
+      async handle({ params }, response) {
+        response.json(await buildRunReport(database, params.id));
+      },
+    },
+  ];
+}

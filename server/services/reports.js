@@ -1,0 +1,56 @@
+import { pipeline } from 'node:stream/promises';
+import { stringify } from 'csv-stringify';
+import { RATING_VALUES } from '../../utils/domain/evaluations.js';
+import { requireRecord } from '../errors.js';
+import { readExportRows } from '../queries/exports.js';
+import { findRunByExternalId, listEvaluationResults, listMessageReadCounts } from '../queries/reports.js';
+
+const CSV_OPTIONS = {
+  // Excel reads a file as UTF-8 only when it starts with a byte order mark.
+  bom: true,
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // A spreadsheet may also split at these characters.
+  quoted_match: /[;\t\r\n]/,
+  cast: { boolean: String, date: (date) => date.toISOString() },
+};
+
+async function requireRun(database, externalRunId) {
+  return requireRecord(
+    await findRunByExternalId(database, externalRunId),
+    `No run has the id ${externalRunId}.`,
+  );
+}
+
+/** Streams `exportName` as CSV to the stream that `openOutput` returns. `runId` is the provider's, or undefined. */
+export async function writeExport(database, { exportName, runId }, openOutput) {
+  const run = runId === undefined ? undefined : await requireRun(database, runId);
+  await database.runTransaction((transaction) =>
+    pipeline(readExportRows(transaction, exportName, run?.id), stringify(CSV_OPTIONS), openOutput()),
+  );
+}
+
+function summariseQuestion({ answers, options, ...question }) {
+  if (question.type === 'text') return { ...question, answers };
+  const isRating = question.type === 'rating';
+  const counts = (isRating ? RATING_VALUES : options).map((answer) => ({
+    answer,
+    count: answers.filter((givenAnswer) => givenAnswer === answer).length,
+  }));
+  const hasAverage = isRating && answers.length > 0;
+  return {
+    ...question,
+    counts,
+    average: hasAverage ? answers.reduce((sum, rating) => sum + rating) / answers.length : undefined,
+  };
+}
+
+export async function buildRunReport(database, externalRunId) {
+  const { id, ...run } = await requireRun(database, externalRunId);
+  const evaluations = (await listEvaluationResults(database, id)).map(({ questions, ...evaluation }) => ({
+    ...evaluation,
+    responseRate: evaluation.responseCount / Math.max(evaluation.eligibleCount, 1),
+    questions: questions.map(summariseQuestion),
+  }));
+  return { runId: externalRunId, ...run, evaluations, messages: await listMessageReadCounts(database, id) };
+}

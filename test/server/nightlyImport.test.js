@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { listItems } from '../support/assertions.js';
+import { TEST_PASSWORD } from '../support/fixtures.js';
+import { buildInterval } from '../support/instants.js';
+import { PROJECT_DIRECTORY } from '../support/processes.js';
+import { extractPasswordToken, startTestServer } from '../support/startTestServer.js';
+import { createTemporaryDirectory } from '../support/temporaryFiles.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const MAPPING = {
+  participants: {
+    file: 'Customers',
+    columns: { id: 'Customer no', email: 'Mail', fullName: ['First name', 'Last name'] },
+  },
+  runs: {
+    file: 'Events',
+    columns: {
+      id: 'Event',
+      courseId: 'Product',
+      venueId: 'Site',
+      startsAt: ['Day', 'From'],
+      endsAt: ['Day', 'To'],
+      cancelled: 'State',
+    },
+    values: { cancelled: { Open: false, 'Called off': true } },
+  },
+  enrolments: {
+    file: 'Bookings',
+    columns: { participantId: 'Customer no', runId: 'Event' },
+    values: { status: { Booked: 'confirmed' } },
+  },
+};
+
+const customerNumbers = Array.from({ length: 20 }, (_, index) => index + 1);
+const getEmail = (customerNumber) => `customer${customerNumber}@example.com`;
+
+function importNight({ eventsByCustomer, juneState = 'Open', extraCustomers = [] }) {
+  const directory = createTemporaryDirectory({
+    'mapping.json': JSON.stringify(MAPPING),
+    'Customers.csv': [
+      'Customer no;First name;Last name;Mail',
+      ...extraCustomers,
+      ...customerNumbers.map((number) => `${number};Kim;Lee;${getEmail(number)}`),
+    ].join('\r\n'),
+    'Events.csv': [
+      'Event;Product;Site;Day;From;To;State',
+      'April;C;V;20.04.2091;9:00;15:00;Open',
+      'May;C;V;18.05.2091;9:00;15:00;Open',
+      `June;C;V;15.06.2091;9:00;15:00;${juneState}`,
+    ].join('\r\n'),
+    'Bookings 2091-01-01.csv': [
+      'Customer no;Event;Status',
+      ...Object.entries(eventsByCustomer).map((cells) => `${cells.join(';')};Booked`),
+    ].join('\r\n'),
+  });
+  return server.runAdmin(
+    'import',
+    directory,
+    '--mapping',
+    path.join(directory, 'mapping.json'),
+    '--snapshot',
+    '--skip-invalid',
+  );
+}
+
+async function acceptInvitation(customerNumber) {
+  const email = getEmail(customerNumber);
+  const token = extractPasswordToken((await server.listEmails(email))[0]);
+  await server.api.post('/auth/reset').send({ token, password: TEST_PASSWORD }).expect(204);
+  return server.signIn({ email });
+}
+
+async function describeView(participant) {
+  const enrolments = await listItems(participant, '/me/enrolments');
+  return [
+    ...enrolments.map(({ run, status }) => `${run.startsAt.slice(0, 10)} ${status}`),
+    ...(await listItems(participant, '/messages', 'title')),
+  ];
+}
+
+test("participants follow a provider's nightly exports with one notice each", async () => {
+  await server.importRows({
+    courses: [{ id: 'C', title: 'Welding', category: 'Trades', city: 'York' }],
+    venues: [{ id: 'V', name: 'Mill', address: 'York' }],
+  });
+  const eventsByCustomer = {
+    ...Object.fromEntries(customerNumbers.map((number) => [number, 'April'])),
+    3: 'June',
+  };
+  assert.equal((await importNight({ eventsByCustomer })).exitCode, 0);
+  const participants = [];
+  for (const customerNumber of [1, 2, 3, 4, 20]) participants.push(await acceptInvitation(customerNumber));
+
+  // Customer 1 moves, 2 is deleted, 3's run is cancelled, and 21 is a colleague with the address of 4.
+  const secondNight = {
+    eventsByCustomer: { ...eventsByCustomer, 1: 'May', 21: 'April' },
+    juneState: 'Called off',
+    extraCustomers: [`21;Col;League;${getEmail(4)}`],
+  };
+  delete secondNight.eventsByCustomer[2];
+  const { exitCode, stderr } = await importNight(secondNight);
+  assert.equal(exitCode, 2);
+  assert.match(stderr, /Customers.csv, row 2, column Mail: .* already the address of participant 4/);
+  assert.match(stderr, /row 21, column Customer no: "21" refers to a row of participants that was skipped/);
+
+  const truncatedNight = await importNight({ ...secondNight, eventsByCustomer: { 1: 'May' } });
+  assert.equal(truncatedNight.exitCode, 1);
+  assert.match(truncatedNight.stderr, /lacks 17 of the 18 stored enrolments .* --force/);
+  await importNight(secondNight);
+
+  assert.deepEqual(await Promise.all(participants.map(describeView)), [
+    ['2091-04-20 cancelled', '2091-05-18 confirmed', 'Booking moved'],
+    ['2091-04-20 cancelled', 'Booking cancelled'],
+    ['2091-06-15 cancelled', 'Booking cancelled'],
+    ['2091-04-20 confirmed'],
+    ['2091-04-20 confirmed'],
+  ]);
+  await server.waitForJobs();
+  assert.equal(server.mailbox.emails.filter((email) => email.subject.startsWith('Booking')).length, 3);
+});
+
+test('a snapshot deletes absent sessions, and spares skipped rows and runs that have ended', async () => {
+  const { participant, run } = await server.insertEnrolment({
+    sessions: [buildInterval(72, 73), buildInterval(74, 75)],
+  });
+  await server.insertEnrolment({ participant, status: 'completed', ...buildInterval(-100) });
+  const rows = {
+    sessions: [run.sessions[0]],
+    enrolments: [{ participantId: participant.id, runId: run.id, status: 'unknown' }],
+  };
+  const report = await server.importRows(rows, { snapshot: true, skipInvalid: true, force: true });
+  assert.equal(report.sessions.deletedCount, 1);
+  assert.deepEqual(await listItems(participant, '/me/enrolments', 'status'), ['completed', 'confirmed']);
+});
+
+test('the example files import, and importing them again changes nothing', async () => {
+  const exampleDirectory = path.join(PROJECT_DIRECTORY, 'docs/examples');
+  assert.match((await server.runAdmin('import', exampleDirectory)).stdout, /Invitation e-mails: 2/);
+  const lines = (await server.runAdmin('import', exampleDirectory)).stdout.trim().split('\n');
+  assert.deepEqual(
+    lines.map((line) => /: 0 created, 0 updated/.test(line)),
+    Array(10).fill(true),
+  );
+});
