@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BRAND } from '@/brand';
 import { useTheme } from '@/hooks/useTheme';
+import CertificatesScreen from './certificates';
 import CourseScreen from './course';
+import DocumentsScreen from './documents';
+import EvaluationScreen from './evaluation';
 import ForgotPasswordScreen from './forgot-password';
 import HelpScreen from './help';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
@@ -17,6 +20,9 @@ const PUBLIC_SCREENS = { Help: HelpScreen };
 const SIGNED_OUT_SCREENS = { SignIn: SignInScreen, ForgotPassword: ForgotPasswordScreen, ...PUBLIC_SCREENS };
 const SIGNED_IN_SCREENS = {
   Tabs: TabNavigator,
+  Evaluation: EvaluationScreen,
+  Certificates: CertificatesScreen,
+  Documents: DocumentsScreen,
   Course: CourseScreen,
   ...PUBLIC_SCREENS,
 };

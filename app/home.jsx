@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from '@/components/EmptyState';
 import EnrolmentCard from '@/components/enrolments/EnrolmentCard';
 import NextSessionCard from '@/components/enrolments/NextSessionCard';
+import EvaluationPrompts from '@/components/evaluations/EvaluationPrompts';
 import QueryList from '@/components/QueryList';
 import Screen from '@/components/Screen';
 import SegmentedControl from '@/components/SegmentedControl';
@@ -28,6 +29,7 @@ export default function HomeScreen({ navigation }) {
           <View style={styles.listHeader}>
             <SegmentedControl label="My courses" options={SEGMENTS} value={segment} onChange={setSegment} />
             {isUpcoming && next && <NextSessionCard {...next} onOpen={openCourse} />}
+            <EvaluationPrompts />
           </View>
         }
         emptyState={

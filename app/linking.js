@@ -18,6 +18,9 @@ export const SIGNED_IN_LINKING = {
     screens: {
       Tabs: { screens: { Courses: '', Profile: 'profile' } },
       Course: 'courses/:runId',
+      Evaluation: 'evaluations/:evaluationId',
+      Certificates: 'certificates',
+      Documents: 'courses/:runId/documents',
       ...PUBLIC_PATHS,
     },
   },

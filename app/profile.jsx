@@ -1,4 +1,5 @@
 import ListRow from '@/components/ListRow';
+import DownloadsRow from '@/components/profile/DownloadsRow';
 import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import ScrollContent from '@/components/ScrollContent';
@@ -25,6 +26,14 @@ export default function ProfileScreen({ navigation }) {
             <ListRow icon="person-outline" title={participant.fullName} details={[participant.email]} />
           </RowGroup>
         )}
+        <RowGroup>
+          <ListRow
+            icon="ribbon-outline"
+            title="Certificates"
+            onPress={() => navigation.navigate('Certificates')}
+          />
+          <DownloadsRow />
+        </RowGroup>
         <Section title="Appearance">
           <SegmentedControl
             role="radio"

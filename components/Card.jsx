@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import Touchable from './Touchable';
 
@@ -18,6 +18,7 @@ export default function Card({ edgeColor, cornerControl, style, ...containerProp
         styles.card,
         { backgroundColor: colors.card, borderColor: colors.border },
         edgeColor && { borderLeftWidth: EDGE_WIDTH, borderLeftColor: colors[edgeColor] },
+        cornerControl && styles.cardWithControl,
         style,
       ]}
       {...containerProps}
@@ -40,5 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: '0 1px 3px rgba(16, 24, 40, 0.05)',
   },
+  cardWithControl: { paddingRight: MIN_TOUCH_SIZE + SPACING.sm },
   cornerControl: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

@@ -9,6 +9,8 @@ const isList = (data) => Array.isArray(data.items);
 /** The server data that is available offline. `isValid` checks a stored copy. */
 const RESOURCES = {
   enrolments: { path: '/me/enrolments', isValid: isList },
+  documents: { path: '/documents', isValid: isList },
+  evaluations: { path: '/evaluations', isValid: isList },
   participant: { path: '/me', isValid: (data) => typeof data.fullName === 'string' },
 };
 
@@ -79,6 +81,7 @@ export function createResourceCache({ api, storage, toasts, signal }) {
     storeChangedResources,
     restoreState: () => Promise.all(RESOURCE_NAMES.map(restoreResource)),
     fetchResource: (name) => queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 }),
+    ensureResource: (name) => queryClient.ensureQueryData(getQueryOptions(name)),
     discardResources: () => queryClient.clear(),
 
     /** Applies a change that the server has confirmed. `update` is the new data or a function of the old. */

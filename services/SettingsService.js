@@ -1,5 +1,6 @@
 import { ignoreError } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
+import { hasEqualJson } from '@/utils/hasEqualJson';
 
 const DEFAULT_SETTINGS = { themePreference: 'system', hasAnsweredReminderOffer: false, provider: null };
 
@@ -18,7 +19,7 @@ export function createSettingsService({ deviceStorage, http, signal }) {
 
   async function refreshProvider() {
     const provider = await http.sendRequest('/provider', { signal });
-    if (JSON.stringify(provider) === JSON.stringify(store.getState().provider)) return;
+    if (hasEqualJson(provider, store.getState().provider)) return;
     await updateSettings({ provider }).catch(ignoreError);
   }
 

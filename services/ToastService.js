@@ -1,17 +1,21 @@
 import { createEmitter } from '@/utils/createEmitter';
 import { CancelledError, describeError, isRejection } from '@/utils/errors';
 
-export function createToastService() {
+export function createToastService(system) {
   const { subscribe, emit } = createEmitter();
   return {
     subscribe,
     /** Shows `{ message, tone, action }`: `tone` is a colour name, `action` is `{ label, onPress }`. */
     showToast: emit,
     /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
-    showError(error, onRetry) {
+    showError(error, onRetry, fallbackMessage) {
       if (error instanceof CancelledError) return;
       const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
-      emit({ message: describeError(error), tone: 'error', action });
+      emit({ message: describeError(error, fallbackMessage), tone: 'error', action });
+    },
+    showPermissionDenial(permissionName) {
+      const action = { label: 'Open settings', onPress: system.openSettings };
+      emit({ message: `${permissionName} access is off.`, tone: 'warning', action });
     },
   };
 }

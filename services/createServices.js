@@ -16,7 +16,7 @@ export function createServices({ apiUrl, device, signal = new AbortController().
     deviceStorage: createStorage(device.keyValueStore, 'device'),
     accountStorage: createStorage(device.keyValueStore, 'account'),
     tokenStore: createTokenStore(device.secureStore),
-    toasts: createToastService(),
+    toasts: createToastService(device.system),
   };
   services.connectivity = createConnectivityService(services);
   services.settings = createSettingsService(services);

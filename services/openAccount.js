@@ -1,5 +1,9 @@
 import { createApiClient } from './ApiClient';
+import { createCalendarService } from './CalendarService';
 import { createClockService } from './ClockService';
+import { createDocumentService } from './DocumentService';
+import { createEvaluationService } from './EvaluationService';
+import { ACCOUNT_DIRECTORY } from './FileCache';
 import { createResourceCache } from './ResourceCache';
 import { restrictStorage } from './Storage';
 import { createSyncService } from './SyncService';
@@ -13,6 +17,9 @@ const ACCOUNT_SERVICE_FACTORIES = {
   cache: createResourceCache,
   sync: createSyncService,
   clock: createClockService,
+  calendar: createCalendarService,
+  documents: createDocumentService,
+  evaluations: createEvaluationService,
 };
 
 /**
@@ -41,6 +48,6 @@ export async function openAccount(services, { tokens, participant, onAccessLost 
 }
 
 /** Deletes everything that the services of an account have put on the device, except calendar events. */
-export async function clearAccountData({ accountStorage }) {
-  await accountStorage.removeAllValues();
+export async function clearAccountData({ accountStorage, device }) {
+  await Promise.all([accountStorage.removeAllValues(), device.files.deleteDirectory([ACCOUNT_DIRECTORY])]);
 }

@@ -56,3 +56,10 @@ export function formatOfflineStatus(updatedAtMs, nowMs) {
     countDaysUntil(updatedAtMs, nowMs) < 0 ? `, ${formatDay(updatedAtMs, nowMs, { isShort: true })}` : '';
   return `Offline – last updated ${formatClock(getWallClock(updatedAtMs))}${daySuffix}`;
 }
+
+/** Formats `instant` as "12 March", with its time unless that is the end of the day in `timeZone`. */
+export function formatDeadline(instant, nowMs, timeZone) {
+  const { end, lastMinute, endsWithDay } = getLocalInterval({ startsAt: instant, endsAt: instant }, timeZone);
+  const day = formatDate(lastMinute, { omittedYear: getYear(nowMs) });
+  return endsWithDay ? day : `${day}, ${formatClock(end)}${formatZoneSuffix(instant, timeZone)}`;
+}

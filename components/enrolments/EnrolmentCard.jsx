@@ -4,6 +4,7 @@ import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import Card from '@/components/Card';
 import DetailLine from '@/components/DetailLine';
+import CertificateButton from '@/components/documents/CertificateButton';
 import { ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
 import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
@@ -11,7 +12,7 @@ import { formatIntervalDays } from '@/utils/scheduleText';
 import DateTile from './DateTile';
 
 function EnrolmentCard({ enrolment, onOpen }) {
-  const { run, status } = enrolment;
+  const { run, status, certificateId } = enrolment;
   const dateRange = formatIntervalDays(run, run.venue.timeZone, useToday());
   const badge = ENROLMENT_BADGES[status];
   const isCancelled = status === 'cancelled';
@@ -20,6 +21,9 @@ function EnrolmentCard({ enrolment, onOpen }) {
     <Card
       aria-label={`${run.course.title}, ${dateRange}, ${run.venue.name}, ${badge.label}`}
       onPress={() => onOpen(run.id)}
+      cornerControl={
+        certificateId && <CertificateButton certificateId={certificateId} courseTitle={run.course.title} />
+      }
       style={[styles.card, isCancelled && styles.cancelledCard]}
     >
       <DateTile

@@ -1,9 +1,14 @@
 import { importRecords } from '../../server/import/importRecords.js';
+import { evaluations } from '../../server/import/recordTypes/evaluations.js';
 import { createJsonSources } from '../../server/import/sources/jsonSources.js';
+import { insertEvaluationResponse } from '../../server/queries/evaluations.js';
+import { listReferences } from '../../server/queries/importRecords.js';
 import { findAccountByEmail, replaceCredentials } from '../../server/queries/participants.js';
 import { hashPassword } from '../../server/services/passwordHashing.js';
 import { TEST_ACCOUNTS } from '../testAccounts.js';
 import { buildSampleCourses, SAMPLE_VENUES } from './catalogue.js';
+import { buildSampleDocuments } from './documents.js';
+import { buildSampleEvaluations, SAMPLE_QUESTIONS, SAMPLE_RESPONSE } from './evaluations.js';
 import { buildSampleSchedule } from './schedule.js';
 
 const PARTICIPANTS = [
@@ -23,6 +28,24 @@ export async function loadSampleData(dependencies) {
     await replaceCredentials(database, [account.id], await hashPassword(password));
   }
 
-  const records = { venues: SAMPLE_VENUES, courses: buildSampleCourses(), ...buildSampleSchedule('active') };
-  await importRecords(dependencies, createJsonSources(records));
+  const [participant] = PARTICIPANTS;
+  const { documents, openFile } = await buildSampleDocuments(participant);
+  const records = {
+    venues: SAMPLE_VENUES,
+    courses: buildSampleCourses(),
+    ...buildSampleSchedule(participant.id),
+    documents,
+    questions: SAMPLE_QUESTIONS,
+    evaluations: buildSampleEvaluations(),
+  };
+  await importRecords(dependencies, createJsonSources(records, { openFile }), { notify: false });
+
+  // An import cannot write for a participant, and this evaluation has closed.
+  const [evaluation] = await listReferences(database, evaluations, [SAMPLE_RESPONSE.evaluationId]);
+  const { id: participantId } = await findAccountByEmail(database, participant.email);
+  await insertEvaluationResponse(database, {
+    ...SAMPLE_RESPONSE,
+    participantId,
+    evaluationId: evaluation.id,
+  });
 }

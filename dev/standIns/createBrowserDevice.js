@@ -2,6 +2,8 @@ import { Lifecycle } from '@/services/device/Lifecycle';
 import { createNetwork } from '@/services/device/Network';
 import { createSystem } from '@/services/device/System';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createCalendarStandIn } from './calendar';
+import { createFilesStandIn } from './files';
 import HtmlFrame from './HtmlFrame';
 import { createNetworkStandIn } from './network';
 import { createSecureStoreStandIn } from './secureStore';
@@ -17,11 +19,14 @@ function createSystemStandIn(phone) {
 
 /** Combines the real adapters that work in a browser with stand-ins for the others. */
 export function createBrowserDevice(phone) {
+  const network = createNetworkStandIn(phone, createNetwork());
   return {
     HtmlView: HtmlFrame,
+    calendar: createCalendarStandIn(phone),
+    files: createFilesStandIn(network),
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
-    network: createNetworkStandIn(phone, createNetwork()),
+    network,
     secureStore: createSecureStoreStandIn(phone),
     system: createSystemStandIn(phone),
   };

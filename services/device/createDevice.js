@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Calendar } from './Calendar';
+import { Files } from './Files';
 import HtmlView from './HtmlView';
 import { Lifecycle } from './Lifecycle';
 import { createNetwork } from './Network';
@@ -8,6 +10,8 @@ import { createSystem } from './System';
 export function createDevice() {
   return {
     HtmlView,
+    calendar: Calendar,
+    files: Files,
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network: createNetwork(),

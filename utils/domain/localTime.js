@@ -40,5 +40,5 @@ export function getLocalInterval({ startsAt, endsAt }, timeZone) {
   const end = getWallClock(endsAt, timeZone);
   const lastMinute = getWallClock(Date.parse(endsAt) - 1, timeZone);
   const endsWithDay = [0, DAY_MS - MINUTE_MS].includes(end.getTime() % DAY_MS);
-  return { start, end, lastMinute, isAllDay: start.getTime() % DAY_MS === 0 && endsWithDay };
+  return { start, end, lastMinute, endsWithDay, isAllDay: start.getTime() % DAY_MS === 0 && endsWithDay };
 }

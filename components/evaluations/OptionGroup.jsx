@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import RadioOption from '@/components/RadioOption';
+import Touchable from '@/components/Touchable';
+import { MIN_CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { RATING_VALUES } from '@/utils/domain/evaluations';
+
+function RatingOption({ label, isChecked, ...touchableProps }) {
+  const { colors } = useTheme();
+  const backgroundColor = isChecked ? colors.primary : colors.tint;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChecked}
+      style={[styles.rating, { backgroundColor }]}
+      {...touchableProps}
+    >
+      <AppText variant="heading" color={isChecked ? 'onPrimary' : 'primary'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The options of a rating or choice `question`. Pressing the answer of an optional question clears it. */
+export default function OptionGroup({ question, label, answer, isReadOnly, onChange }) {
+  const isRating = question.type === 'rating';
+  const Option = isRating ? RatingOption : RadioOption;
+  return (
+    <View role="radiogroup" aria-label={label} style={isRating && styles.ratingRow}>
+      {(isRating ? RATING_VALUES : question.options).map((value) => (
+        <Option
+          key={value}
+          label={value}
+          isChecked={value === answer}
+          disabled={isReadOnly}
+          onPress={() => onChange(value === answer && !question.required ? undefined : value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ratingRow: { flexDirection: 'row', gap: SPACING.sm },
+  rating: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_CONTROL_HEIGHT,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,62 @@
+import { buffer as readAllBytes } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { BRAND } from '../../brand.js';
+import { formatRelativeDate } from './relativeDates.js';
+
+const MATERIALS = [
+  {
+    runId: 'first-aid',
+    name: 'Course handbook',
+    text: 'Check for danger, check for a response, call for help.',
+  },
+  { runId: 'fire-safety', name: 'Course handbook', text: 'A fire needs heat, fuel and oxygen. Remove one.' },
+  { runId: 'fire-safety', name: 'Day 1: Q&A', text: 'Never use water on burning oil.' },
+  {
+    runId: 'fire-safety',
+    name: 'Inspection checklist',
+    extension: 'csv',
+    text: 'Item,Interval\nAlarm,Weekly\n',
+  },
+];
+
+const CERTIFICATES = [
+  { runId: 'fire-safety', name: 'Fire marshal certificate', publishedDay: -3, expiryDay: 1092 },
+  { runId: 'heights', name: 'Harness user card', publishedDay: -334, expiryDay: 30 },
+  { runId: 'manual-handling', name: 'Certificate of attendance', publishedDay: -799, expiryDay: -70 },
+];
+
+function renderPdf(title, text) {
+  const pdf = new PDFDocument({ size: 'A4' });
+  pdf.fillColor(BRAND.light.primary).fontSize(28).text(title).moveDown();
+  pdf.fillColor('black').fontSize(14).text(text).end();
+  return readAllBytes(pdf);
+}
+
+/** Returns the `documents` rows for `participant`, and the `openFile` function that supplies their content. */
+export async function buildSampleDocuments(participant) {
+  const certificates = CERTIFICATES.map(({ publishedDay, expiryDay, ...fields }) => ({
+    ...fields,
+    kind: 'certificate',
+    participantId: participant.id,
+    publishedAt: formatRelativeDate(publishedDay),
+    expiresAt: formatRelativeDate(expiryDay),
+    text: `Awarded to ${participant.fullName} by Northgate Training.`,
+  }));
+
+  const documents = [];
+  const filesByName = new Map();
+  for (const [index, { text, extension = 'pdf', ...fields }] of [...MATERIALS, ...certificates].entries()) {
+    const bytes = extension === 'pdf' ? await renderPdf(fields.name, text) : Buffer.from(text);
+    const file = `document-${index + 1}.${extension}`;
+    filesByName.set(file, { sizeBytes: bytes.length, readChunks: () => [bytes] });
+    documents.push({
+      id: file,
+      file,
+      kind: 'material',
+      participantId: null,
+      publishedAt: formatRelativeDate(-6),
+      ...fields,
+    });
+  }
+  return { documents, openFile: (file) => filesByName.get(file) };
+}

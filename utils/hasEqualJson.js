@@ -1,0 +1,3 @@
+export function hasEqualJson(left, right) {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
