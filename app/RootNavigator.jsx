@@ -6,11 +6,13 @@ import { BRAND } from '@/brand';
 import { useTheme } from '@/hooks/useTheme';
 import CertificatesScreen from './certificates';
 import CourseScreen from './course';
+import CourseMessagesScreen from './course-messages';
 import DocumentsScreen from './documents';
 import EvaluationScreen from './evaluation';
 import ForgotPasswordScreen from './forgot-password';
 import HelpScreen from './help';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
+import MessageScreen from './message';
 import SignInScreen from './sign-in';
 import TabNavigator from './TabNavigator';
 
@@ -20,6 +22,8 @@ const PUBLIC_SCREENS = { Help: HelpScreen };
 const SIGNED_OUT_SCREENS = { SignIn: SignInScreen, ForgotPassword: ForgotPasswordScreen, ...PUBLIC_SCREENS };
 const SIGNED_IN_SCREENS = {
   Tabs: TabNavigator,
+  Message: MessageScreen,
+  CourseMessages: CourseMessagesScreen,
   Evaluation: EvaluationScreen,
   Certificates: CertificatesScreen,
   Documents: DocumentsScreen,

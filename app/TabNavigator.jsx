@@ -1,17 +1,27 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from '@/components/TabBar';
+import { useUnreadCount } from '@/hooks/useMessages';
+import { useNotificationNavigation } from '@/hooks/useNotifications';
 import HomeScreen from './home';
+import MessagesScreen from './messages';
 import ProfileScreen from './profile';
 
 const Tab = createBottomTabNavigator();
 
-export default function TabNavigator() {
+export default function TabNavigator({ navigation }) {
+  const unreadCount = useUnreadCount();
+  useNotificationNavigation(navigation);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Courses" component={HomeScreen} options={{ icon: 'school' }} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ icon: 'mail', tabBarBadge: unreadCount }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{ icon: 'person' }} />
     </Tab.Navigator>
   );

@@ -7,7 +7,7 @@ import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import TextButton from '@/components/TextButton';
 import { useDocuments, useDownloads } from '@/hooks/useDocuments';
-import { useEnrolment } from '@/hooks/useEnrolments';
+import { useCourseTitle } from '@/hooks/useEnrolments';
 
 function DocumentSection({ title, documents, edgeColor }) {
   if (documents.length === 0) return null;
@@ -24,7 +24,7 @@ function DocumentSection({ title, documents, edgeColor }) {
 
 export default function DocumentsScreen({ route }) {
   const { runId } = route.params;
-  const courseTitle = useEnrolment(runId).data?.run.course.title;
+  const courseTitle = useCourseTitle(runId);
   const documentsQuery = useDocuments((document) => document.runId === runId);
   const documents = documentsQuery.data ?? [];
   const { availableDocuments, downloadDocuments } = useDownloads(documents);

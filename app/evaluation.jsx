@@ -9,7 +9,7 @@ import QueryContent from '@/components/QueryContent';
 import Screen from '@/components/Screen';
 import SplitRow from '@/components/SplitRow';
 import { SPACING } from '@/constants/theme';
-import { useEnrolment } from '@/hooks/useEnrolments';
+import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useEvaluation, useEvaluationDraft } from '@/hooks/useEvaluations';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
@@ -17,7 +17,7 @@ import { hasAnswer, isEvaluationOpen } from '@/utils/domain/evaluations';
 
 function EvaluationForm({ evaluation }) {
   const { draftAnswers, setAnswer, submitAnswers, isSubmitting } = useEvaluationDraft(evaluation);
-  const courseTitle = useEnrolment(evaluation.runId).data?.run.course.title;
+  const courseTitle = useCourseTitle(evaluation.runId);
   const isOffline = useIsOffline();
   const requiredQuestions = evaluation.questions.filter((question) => question.required);
   const answeredCount = requiredQuestions.filter((question) => hasAnswer(question, draftAnswers)).length;

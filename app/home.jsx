@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from '@/components/EmptyState';
 import EnrolmentCard from '@/components/enrolments/EnrolmentCard';
 import NextSessionCard from '@/components/enrolments/NextSessionCard';
+import ReminderOffer from '@/components/enrolments/ReminderOffer';
 import EvaluationPrompts from '@/components/evaluations/EvaluationPrompts';
 import QueryList from '@/components/QueryList';
 import Screen from '@/components/Screen';
@@ -30,6 +31,7 @@ export default function HomeScreen({ navigation }) {
             <SegmentedControl label="My courses" options={SEGMENTS} value={segment} onChange={setSegment} />
             {isUpcoming && next && <NextSessionCard {...next} onOpen={openCourse} />}
             <EvaluationPrompts />
+            {isUpcoming && next && <ReminderOffer />}
           </View>
         }
         emptyState={

@@ -16,8 +16,10 @@ export const SIGNED_IN_LINKING = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Courses: '', Profile: 'profile' } },
+      Tabs: { screens: { Courses: '', Messages: 'messages', Profile: 'profile' } },
       Course: 'courses/:runId',
+      Message: 'messages/:messageId',
+      CourseMessages: 'courses/:runId/messages',
       Evaluation: 'evaluations/:evaluationId',
       Certificates: 'certificates',
       Documents: 'courses/:runId/documents',

@@ -5,7 +5,7 @@ import QueryFallback from './QueryFallback';
 
 /** A refreshable list of `items` from `query`, with its skeleton, empty and error states. */
 export default function QueryList({ query, items, emptyState, ...listProps }) {
-  const scrollProps = useScrollProps(useRefresh(query.refetch));
+  const scrollProps = useScrollProps(useRefresh());
   return (
     <FlatList
       data={items}

@@ -17,3 +17,8 @@ export function useEnrolments() {
 export function useEnrolment(runId) {
   return useResource('enrolments', ({ items }) => items.find(({ run }) => run.id === runId) ?? null);
 }
+
+/** Returns the course title of `runId`, or undefined when the participant is not enrolled in it. */
+export function useCourseTitle(runId) {
+  return useEnrolment(runId).data?.run.course.title;
+}

@@ -1,9 +1,8 @@
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 
-/** Returns the state and handler for pull to refresh and Retry. `refetchExtra` runs beside the sync. */
-export function useRefresh(refetchExtra) {
-  const { sync } = useAccount();
-  const { runAction, isPending } = useAction(() => Promise.all([sync.syncOnRequest(), refetchExtra?.()]));
+/** Returns the state and handler for pull to refresh gestures. */
+export function useRefresh() {
+  const { runAction, isPending } = useAction(useAccount().sync.syncOnRequest);
   return { refreshData: runAction, isRefreshing: isPending };
 }

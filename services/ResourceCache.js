@@ -1,5 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { coalesceCalls, ignoreError } from '@/utils/concurrency';
+import { MINUTE_MS } from '@/utils/domain/durations';
 
 /** Increase this when the shape of a resource changes; stored copies of other versions are refetched. */
 const CACHE_VERSION = 1;
@@ -11,10 +12,25 @@ const RESOURCES = {
   enrolments: { path: '/me/enrolments', isValid: isList },
   documents: { path: '/documents', isValid: isList },
   evaluations: { path: '/evaluations', isValid: isList },
+  messages: { path: '/messages?limit=200', isValid: isList },
+  prefs: { path: '/me/prefs', isValid: (data) => typeof data.pushReminders === 'boolean' },
   participant: { path: '/me', isValid: (data) => typeof data.fullName === 'string' },
 };
 
 export const RESOURCE_NAMES = Object.keys(RESOURCES);
+
+/** The first element of the key of every query that is not available offline. */
+export const ONLINE_QUERY_KEY = 'online';
+
+// The default sharing compares by index, so one inserted item would make every row after it re-render.
+function shareUnchangedItems(previousData, data) {
+  if (!previousData?.items) return replaceEqualDeep(previousData, data);
+  const getItemKey = (item) => item.id ?? item.courseId;
+  const previousItemsByKey = new Map(previousData.items.map((item) => [getItemKey(item), item]));
+  const items = data.items.map((item) => replaceEqualDeep(previousItemsByKey.get(getItemKey(item)), item));
+  const sharedData = { ...data, items };
+  return replaceEqualDeep(previousData, sharedData) === previousData ? previousData : sharedData;
+}
 
 // SyncService decides when to refetch, and the outcome of a request decides whether the app is offline.
 const DEFAULT_OPTIONS = {
@@ -28,12 +44,14 @@ const DEFAULT_OPTIONS = {
 };
 
 /** Holds RESOURCES in a QueryClient of their own, and mirrors every change to `storage`. */
-export function createResourceCache({ api, storage, toasts, signal }) {
+export function createResourceCache({ api, storage, toasts }) {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
+  queryClient.setQueryDefaults([ONLINE_QUERY_KEY], { staleTime: MINUTE_MS, gcTime: 5 * MINUTE_MS });
   const getQueryOptions = (name) => ({
     queryKey: [name],
     queryFn: () => requestResource(name),
     retryOnMount: false,
+    structuralSharing: shareUnchangedItems,
   });
   const getResource = (name) => queryClient.getQueryData([name]);
   const storedDataByName = {};
@@ -69,10 +87,11 @@ export function createResourceCache({ api, storage, toasts, signal }) {
     storedDataByName[name] = queryClient.setQueryData([name], data);
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.action?.type === 'success') storeChangedResources();
-  });
-  signal.addEventListener('abort', unsubscribe);
+  function subscribeToResource(name, listener) {
+    return queryClient.getQueryCache().subscribe(({ action, query }) => {
+      if (action?.type === 'success' && query.queryKey[0] === name) listener();
+    });
+  }
 
   return {
     queryClient,
@@ -81,6 +100,11 @@ export function createResourceCache({ api, storage, toasts, signal }) {
     storeChangedResources,
     restoreState: () => Promise.all(RESOURCE_NAMES.map(restoreResource)),
     fetchResource: (name) => queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 }),
+    subscribeToResource,
+    startService: () => RESOURCE_NAMES.map((name) => subscribeToResource(name, storeChangedResources)),
+    /** Refetches the online queries whose key continues with `keySuffix`, now or when they are next shown. */
+    refetchOnlineQueries: (...keySuffix) =>
+      queryClient.invalidateQueries({ queryKey: [ONLINE_QUERY_KEY, ...keySuffix] }),
     ensureResource: (name) => queryClient.ensureQueryData(getQueryOptions(name)),
     discardResources: () => queryClient.clear(),
 

@@ -25,7 +25,10 @@ export function createSyncService({ cache, connectivity, device, settings, signa
 
   const fetchAllResources = coalesceCalls(async () => {
     isFetching = true;
-    const error = await fetchResources(RESOURCE_NAMES, [settings.refreshProvider()]);
+    const error = await fetchResources(RESOURCE_NAMES, [
+      settings.refreshProvider(),
+      cache.refetchOnlineQueries(),
+    ]);
     isFetching = false;
     if (error) {
       if (device.lifecycle.isForeground()) retryTimer.scheduleRetry();

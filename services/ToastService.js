@@ -8,10 +8,10 @@ export function createToastService(system) {
     /** Shows `{ message, tone, action }`: `tone` is a colour name, `action` is `{ label, onPress }`. */
     showToast: emit,
     /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
-    showError(error, onRetry, fallbackMessage) {
+    showError(error, onRetry, message = describeError(error)) {
       if (error instanceof CancelledError) return;
       const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
-      emit({ message: describeError(error, fallbackMessage), tone: 'error', action });
+      emit({ message, tone: 'error', action });
     },
     showPermissionDenial(permissionName) {
       const action = { label: 'Open settings', onPress: system.openSettings };

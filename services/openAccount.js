@@ -4,6 +4,10 @@ import { createClockService } from './ClockService';
 import { createDocumentService } from './DocumentService';
 import { createEvaluationService } from './EvaluationService';
 import { ACCOUNT_DIRECTORY } from './FileCache';
+import { createInboxService } from './InboxService';
+import { createNotificationService } from './NotificationService';
+import { createPreferenceService } from './PreferenceService';
+import { createRealtimeService } from './RealtimeService';
 import { createResourceCache } from './ResourceCache';
 import { restrictStorage } from './Storage';
 import { createSyncService } from './SyncService';
@@ -20,6 +24,10 @@ const ACCOUNT_SERVICE_FACTORIES = {
   calendar: createCalendarService,
   documents: createDocumentService,
   evaluations: createEvaluationService,
+  inbox: createInboxService,
+  realtime: createRealtimeService,
+  notifications: createNotificationService,
+  preferences: createPreferenceService,
 };
 
 /**
@@ -40,14 +48,19 @@ export async function openAccount(services, { tokens, participant, onAccessLost 
   );
 
   await Promise.all(accountServices.map((service) => service.restoreState?.()));
-  if (participant) account.cache.updateResource('participant', participant);
+
   for (const unsubscribe of accountServices.flatMap((service) => service.startService?.() ?? [])) {
     signal.addEventListener('abort', unsubscribe);
   }
+  if (participant) account.cache.queryClient.setQueryData(['participant'], participant);
   return account;
 }
 
 /** Deletes everything that the services of an account have put on the device, except calendar events. */
 export async function clearAccountData({ accountStorage, device }) {
-  await Promise.all([accountStorage.removeAllValues(), device.files.deleteDirectory([ACCOUNT_DIRECTORY])]);
+  await Promise.all([
+    accountStorage.removeAllValues(),
+    device.files.deleteDirectory([ACCOUNT_DIRECTORY]),
+    device.push.clearNotifications(),
+  ]);
 }

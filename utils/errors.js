@@ -41,8 +41,8 @@ const MESSAGES_BY_CODE = {
 export const ACCESS_REVOKED_MESSAGE = MESSAGES_BY_CODE.access_revoked;
 
 /** Returns the text that tells the user about `error`. */
-export function describeError(error, fallbackMessage = 'Something went wrong.') {
+export function describeError(error) {
   if (error instanceof NetworkError) return 'No connection. Check your network.';
   if (error instanceof StorageError) return 'Could not save on this phone. Free up some space.';
-  return MESSAGES_BY_CODE[error.code] ?? fallbackMessage;
+  return MESSAGES_BY_CODE[error.code] ?? 'Something went wrong.';
 }

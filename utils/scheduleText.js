@@ -63,3 +63,7 @@ export function formatDeadline(instant, nowMs, timeZone) {
   const day = formatDate(lastMinute, { omittedYear: getYear(nowMs) });
   return endsWithDay ? day : `${day}, ${formatClock(end)}${formatZoneSuffix(instant, timeZone)}`;
 }
+
+export function formatDayAndTime(instant, nowMs) {
+  return `${formatDay(instant, nowMs, { hasWeekday: true })}, ${formatClock(getWallClock(instant))}`;
+}

@@ -33,6 +33,13 @@ export default function CourseActions({ enrolment: { run, status } }) {
       )}
       {renderEvaluationTiles(openEvaluations, { icon: 'star-outline', label: 'Evaluation' })}
       {renderEvaluationTiles(answeredEvaluations, { icon: 'checkmark-done-outline', label: 'Your answers' })}
+      {run.messagesEnabled && (
+        <ActionTile
+          icon="mail-outline"
+          label="Messages"
+          onPress={() => navigate('CourseMessages', { runId: run.id })}
+        />
+      )}
     </View>
   );
 }

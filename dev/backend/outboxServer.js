@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import cors from 'cors';
 import express from 'express';
@@ -16,5 +17,9 @@ export async function startOutboxServer({ emails, pushes, corsOrigins }) {
 /** Creates the server's push sender stand-in, which appends to `pushes`. */
 export function createPushSenderStandIn() {
   const pushes = [];
-  return { pushes, sendPushes: async (sentPushes) => void pushes.push(...sentPushes) };
+  return {
+    pushes,
+    sendPushes: async (sentPushes) =>
+      void pushes.push(...sentPushes.map((push) => ({ ...push, id: randomUUID() }))),
+  };
 }

@@ -1,6 +1,18 @@
 import { useStore } from '@/hooks/useStore';
 import { splitTextLinks } from '@/utils/domain/textLinks';
 import { TEST_ACCOUNTS } from '../testAccounts';
+import NotificationSection from './NotificationSection';
+
+const PERMISSION_LABELS = {
+  calendarPermission: 'Calendar access',
+  notificationPermission: 'Notification access',
+};
+const PERMISSION_STATES = {
+  willGrant: 'Allow when asked',
+  willDeny: 'Deny when asked',
+  granted: 'Allowed',
+  denied: 'Denied',
+};
 
 function SentEmail({ email }) {
   return (
@@ -54,7 +66,31 @@ export default function Panel({ phone, outbox, services }) {
         />{' '}
         Airplane mode
       </label>
+      {Object.entries(PERMISSION_LABELS).map(([stateName, label]) => (
+        <label key={stateName}>
+          <select
+            value={phoneState[stateName]}
+            onChange={(event) => phone.setState({ [stateName]: event.target.value })}
+          >
+            {Object.entries(PERMISSION_STATES).map(([value, text]) => (
+              <option key={value} value={value}>
+                {text}
+              </option>
+            ))}
+          </select>{' '}
+          {label}
+        </label>
+      ))}
       {phoneState.lastOpenedUrl && <p>Last opened link: {phoneState.lastOpenedUrl}</p>}
+
+      <h2>Calendar ({phoneState.calendarEvents.length})</h2>
+      {phoneState.calendarEvents.map(({ title, startsAt, location }, index) => (
+        <p key={index}>
+          <b>{title}</b> {new Date(startsAt).toLocaleString()}, {location}
+        </p>
+      ))}
+
+      <NotificationSection phoneState={phoneState} services={services} />
 
       <h2>Sent e-mail ({emails.length})</h2>
       {emails.map((email, index) => (

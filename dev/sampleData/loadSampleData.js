@@ -9,6 +9,7 @@ import { TEST_ACCOUNTS } from '../testAccounts.js';
 import { buildSampleCourses, SAMPLE_VENUES } from './catalogue.js';
 import { buildSampleDocuments } from './documents.js';
 import { buildSampleEvaluations, SAMPLE_QUESTIONS, SAMPLE_RESPONSE } from './evaluations.js';
+import { buildSampleMessages } from './messages.js';
 import { buildSampleSchedule } from './schedule.js';
 
 const PARTICIPANTS = [
@@ -35,6 +36,7 @@ export async function loadSampleData(dependencies) {
     courses: buildSampleCourses(),
     ...buildSampleSchedule(participant.id),
     documents,
+    messages: buildSampleMessages(participant.id),
     questions: SAMPLE_QUESTIONS,
     evaluations: buildSampleEvaluations(),
   };

@@ -6,6 +6,7 @@ import { createCalendarStandIn } from './calendar';
 import { createFilesStandIn } from './files';
 import HtmlFrame from './HtmlFrame';
 import { createNetworkStandIn } from './network';
+import { createPushStandIn, relayServerPushes } from './push';
 import { createSecureStoreStandIn } from './secureStore';
 
 function createSystemStandIn(phone) {
@@ -18,7 +19,9 @@ function createSystemStandIn(phone) {
 }
 
 /** Combines the real adapters that work in a browser with stand-ins for the others. */
-export function createBrowserDevice(phone) {
+export function createBrowserDevice(phone, outbox) {
+  const push = createPushStandIn(phone);
+  relayServerPushes(outbox, phone, push);
   const network = createNetworkStandIn(phone, createNetwork());
   return {
     HtmlView: HtmlFrame,
@@ -27,6 +30,7 @@ export function createBrowserDevice(phone) {
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network,
+    push,
     secureStore: createSecureStoreStandIn(phone),
     system: createSystemStandIn(phone),
   };

@@ -5,6 +5,10 @@ const NEW_PHONE_STATE = {
   secureItems: {},
   calendarPermission: 'willGrant',
   calendarEvents: [],
+  notificationPermission: 'willGrant',
+  scheduledNotifications: [],
+  shownNotifications: [],
+  receivedPushIds: [],
 };
 
 /** Creates the store that holds what a phone's operating system would, starting from `savedState`. */

@@ -4,6 +4,7 @@ import { Files } from './Files';
 import HtmlView from './HtmlView';
 import { Lifecycle } from './Lifecycle';
 import { createNetwork } from './Network';
+import { createPushService } from './PushService';
 import { SecureStore } from './SecureStore';
 import { createSystem } from './System';
 
@@ -15,6 +16,7 @@ export function createDevice() {
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network: createNetwork(),
+    push: createPushService(),
     secureStore: SecureStore,
     system: createSystem(),
   };

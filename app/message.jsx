@@ -1,0 +1,47 @@
+import AppText from '@/components/AppText';
+import Card from '@/components/Card';
+import LinkedText from '@/components/LinkedText';
+import ListRow from '@/components/ListRow';
+import QueryContent from '@/components/QueryContent';
+import RowGroup from '@/components/RowGroup';
+import Screen from '@/components/Screen';
+import { useCourseTitle } from '@/hooks/useEnrolments';
+import { useOpenedMessage } from '@/hooks/useMessages';
+import { useToday } from '@/hooks/useNow';
+import { formatDayAndTime } from '@/utils/scheduleText';
+
+export default function MessageScreen({ navigation, route }) {
+  const messageQuery = useOpenedMessage(route.params.messageId);
+  const courseTitle = useCourseTitle(messageQuery.data?.runId);
+  const todayMs = useToday();
+
+  return (
+    <Screen title="Message">
+      <QueryContent query={messageQuery}>
+        {({ title, body, sentAt, runId }) => (
+          <>
+            <AppText role="heading" aria-level={2} variant="title">
+              {title}
+            </AppText>
+            <AppText variant="detail" color="textSecondary">
+              {formatDayAndTime(sentAt, todayMs)}
+            </AppText>
+            <Card>
+              <LinkedText plainText={body} />
+            </Card>
+            {courseTitle && (
+              <RowGroup>
+                <ListRow
+                  icon="school-outline"
+                  title={courseTitle}
+                  details={['Open course']}
+                  onPress={() => navigation.navigate('Course', { runId }, { pop: true })}
+                />
+              </RowGroup>
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import EmptyState from '@/components/EmptyState';
+import PageFooter from '@/components/PageFooter';
+import QueryList from '@/components/QueryList';
+import { useMessages } from '@/hooks/useMessages';
+import MessageCard from './MessageCard';
+
+/** The messages of `runId`, or the whole inbox. */
+export default function MessageList({ runId, header }) {
+  const navigation = useNavigation();
+  const { inboxQuery, olderMessagesQuery, messages, loadOlderMessages } = useMessages(runId);
+  const openMessage = useCallback((messageId) => navigation.push('Message', { messageId }), [navigation]);
+
+  return (
+    <QueryList
+      testID="message-list"
+      query={inboxQuery}
+      items={messages}
+      renderItem={({ item }) => <MessageCard message={item} onOpen={openMessage} />}
+      onEndReached={loadOlderMessages}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <PageFooter query={olderMessagesQuery} errorMessage="Older messages could not be loaded." />
+      }
+      emptyState={
+        olderMessagesQuery.isLoading ? null : (
+          <EmptyState
+            icon="mail-outline"
+            title="No messages."
+            description="News about your courses will appear here."
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import Banner from '@/components/Banner';
+import RowGroup from '@/components/RowGroup';
+import Section from '@/components/Section';
+import SwitchRow from '@/components/SwitchRow';
+import { useNotificationPermission } from '@/hooks/useNotifications';
+import { usePreference } from '@/hooks/usePreference';
+
+function PreferenceRow({ name, ...rowProps }) {
+  const [isOn, setIsOn] = usePreference(name);
+  return <SwitchRow isOn={isOn} onChange={setIsOn} {...rowProps} />;
+}
+
+export default function PreferenceSection() {
+  const { isBlocked, openSettings } = useNotificationPermission();
+  return (
+    <Section title="Notifications">
+      {isBlocked && (
+        <Banner
+          icon="notifications-off-outline"
+          color="warning"
+          message="Notifications are off."
+          action={{ label: 'Open settings', onPress: openSettings }}
+        />
+      )}
+      <RowGroup>
+        <PreferenceRow name="pushReminders" icon="alarm-outline" title="Course reminders" />
+        <PreferenceRow name="pushMessages" icon="mail-outline" title="Messages" />
+        <PreferenceRow name="pushEvaluations" icon="star-outline" title="Evaluations" />
+      </RowGroup>
+      <RowGroup>
+        <PreferenceRow name="marketingOptIn" icon="pricetag-outline" title="Marketing and offers" />
+      </RowGroup>
+    </Section>
+  );
+}

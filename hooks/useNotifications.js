@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { useAccount } from './useAccount';
+import { usePreference } from './usePreference';
+import { useResource } from './useResource';
+import { useServices } from './useServices';
+import { useSetting } from './useSetting';
+import { useStore } from './useStore';
+
+const NOTIFICATION_TARGETS = {
+  reminder: { screenName: 'Course', parameterName: 'runId' },
+  evaluation: { screenName: 'Evaluation', parameterName: 'evaluationId' },
+  message: { screenName: 'Message', parameterName: 'messageId' },
+};
+
+/** Opens the screen of a tapped notification through `navigation`, also when the tap came before it existed. */
+export function useNotificationNavigation(navigation) {
+  const { store } = useAccount().notifications;
+  const tappedData = useStore(store, (state) => state.tappedData);
+
+  useEffect(() => {
+    if (!tappedData) return;
+    store.setState({ tappedData: null });
+    const { screenName, parameterName } = NOTIFICATION_TARGETS[tappedData.type] ?? {};
+    if (screenName) navigation.navigate(screenName, { [parameterName]: tappedData[parameterName] });
+  }, [navigation, store, tappedData]);
+}
+
+/** Returns whether the phone blocks notifications that the participant has asked for, and how to change it. */
+export function useNotificationPermission() {
+  const { store, requestPermission } = useAccount().notifications;
+  const { system } = useServices().device;
+  const { hasPermission, wasPermissionDenied } = useStore(store);
+  const isAnyFlagOn = useResource('prefs', (prefs) => Object.values(prefs).includes(true)).data;
+
+  async function openSettings() {
+    // iOS has no notification settings for an app that has never asked.
+    if (wasPermissionDenied || !(await requestPermission())) await system.openSettings();
+  }
+
+  return { isBlocked: hasPermission === false && Boolean(wasPermissionDenied || isAnyFlagOn), openSettings };
+}
+
+/** Returns the state and answers of the offer of reminders that is made once per device. */
+export function useReminderOffer() {
+  const { store } = useAccount().notifications;
+  const { toasts } = useServices();
+  const hasPermission = useStore(store, (state) => state.hasPermission);
+  const [hasAnswered, setHasAnswered] = useSetting('hasAnsweredReminderOffer');
+  const [areRemindersOn, setAreRemindersOn] = usePreference('pushReminders');
+
+  async function acceptOffer() {
+    setHasAnswered(true);
+    await setAreRemindersOn(true);
+    if (store.getState().wasPermissionDenied) toasts.showPermissionDenial('Notification');
+  }
+
+  return {
+    isOffered:
+      !hasAnswered && (areRemindersOn === false || (areRemindersOn === true && hasPermission === false)),
+    acceptOffer,
+    declineOffer: () => setHasAnswered(true),
+  };
+}

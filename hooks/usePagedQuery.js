@@ -1,0 +1,33 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
+import { useAccount } from './useAccount';
+
+/** Reads the paged list `resourceName` with the query `parameters`. Its pages are not stored offline. */
+export function usePagedQuery(resourceName, parameters, options) {
+  const { api, cache } = useAccount();
+  const query = useInfiniteQuery(
+    {
+      queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages', parameters],
+      queryFn: ({ pageParam }) =>
+        api.sendRequest(`/${resourceName}`, { query: { ...parameters, cursor: pageParam } }),
+      initialPageParam: parameters.cursor ?? null,
+      getNextPageParam: (page) => page.nextCursor,
+      ...options,
+    },
+    cache.queryClient,
+  );
+  // A record that moves in the order between two requests can arrive on both pages.
+  const items = useMemo(
+    () => [
+      ...new Map(query.data?.pages.flatMap((page) => page.items.map((item) => [item.id, item]))).values(),
+    ],
+    [query.data],
+  );
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return { query, items, loadNextPage };
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
+import { useAccount } from './useAccount';
+
+/**
+ * Returns the query of record `id` in `resourceName`. It needs no request when `offlineRecord` is given or a
+ * loaded page has the record.
+ */
+export function useRecordQuery(resourceName, id, offlineRecord) {
+  const { api, cache } = useAccount();
+  const query = useQuery(
+    {
+      queryKey: [ONLINE_QUERY_KEY, resourceName, 'record', id],
+      queryFn: () => api.sendRequest(`/${resourceName}/${encodeURIComponent(id)}`),
+      enabled: !offlineRecord,
+      gcTime: 0,
+      initialData: () =>
+        cache.queryClient
+          .getQueriesData({ queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages'], type: 'active' })
+          .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+          .find((record) => record.id === id) ?? offlineRecord,
+    },
+    cache.queryClient,
+  );
+  return offlineRecord ? { data: offlineRecord } : query;
+}

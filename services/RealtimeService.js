@@ -1,0 +1,67 @@
+import { coalesceCalls } from '@/utils/concurrency';
+import { createRetryTimer } from '@/utils/createRetryTimer';
+
+/** Keeps a WebSocket open while the app is in the foreground, and passes its events to the inbox. */
+export function createRealtimeService({ api, apiUrl, connectivity, device, inbox, signal, sync }) {
+  const retryTimer = createRetryTimer(() => connectSocket(), { signal });
+  const needsSocket = () => !socket && !signal.aborted && device.lifecycle.isForeground();
+  let socket = null;
+  let wasDropped = false;
+
+  function closeSocket() {
+    if (!socket) return;
+    Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    socket = null;
+  }
+
+  function handleOpen() {
+    retryTimer.resetRetries();
+    // A missed message may also have announced a change to a course.
+    if (wasDropped) sync.fetchAllResources();
+    else sync.fetchResources(['messages']);
+    wasDropped = false;
+  }
+
+  function handleClose() {
+    socket = null;
+    wasDropped = true;
+    retryTimer.scheduleRetry();
+  }
+
+  const connectSocket = coalesceCalls(async () => {
+    if (!needsSocket()) return;
+    try {
+      const accessToken = await api.getVerifiedAccessToken();
+      if (!needsSocket()) return;
+      socket = Object.assign(
+        device.network.openSocket(`${apiUrl.replace(/^http/, 'ws')}/ws?token=${accessToken}`),
+        {
+          onopen: handleOpen,
+          onmessage: ({ data }) => inbox.applyEvent(JSON.parse(data)),
+          onclose: handleClose,
+        },
+      );
+    } catch {
+      retryTimer.scheduleRetry();
+    }
+  });
+
+  // After a change of network, a socket can look open although nothing reaches it any more.
+  function reconnectSocket() {
+    closeSocket();
+    retryTimer.resetRetries();
+    connectSocket();
+  }
+
+  function startService() {
+    connectSocket();
+    return [
+      device.lifecycle.subscribe(reconnectSocket),
+      device.network.subscribe(reconnectSocket),
+      connectivity.store.subscribe(({ isOffline }) => !isOffline && connectSocket()),
+      closeSocket,
+    ];
+  }
+
+  return { startService };
+}
