@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BRAND } from '@/brand';
 import { useTheme } from '@/hooks/useTheme';
+import CatalogueCourseScreen from './catalogue-course';
 import CertificatesScreen from './certificates';
 import CourseScreen from './course';
 import CourseMessagesScreen from './course-messages';
@@ -13,8 +14,10 @@ import ForgotPasswordScreen from './forgot-password';
 import HelpScreen from './help';
 import { SIGNED_IN_LINKING, SIGNED_OUT_LINKING } from './linking';
 import MessageScreen from './message';
+import PrivacyScreen from './privacy';
 import SignInScreen from './sign-in';
 import TabNavigator from './TabNavigator';
+import WishlistScreen from './wishlist';
 
 const Stack = createStackNavigator();
 
@@ -22,6 +25,9 @@ const PUBLIC_SCREENS = { Help: HelpScreen };
 const SIGNED_OUT_SCREENS = { SignIn: SignInScreen, ForgotPassword: ForgotPasswordScreen, ...PUBLIC_SCREENS };
 const SIGNED_IN_SCREENS = {
   Tabs: TabNavigator,
+  Privacy: PrivacyScreen,
+  CatalogueCourse: CatalogueCourseScreen,
+  Wishlist: WishlistScreen,
   Message: MessageScreen,
   CourseMessages: CourseMessagesScreen,
   Evaluation: EvaluationScreen,

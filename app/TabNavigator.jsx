@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from '@/components/TabBar';
 import { useUnreadCount } from '@/hooks/useMessages';
 import { useNotificationNavigation } from '@/hooks/useNotifications';
+import ExploreScreen from './explore';
 import HomeScreen from './home';
 import MessagesScreen from './messages';
 import ProfileScreen from './profile';
@@ -17,6 +18,7 @@ export default function TabNavigator({ navigation }) {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Courses" component={HomeScreen} options={{ icon: 'school' }} />
+      <Tab.Screen name="Explore" component={ExploreScreen} options={{ icon: 'compass' }} />
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}

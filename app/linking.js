@@ -16,8 +16,11 @@ export const SIGNED_IN_LINKING = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Courses: '', Messages: 'messages', Profile: 'profile' } },
+      Tabs: { screens: { Courses: '', Explore: 'explore', Messages: 'messages', Profile: 'profile' } },
       Course: 'courses/:runId',
+      Privacy: 'privacy',
+      CatalogueCourse: 'explore/:courseId',
+      Wishlist: 'wishlist',
       Message: 'messages/:messageId',
       CourseMessages: 'courses/:runId/messages',
       Evaluation: 'evaluations/:evaluationId',

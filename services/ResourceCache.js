@@ -14,6 +14,7 @@ const RESOURCES = {
   evaluations: { path: '/evaluations', isValid: isList },
   messages: { path: '/messages?limit=200', isValid: isList },
   prefs: { path: '/me/prefs', isValid: (data) => typeof data.pushReminders === 'boolean' },
+  wishlist: { path: '/wishlist', isValid: isList },
   participant: { path: '/me', isValid: (data) => typeof data.fullName === 'string' },
 };
 

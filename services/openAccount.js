@@ -1,4 +1,5 @@
 import { createApiClient } from './ApiClient';
+import { createAvatarService } from './AvatarService';
 import { createCalendarService } from './CalendarService';
 import { createClockService } from './ClockService';
 import { createDocumentService } from './DocumentService';
@@ -11,6 +12,7 @@ import { createRealtimeService } from './RealtimeService';
 import { createResourceCache } from './ResourceCache';
 import { restrictStorage } from './Storage';
 import { createSyncService } from './SyncService';
+import { createWishlistService } from './WishlistService';
 
 /**
  * The services of a signed-in participant. Each factory receives the app's services and those listed before
@@ -28,6 +30,8 @@ const ACCOUNT_SERVICE_FACTORIES = {
   realtime: createRealtimeService,
   notifications: createNotificationService,
   preferences: createPreferenceService,
+  wishlist: createWishlistService,
+  avatar: createAvatarService,
 };
 
 /**

@@ -18,6 +18,14 @@ export class NetworkError extends Error {
 /** The operation was abandoned, by the user or by a sign-out. Nothing is shown for it. */
 export class CancelledError extends Error {}
 
+/** The app refused an input that the server would refuse with the same `code`. */
+export class RefusalError extends Error {
+  constructor(code) {
+    super(`the input was refused (${code})`);
+    this.code = code;
+  }
+}
+
 /** Writing to the device's storage failed. */
 export class StorageError extends Error {}
 
@@ -35,6 +43,8 @@ const MESSAGES_BY_CODE = {
   access_revoked: 'Your access has been withdrawn.',
   evaluation_closed: 'This evaluation has closed.',
   not_found: 'This is no longer available.',
+  payload_too_large: 'That photo is too large. Choose a smaller one.',
+  unsupported_media_type: 'That file cannot be used. Choose a JPEG or PNG photo.',
   rate_limited: 'Too many attempts. Try again in a few minutes.',
 };
 

@@ -67,3 +67,8 @@ export function formatDeadline(instant, nowMs, timeZone) {
 export function formatDayAndTime(instant, nowMs) {
   return `${formatDay(instant, nowMs, { hasWeekday: true })}, ${formatClock(getWallClock(instant))}`;
 }
+
+export function formatNextStart({ bookable, nextStart, nextStartTimeZone }, nowMs) {
+  if (!bookable) return 'No longer available';
+  return nextStart ? formatDay(nextStart, nowMs, { timeZone: nextStartTimeZone }) : 'Date to be announced';
+}

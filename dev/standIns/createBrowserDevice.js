@@ -1,5 +1,6 @@
 import { Lifecycle } from '@/services/device/Lifecycle';
 import { createNetwork } from '@/services/device/Network';
+import { Photos } from '@/services/device/Photos';
 import { createSystem } from '@/services/device/System';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createCalendarStandIn } from './calendar';
@@ -30,6 +31,7 @@ export function createBrowserDevice(phone, outbox) {
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network,
+    photos: Photos,
     push,
     secureStore: createSecureStoreStandIn(phone),
     system: createSystemStandIn(phone),

@@ -46,6 +46,8 @@ export function createFilesStandIn(network) {
         await cache.delete(buildCacheKey([...directoryPath, ...path]));
       }
     },
+    openTemporaryFile: async (uri) => (await fetch(uri)).blob(),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     viewFile: async (path) => window.open(await getFileUri(path)),
     shareFile: async (path) =>
       Object.assign(document.createElement('a'), {

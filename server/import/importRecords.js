@@ -54,7 +54,7 @@ async function applyImport(sources, context) {
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
 
-  if (hasAnyType('courses', 'runs')) await recomputeNextStarts(transaction);
+  if (hasAnyType('courses', 'runs')) await recomputeNextStarts(transaction, context.config.providerTimeZone);
   if (hasAnyType('documents', 'enrolments')) {
     report.hiddenCertificateCount = await countHiddenCertificates(transaction);
   }

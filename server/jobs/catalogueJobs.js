@@ -1,11 +1,13 @@
 import { recomputeNextStarts } from '../queries/courses.js';
 import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
 
-export function createCatalogueJobs({ database }) {
+export function createCatalogueJobs({ config, database }) {
   function refreshNextStarts() {
     return database.runTransaction(async (transaction) => {
       // An import in progress recomputes them itself.
-      if (await tryTransactionLock(transaction, IMPORT_LOCK_NAME)) await recomputeNextStarts(transaction);
+      if (await tryTransactionLock(transaction, IMPORT_LOCK_NAME)) {
+        await recomputeNextStarts(transaction, config.providerTimeZone);
+      }
     });
   }
 

@@ -3,6 +3,7 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 ALTER TABLE course
   -- The earliest future instant among announced_start and the course's bookable, uncancelled runs.
   ADD next_start timestamptz,
+  ADD next_start_time_zone text,
   -- Title and description without case and accents.
   ADD search_text text NOT NULL DEFAULT '';
 

@@ -1,7 +1,8 @@
 import { foldText } from '../foldText.js';
 
-export const COURSE_FIELDS =
-  'id, title, description, category, bookable, city, format_instant(next_start) AS "nextStart"';
+export const COURSE_FIELDS = `
+  id, title, description, category, bookable, city,
+  format_instant(next_start) AS "nextStart", next_start_time_zone AS "nextStartTimeZone"`;
 
 const SORT_KEY = "coalesce(next_start, 'infinity'), title, id";
 
@@ -83,17 +84,20 @@ export function listCourseFilters(database) {
   return database.queryRow(LIST_COURSE_FILTERS);
 }
 
-export async function recomputeNextStarts(database) {
+/** Updates next_start and its zone: the venue's for a run, `providerTimeZone` for announced_start. */
+export async function recomputeNextStarts(database, providerTimeZone) {
   await database.query(
-    `UPDATE course SET next_start = computed.next_start
-     FROM (
-       SELECT id, least(
-         CASE WHEN announced_start > now() THEN announced_start END,
-         (SELECT min(starts_at) FROM course_run
-          WHERE course_id = course.id AND bookable AND NOT cancelled AND starts_at > now())
-       ) AS next_start
-       FROM course
-     ) computed
-     WHERE computed.id = course.id AND computed.next_start IS DISTINCT FROM course.next_start`,
+    `UPDATE course SET next_start = starts_at, next_start_time_zone = time_zone
+     FROM course source
+     LEFT JOIN LATERAL (
+       SELECT starts_at, time_zone FROM course_run JOIN venue ON venue.id = venue_id
+       WHERE course_id = source.id AND bookable AND NOT cancelled AND starts_at > now()
+       UNION ALL
+       SELECT source.announced_start, $1 WHERE source.announced_start > now()
+       ORDER BY 1, 2 LIMIT 1
+     ) earliest ON true
+     WHERE source.id = course.id
+       AND (starts_at, time_zone) IS DISTINCT FROM (course.next_start, course.next_start_time_zone)`,
+    [providerTimeZone],
   );
 }

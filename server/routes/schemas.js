@@ -28,6 +28,7 @@ export const courseSchema = z.object({
   bookable: z.boolean(),
   city: z.string(),
   nextStart: instantSchema.nullable(),
+  nextStartTimeZone: z.string().nullable(),
 });
 
 /** Documents the file of a multipart body. The upload parser checks it and leaves it out of the body. */

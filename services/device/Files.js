@@ -55,6 +55,13 @@ export const Files = {
 
   getFileUri: async (path) => getFile(path).uri,
 
+  /** Resolves with a Blob for `uri`, a file that another adapter has created, to append to FormData. */
+  openTemporaryFile: async (uri) => new File(uri),
+
+  async deleteTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  },
+
   shareFile: async (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }),
 
   /** Opens a viewer on Android, where sharing would only offer recipients, and the share sheet on iOS. */

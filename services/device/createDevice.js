@@ -4,6 +4,7 @@ import { Files } from './Files';
 import HtmlView from './HtmlView';
 import { Lifecycle } from './Lifecycle';
 import { createNetwork } from './Network';
+import { Photos } from './Photos';
 import { createPushService } from './PushService';
 import { SecureStore } from './SecureStore';
 import { createSystem } from './System';
@@ -16,6 +17,7 @@ export function createDevice() {
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network: createNetwork(),
+    photos: Photos,
     push: createPushService(),
     secureStore: SecureStore,
     system: createSystem(),

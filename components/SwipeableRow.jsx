@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import Icon from './Icon';
+
+const REMOVAL_THRESHOLD = 96;
+
+/** Calls `onRemove` when its content is swiped to the left. The content must offer another way to do that. */
+export default function SwipeableRow({ onRemove, children }) {
+  const { colors } = useTheme();
+  const [isDragging, setIsDragging] = useState(false);
+  return (
+    <ReanimatedSwipeable
+      rightThreshold={REMOVAL_THRESHOLD}
+      // A drag to the right belongs to the navigator's back gesture.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
+      onSwipeableWillClose={() => setIsDragging(false)}
+      onSwipeableOpen={() => onRemove()}
+      renderRightActions={() => (
+        <View style={[styles.removalArea, { backgroundColor: colors.error }]}>
+          <Icon name="trash-outline" color="background" size={24} />
+        </View>
+      )}
+    >
+      {/* Releasing a drag must not count as a press on the content. */}
+      <View style={isDragging && styles.draggedContent}>{children}</View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  removalArea: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xl,
+    borderRadius: RADIUS.card,
+  },
+  draggedContent: { pointerEvents: 'none' },
+});

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import Badge from '@/components/Badge';
+import Card from '@/components/Card';
+import DetailLine from '@/components/DetailLine';
+import { SPACING } from '@/constants/theme';
+import { useToday } from '@/hooks/useNow';
+import { formatNextStart } from '@/utils/scheduleText';
+import HeartButton from './HeartButton';
+
+const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from wishlist' }];
+
+function CourseCard({ course, onOpen, onRemove }) {
+  const nextStart = formatNextStart(course, useToday());
+  return (
+    <Card
+      aria-label={`${course.title}, ${course.category}, ${nextStart}, ${course.city}`}
+      {...(onRemove && {
+        accessibilityActions: REMOVE_ACTIONS,
+        onAccessibilityAction: () => onRemove(course),
+      })}
+      cornerControl={<HeartButton course={course} onRemove={onRemove} />}
+      onPress={() => onOpen(course.id)}
+      style={styles.card}
+    >
+      <Badge label={course.category} color={course.bookable ? 'primary' : 'textSecondary'} />
+      <AppText variant="heading" color={course.bookable ? 'text' : 'textSecondary'}>
+        {course.title}
+      </AppText>
+      <View style={styles.details}>
+        <DetailLine icon="calendar-outline" text={nextStart} />
+        <DetailLine icon="location-outline" text={course.city} />
+      </View>
+    </Card>
+  );
+}
+
+export default memo(CourseCard);
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import Dialog from '@/components/Dialog';
+import Icon from '@/components/Icon';
+import RadioOption from '@/components/RadioOption';
+import Touchable from '@/components/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+/** Opens a choice among `options`. While it has a `value`, pressing it clears that instead. */
+export default function FilterChip({ label, options, value, onChange }) {
+  const { colors } = useTheme();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const color = value ? 'onPrimary' : 'text';
+
+  function chooseOption(option) {
+    setIsChoosing(false);
+    onChange(option);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={value ? `${value}, clear ${label.toLowerCase()}` : label}
+        disabled={!value && options.length === 0}
+        onPress={() => (value ? onChange(undefined) : setIsChoosing(true))}
+        style={[
+          styles.chip,
+          { backgroundColor: value ? colors.primary : colors.card, borderColor: colors.border },
+        ]}
+      >
+        <AppText variant="label" color={color} style={styles.label}>
+          {value ?? label}
+        </AppText>
+        <Icon name={value ? 'close' : 'chevron-down'} color={color} size={16} />
+      </Touchable>
+      <Dialog isVisible={isChoosing} title={label} onClose={() => setIsChoosing(false)}>
+        <View role="radiogroup" aria-label={label}>
+          {options.map((option) => (
+            <RadioOption
+              key={option}
+              label={option}
+              isChecked={option === value}
+              onPress={() => chooseOption(option)}
+            />
+          ))}
+        </View>
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+  label: { flexShrink: 1, fontWeight: '600' },
+});

@@ -1,0 +1,42 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  CameraType,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+
+const PICKER_OPTIONS = {
+  mediaTypes: ['images'],
+  cameraType: CameraType.front,
+  // Makes an iPhone deliver its HEIC photos as JPEG.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+export const Photos = {
+  // The system's gallery picker needs no permission.
+  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+
+  /** Resolves with `{ uri, mimeType }` from `source` ('camera' or 'gallery'), or null when the user cancels. */
+  async pickPhoto(source) {
+    const result = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)(PICKER_OPTIONS);
+    return result.canceled ? null : result.assets[0];
+  },
+
+  /** Saves `uri` as a JPEG of `quality` (0 to 1) within `maxSidePixels`, and resolves with the new file's URI. */
+  async saveAsJpeg(uri, { maxSidePixels, quality }) {
+    const context = ImageManipulator.manipulate(uri);
+    // The decoded image is upright, whereas the picker can report its dimensions before rotation.
+    const original = await context.renderAsync();
+    const longSide = original.width >= original.height ? 'width' : 'height';
+    const resized = await context
+      .resize({ [longSide]: Math.min(original[longSide], maxSidePixels) })
+      .renderAsync();
+    try {
+      return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
+    } finally {
+      for (const nativeObject of [original, resized, context]) nativeObject.release();
+    }
+  },
+};
