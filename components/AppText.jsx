@@ -9,5 +9,5 @@ export default function AppText({ variant = 'body', color = 'text', style, ...te
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%' },
 });

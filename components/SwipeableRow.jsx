@@ -7,7 +7,10 @@ import Icon from './Icon';
 
 const REMOVAL_THRESHOLD = 96;
 
-/** Calls `onRemove` when its content is swiped to the left. The content must offer another way to do that. */
+/**
+ * Calls `onRemove` when its content is swiped to the left. `children` is a function of `isDragging`, during
+ * which the content must ignore presses: releasing a mouse drag also counts as one.
+ */
 export default function SwipeableRow({ onRemove, children }) {
   const { colors } = useTheme();
   const [isDragging, setIsDragging] = useState(false);
@@ -25,8 +28,7 @@ export default function SwipeableRow({ onRemove, children }) {
         </View>
       )}
     >
-      {/* Releasing a drag must not count as a press on the content. */}
-      <View style={isDragging && styles.draggedContent}>{children}</View>
+      <View style={{ backgroundColor: colors.card, borderRadius: RADIUS.card }}>{children(isDragging)}</View>
     </ReanimatedSwipeable>
   );
 }
@@ -39,5 +41,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xl,
     borderRadius: RADIUS.card,
   },
-  draggedContent: { pointerEvents: 'none' },
 });

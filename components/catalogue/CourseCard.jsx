@@ -11,7 +11,7 @@ import HeartButton from './HeartButton';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from wishlist' }];
 
-function CourseCard({ course, onOpen, onRemove }) {
+function CourseCard({ course, isDisabled = false, onOpen, onRemove }) {
   const nextStart = formatNextStart(course, useToday());
   return (
     <Card
@@ -21,6 +21,7 @@ function CourseCard({ course, onOpen, onRemove }) {
         onAccessibilityAction: () => onRemove(course),
       })}
       cornerControl={<HeartButton course={course} onRemove={onRemove} />}
+      disabled={isDisabled}
       onPress={() => onOpen(course.id)}
       style={styles.card}
     >

@@ -31,7 +31,7 @@ export default function QuestionCard({ question, ...answerProps }) {
   const label = question.required ? `${question.label} (required)` : question.label;
   return (
     <Card style={styles.card}>
-      <AppText role="heading" aria-level={2} aria-label={label} variant="heading">
+      <AppText role="heading" aria-level={2} variant="heading">
         {question.label}
         {question.required && ' *'}
       </AppText>

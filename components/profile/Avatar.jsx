@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    right: -4,
-    bottom: -4,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',
     width: BADGE_SIZE,

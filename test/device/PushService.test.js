@@ -1,0 +1,73 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createPushService } from '@/services/device/PushService';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const buildNotification = (data) => ({ request: { content: { data } } });
+
+beforeEach(jest.clearAllMocks);
+
+test('a notification is shown while the app is in the foreground', async () => {
+  createPushService();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+});
+
+test('requesting permission creates the channel on Android only', async () => {
+  expect(await createPushService().requestPermission()).toBe(true);
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.select({ ios: [], android: [['default', { name: 'Course updates', importance: 6 }]] }),
+  );
+});
+
+test('getToken gives the native token, or null when the build has no push configuration', async () => {
+  const push = createPushService();
+  Notifications.getDevicePushTokenAsync
+    .mockResolvedValueOnce({ data: 'token' })
+    .mockRejectedValueOnce(new Error('no Firebase'));
+  expect([await push.getToken(), await push.getToken()]).toEqual(['token', null]);
+});
+
+test('scheduling replaces earlier notifications and uses a typed date trigger', async () => {
+  await createPushService().scheduleNotifications([{ title: 'T', body: 'B', data: {}, triggerAtMs: 5000 }]);
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    content: { title: 'T', body: 'B', data: {}, sound: true },
+    trigger: { type: 'date', date: 5000, channelId: 'default' },
+  });
+});
+
+test('onMessage reports and clears the tap that launched the app, then reports arrivals', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: buildNotification('launch'),
+  });
+  const listener = jest.fn();
+  createPushService().onMessage(listener);
+  Notifications.addNotificationReceivedListener.mock.lastCall[0](buildNotification('arrival'));
+  expect(listener.mock.calls).toEqual([
+    [{ data: 'launch', wasTapped: true }],
+    [{ data: 'arrival', wasTapped: false }],
+  ]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('clearNotifications removes scheduled and shown notifications', async () => {
+  await createPushService().clearNotifications();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});

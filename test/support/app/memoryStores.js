@@ -1,0 +1,43 @@
+/** An AsyncStorage that keeps its `entries` in a Map and, like a phone, stores text as UTF-8. */
+export function createMemoryKeyValueStore() {
+  const entries = new Map();
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    getAllKeys: async () => [...entries.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value.toWellFormed())),
+    multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
+  };
+}
+
+/** A Files adapter that keeps file contents in `contentsByPath`. */
+export function createMemoryFiles(network) {
+  const contentsByPath = new Map();
+  const listPaths = (directoryPath) =>
+    [...contentsByPath.keys()].filter((path) => path.startsWith(`${directoryPath.join('/')}/`));
+  return {
+    contentsByPath,
+    listFiles: async (directoryPath) =>
+      listPaths(directoryPath).map((path) => path.split('/').slice(directoryPath.length)),
+    deleteDirectory: async (directoryPath) =>
+      listPaths(directoryPath).forEach((path) => contentsByPath.delete(path)),
+    getFileUri: async (path) => `file:///${path.join('/')}`,
+    async downloadFile(url, path, { headers, signal }) {
+      // Android leaves the partial file of a failed download.
+      contentsByPath.set(path.join('/'), 'partial');
+      const response = await network.fetch(url, { method: 'GET', headers, signal });
+      if (!response.ok) throw new Error(`response has status: ${response.status}`);
+      return contentsByPath.set(path.join('/'), await response.text()).get(path.join('/')).length;
+    },
+    async moveFile(sourcePath, targetPath) {
+      contentsByPath
+        .set(targetPath.join('/'), contentsByPath.get(sourcePath.join('/')))
+        .delete(sourcePath.join('/'));
+    },
+    viewFile: jest.fn(),
+    shareFile: jest.fn(),
+    openTemporaryFile: jest.fn(async () => new Blob(['photo'])),
+    deleteTemporaryFile: jest.fn(),
+  };
+}

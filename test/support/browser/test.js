@@ -1,0 +1,29 @@
+import { expect, test as baseTest } from '@playwright/test';
+import { createPushSenderStandIn, startOutboxServer } from '../../../dev/backend/outboxServer.js';
+import { startTestServer } from '../startTestServer.js';
+import { openApp } from './appDriver.js';
+
+/** Gives each test a real `server` of its own and an `app` connected to it. Any page error fails the test. */
+export const test = baseTest.extend({
+  hasPushSender: [false, { option: true }],
+
+  async server({ hasPushSender }, provideFixture) {
+    const appUrl = process.env.WEB_APP_URL;
+    const pushSender = hasPushSender ? createPushSenderStandIn() : undefined;
+    const server = await startTestServer({ pushSender, settings: { CORS_ORIGINS: appUrl } });
+    const outbox =
+      pushSender &&
+      (await startOutboxServer({ emails: [], pushes: pushSender.pushes, corsOrigins: [appUrl] }));
+    await provideFixture({ ...server, urls: { appUrl, apiUrl: server.url, outboxUrl: outbox?.url } });
+    outbox?.stop();
+    await server.stop();
+  },
+
+  async app({ page, server }, provideFixture) {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await provideFixture(await openApp(page, server.urls));
+
+    expect(pageErrors).toEqual([]);
+  },
+});

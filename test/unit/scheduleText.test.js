@@ -1,0 +1,33 @@
+import {
+  formatDeadline,
+  formatIntervalDays,
+  formatOfflineStatus,
+  formatRecentTime,
+  formatTimeAndRoom,
+} from '@/utils/scheduleText';
+
+const NOW_MS = Date.parse('2027-07-01T10:00:00Z');
+
+test.each([
+  ['2027-12-30T09:00Z', '2028-01-02T15:00Z', 'Europe/London', '30 December – 2 January 2028', '09:00–15:00'],
+  ['2027-07-05T17:00Z', '2027-07-05T23:00Z', 'Europe/Lisbon', '5 July', '18:00–00:00'],
+  ['2027-07-06T01:00Z', '2027-07-06T03:00Z', 'America/New_York', '5 July', '21:00–23:00 New York time'],
+])('%s to %s in %s is shown as %s, %s', (startsAt, endsAt, timeZone, expectedDays, expectedTime) => {
+  expect(formatIntervalDays({ startsAt, endsAt }, timeZone, NOW_MS)).toBe(expectedDays);
+  expect(formatTimeAndRoom({ startsAt, endsAt }, timeZone)).toBe(expectedTime);
+});
+
+test('a deadline at midnight names the day that it ends, and any other names its time', () => {
+  expect(formatDeadline('2027-07-05T23:00Z', NOW_MS, 'Europe/London')).toBe('5 July');
+  expect(formatDeadline('2027-07-05T11:00Z', NOW_MS, 'Europe/London')).toBe('5 July, 12:00');
+});
+
+test("recent times and the offline status use the device's day", () => {
+  const instants = ['2027-06-30T23:15Z', '2027-06-30T22:15Z', '2026-12-24T12:00Z'];
+  expect(instants.map((instant) => formatRecentTime(instant, NOW_MS))).toEqual([
+    '00:15',
+    'Yesterday',
+    '24 Dec 2026',
+  ]);
+  expect(formatOfflineStatus(Date.parse(instants[1]), NOW_MS)).toBe('Offline – last updated 23:15, 30 Jun');
+});
