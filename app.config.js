@@ -1,41 +1,73 @@
 import { BRAND } from './brand.js';
 import { PALETTES } from './utils/domain/palettes.js';
 
-export function buildAppConfig() {
-  const { appName, applicationId, linkScheme } = BRAND;
-  return {
-    name: appName,
-    slug: linkScheme,
-    version: '1.0.0',
-    scheme: linkScheme,
-    platforms: ['ios', 'android'],
-    icon: './assets/icon.png',
-    userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: applicationId, buildNumber: '1', config: { usesNonExemptEncryption: false } },
-    android: {
-      package: applicationId,
-      versionCode: 1,
-      allowBackup: false,
-      adaptiveIcon: {
-        foregroundImage: './assets/adaptive-icon.png',
-        monochromeImage: './assets/adaptive-icon.png',
-        backgroundColor: BRAND.light.primary,
-      },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
-    },
-    plugins: [
-      ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-splash-screen',
-        {
-          image: './assets/logo.png',
-          imageWidth: 96,
-          backgroundColor: PALETTES.light.background,
-          dark: { backgroundColor: PALETTES.dark.background },
-        },
-      ],
-    ],
-  };
-}
+const { appName, applicationId, linkScheme } = BRAND;
 
-export default buildAppConfig;
+const PLUGINS = [
+  [
+    'expo-calendar',
+    {
+      calendarPermission: `${appName} adds your course sessions to your calendar and keeps them up to date.`,
+      remindersPermission: false,
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      cameraPermission: `${appName} uses the camera when you take a profile photo.`,
+      photosPermission: `${appName} uses the photo you choose as your profile photo.`,
+      microphonePermission: false,
+    },
+  ],
+  [
+    'expo-notifications',
+    { icon: './assets/notification-icon.png', color: BRAND.light.primary, defaultChannel: 'default' },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/logo.png',
+      imageWidth: 96,
+      backgroundColor: PALETTES.light.background,
+      dark: { backgroundColor: PALETTES.dark.background },
+    },
+  ],
+];
+
+export const APP_CONFIG = {
+  name: appName,
+  slug: linkScheme,
+  version: '1.0.0',
+  scheme: linkScheme,
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: applicationId, buildNumber: '1', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: applicationId,
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND.light.primary,
+    },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker requires it for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: PLUGINS,
+};
+
+export default function getAppConfig() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^\s/]+\S*$/.test(apiUrl)) {
+    throw new Error(
+      `A release build needs an https:// address in EXPO_PUBLIC_API_URL, which is "${apiUrl}".`,
+    );
+  }
+  return APP_CONFIG;
+}

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -18,4 +19,9 @@ export function spawnExpo(expoArguments, environment = {}) {
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+}
+
+export async function runExpo(expoArguments, environment) {
+  const [exitCode] = await once(spawnExpo(expoArguments, environment), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${expoArguments.join(' ')} exited with code ${exitCode}`);
 }
