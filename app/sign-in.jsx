@@ -11,16 +11,13 @@ import ScreenFrame from '@/components/ScreenFrame';
 import ScrollContent from '@/components/ScrollContent';
 import TextButton from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
-import { useAuth } from '@/hooks/useAuth';
 import { useProvider } from '@/hooks/useProvider';
+import { useSignIn } from '@/hooks/useSignIn';
 import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
-import { ACCESS_REVOKED_MESSAGE, describeError } from '@/utils/errors';
 
 export default function SignInScreen({ navigation }) {
-  const { signIn, wasAccessLost } = useAuth();
+  const { signIn, isSigningIn, refusalMessage } = useSignIn();
   const { provider } = useProvider();
-  const { runAction: runSignIn, isPending, error } = useAction(signIn);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -29,7 +26,7 @@ export default function SignInScreen({ navigation }) {
   function submitForm() {
     setWasSubmitted(true);
     const credentials = { email: normaliseEmail(email), password };
-    if (isValidEmail(credentials.email) && password) runSignIn(credentials);
+    if (isValidEmail(credentials.email) && password) signIn(credentials);
   }
 
   return (
@@ -60,10 +57,8 @@ export default function SignInScreen({ navigation }) {
             error={wasSubmitted && !password ? 'Enter your password.' : undefined}
             onSubmitEditing={submitForm}
           />
-          {(error || wasAccessLost) && (
-            <Banner message={error ? describeError(error) : ACCESS_REVOKED_MESSAGE} />
-          )}
-          <Button label="Sign in" isBusy={isPending} onPress={submitForm} />
+          {refusalMessage && <Banner message={refusalMessage} />}
+          <Button label="Sign in" isBusy={isSigningIn} onPress={submitForm} />
           <TextButton
             label="Forgot password?"
             onPress={() => navigation.navigate('ForgotPassword', { email })}

@@ -34,6 +34,15 @@ test.each([
   },
 );
 
+test('a sign-in without a network shows a retry toast that completes it', async () => {
+  const phone = await renderSignedInApp({}, ({ interceptRequests }) =>
+    interceptRequests(/login/, dropResponse),
+  );
+  phone.interceptRequests();
+  await pressControl('Retry');
+  expect(screen.getByText('You have no upcoming courses')).toBeOnTheScreen();
+});
+
 test('sign-in ignores case and spaces in the e-mail, and the password can be revealed', async () => {
   await renderApp(createTestPhone());
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);

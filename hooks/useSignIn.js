@@ -1,0 +1,23 @@
+import { ACCESS_REVOKED_MESSAGE, describeError } from '@/utils/errors';
+import { useAction } from './useAction';
+import { useAuth } from './useAuth';
+import { useServices } from './useServices';
+
+/** The server's refusal becomes `refusalMessage`; a network, server or storage error becomes a retry toast. */
+export function useSignIn() {
+  const auth = useAuth();
+  const { toasts } = useServices();
+  const { runAction, isPending, error } = useAction((credentials, retrySignIn) =>
+    auth.signIn(credentials).catch((signInError) => {
+      if (signInError.status < 500) throw signInError;
+      toasts.showError(signInError, retrySignIn);
+    }),
+  );
+  const signIn = (credentials) => runAction(credentials, () => signIn(credentials));
+
+  return {
+    signIn,
+    isSigningIn: isPending,
+    refusalMessage: error ? describeError(error) : auth.wasAccessLost && ACCESS_REVOKED_MESSAGE,
+  };
+}
