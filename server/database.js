@@ -2,6 +2,8 @@ import pg from 'pg';
 import { ApiError } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// Applies outside transactions only: imports and exports have statements that take longer.
+const QUERY_TIMEOUT_MS = 8000;
 
 // Starting parallel workers or the JIT compiler takes longer than any of the participant queries.
 const SESSION_OPTIONS = '-c timezone=UTC -c max_parallel_workers_per_gather=0 -c jit=off';
@@ -28,8 +30,8 @@ function rethrowDatabaseError(error) {
   throw new ApiError('service_unavailable', { message: 'the database is unavailable', cause: error });
 }
 
-function createExecutor(client) {
-  const query = (statement, values) => client.query(statement, values).catch(rethrowDatabaseError);
+function createExecutor(sendQuery) {
+  const query = (statement, values) => sendQuery(statement, values).catch(rethrowDatabaseError);
   return {
     query,
     queryRows: async (statement, values) => (await query(statement, values)).rows,
@@ -49,22 +51,32 @@ export function createDatabase(databaseUrl, logger) {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
+  // A server that has stopped answering closes no connection, so without a timeout a request would wait for TCP.
+  const addTimeout = (statement) => ({
+    ...(typeof statement === 'string' ? { text: statement } : statement),
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
+
   async function runTransaction(callback) {
     const client = await pool.connect().catch(rethrowDatabaseError);
-    const transaction = createExecutor(client);
+    const transaction = createExecutor((statement, values) => client.query(statement, values));
     let connectionError;
     try {
-      await transaction.query('BEGIN');
+      await transaction.query(addTimeout('BEGIN'));
       const result = await callback(transaction);
       await transaction.query('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((rollbackError) => (connectionError = rollbackError));
+      await client.query(addTimeout('ROLLBACK')).catch((rollbackError) => (connectionError = rollbackError));
       throw error;
     } finally {
       client.release(connectionError);
     }
   }
 
-  return { ...createExecutor(pool), runTransaction, close: () => pool.end() };
+  return {
+    ...createExecutor((statement, values) => pool.query(addTimeout(statement), values)),
+    runTransaction,
+    close: () => pool.end(),
+  };
 }

@@ -38,6 +38,8 @@ export async function startTestServer({ pushSender, settings } = {}) {
   const { database } = dependencies;
   const url = `http://127.0.0.1:${port}`;
 
+  let serverStop;
+  const stopServing = () => (serverStop ??= stop());
   const fixtures = createFixtures(dependencies, url);
   const waitForJobs = () =>
     waitUntil(
@@ -78,8 +80,9 @@ export async function startTestServer({ pushSender, settings } = {}) {
       await waitForJobs();
       return mailbox.emails.filter((email) => email.to === address);
     },
+    stopServing,
     async stop() {
-      await stop();
+      await stopServing();
       await mailbox.stop();
       await dropDatabase(databaseName);
     },
