@@ -3,7 +3,7 @@ import { ApiError } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 // Applies outside transactions only: imports and exports have statements that take longer.
-const QUERY_TIMEOUT_MS = 8000;
+export const QUERY_TIMEOUT_MS = 8000;
 
 // Starting parallel workers or the JIT compiler takes longer than any of the participant queries.
 const SESSION_OPTIONS = '-c timezone=UTC -c max_parallel_workers_per_gather=0 -c jit=off';
@@ -39,17 +39,22 @@ function createExecutor(sendQuery) {
   };
 }
 
-/**
- * Creates the connection pool. The result and the `transaction` that `runTransaction` passes to its callback
- * have the same query methods, so every function in queries/ accepts either. A `statement` is SQL text, or
- * `{ name, text }` for a prepared statement.
- */
-export function createDatabase(databaseUrl, logger) {
-  const pool = new pg.Pool(buildConnectionOptions(databaseUrl));
+export function createPool(databaseUrl, logger, poolOptions) {
+  const pool = new pg.Pool({ ...buildConnectionOptions(databaseUrl), ...poolOptions });
   const logConnectionError = (error) => logger.warn({ error }, 'database connection lost');
   // Without these listeners a lost connection, idle or checked out, is an uncaught exception.
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/**
+ * Opens the database. The result and the `transaction` that `runTransaction` passes to its callback
+ * have the same query methods, so every function in queries/ accepts either. A `statement` is SQL text, or
+ * `{ name, text }` for a prepared statement.
+ */
+export function createDatabase(databaseUrl, logger) {
+  const pool = createPool(databaseUrl, logger);
 
   // A server that has stopped answering closes no connection, so without a timeout a request would wait for TCP.
   const addTimeout = (statement) => ({

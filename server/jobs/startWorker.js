@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run } from 'graphile-worker';
+import { createPool, QUERY_TIMEOUT_MS } from '../database.js';
 import { createQueueLogger } from './queueLogger.js';
 import { createTasks } from './tasks.js';
 
@@ -8,15 +9,11 @@ const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
 
 function buildRunnerOptions(dependencies) {
-  const { config, logger } = dependencies;
   const { queuedTasks, periodicTasks } = createTasks(dependencies);
-
   return {
-    connectionString: config.databaseUrl,
     concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY + 1,
     noHandleSignals: true,
-    logger: createQueueLogger(logger),
+    logger: createQueueLogger(dependencies.logger),
     taskList: { ...queuedTasks, ...periodicTasks },
     parsedCronItems: parseCronItems(
       Object.keys(periodicTasks).map((task) => ({ task, match: '* * * * *', options: { jobKey: task } })),
@@ -24,22 +21,35 @@ function buildRunnerOptions(dependencies) {
   };
 }
 
-/** Runs jobs until `stop` is called. graphile-worker exits on some database errors, so it is restarted. */
+/**
+ * Runs jobs until `stop` is called. The runner is replaced after a database error, because graphile-worker
+ * exits on some and, when the error hits its first fetch, repeats that failure for ever.
+ */
 export function startWorker(dependencies) {
+  const { config, logger } = dependencies;
+  const pgPool = createPool(config.databaseUrl, logger, {
+    max: JOB_CONCURRENCY + 1,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
+  const waitBeforeRestart = () =>
+    Promise.race([sleep(RESTART_DELAY_MS, undefined, { ref: false }), stopRequested]);
 
   async function runUntilStopped() {
     while (!stopController.signal.aborted) {
       try {
-        const runner = await run(buildRunnerOptions(dependencies));
-        await Promise.race([runner.promise, stopRequested]);
-        if (stopController.signal.aborted) return await runner.stop();
+        const runner = await run({ ...buildRunnerOptions(dependencies), pgPool });
+        await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), stopRequested]);
+        // Stopping a runner while its connections are failing makes it release one twice, which ends the process.
+        await waitBeforeRestart();
+        await runner.stop();
       } catch (error) {
-        dependencies.logger.error({ error }, 'job worker failed');
+        logger.error({ error }, 'job worker failed');
+        await waitBeforeRestart();
       }
-      await Promise.race([sleep(RESTART_DELAY_MS), stopRequested]);
     }
+    await pgPool.end();
   }
 
   const completion = runUntilStopped();
