@@ -17,7 +17,7 @@ export function createPlan(recordType, context) {
   const plan = {
     changes: [],
     errors: [],
-    unchangedCount: 0,
+    counts: { createdCount: 0, updatedCount: 0, unchangedCount: 0 },
     /** The values that rejected rows have in the first key column. */
     rejectedIds,
 

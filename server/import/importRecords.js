@@ -6,42 +6,16 @@ import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
 import { listRunSchedules } from '../queries/schedules.js';
 import { loadErasureCheck } from '../services/erasure.js';
 import { ImportRejectedError } from './importErrors.js';
+import { importRecordType } from './importRecordType.js';
 import { notifyParticipants } from './notices/notifyParticipants.js';
-import { planChanges } from './planChanges.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
 import { createReferenceCache } from './referenceCache.js';
-import { writeChanges } from './writeChanges.js';
 
 // Imports wait here before they wait for the database lock, so that they do not occupy the connection pool.
 const runExclusively = pLimit(1);
 
 /** Thrown to roll back the transaction of a dry run. */
 class DryRunCompleted extends Error {}
-
-const countRows = (sources) => sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
-
-async function importRecordType(recordType, sources, context) {
-  const { changes, errors, unchangedCount } = await planChanges(recordType, sources, context);
-  // Planning and writing each count for half of a row's progress.
-  const advanceWriteProgress = (fraction) => context.advanceProgress((fraction * countRows(sources)) / 2);
-  // Valid rows are written even when the import will be rejected, so that later types can be checked.
-  const { createdCount, updatedCount, deletedCount } = await writeChanges(
-    recordType,
-    changes,
-    context,
-    advanceWriteProgress,
-  );
-  if (changes.length === 0) advanceWriteProgress(1);
-
-  const { report } = context;
-  report[recordType.name] = {
-    createdCount,
-    updatedCount,
-    unchangedCount,
-    ...(deletedCount > 0 && { deletedCount }),
-  };
-  report.errors = report.errors.concat(errors);
-}
 
 async function applyImport(sources, context) {
   const { transaction, report, options } = context;
@@ -50,7 +24,10 @@ async function applyImport(sources, context) {
 
   for (const recordType of RECORD_TYPES) {
     const typeSources = sources.filter((source) => source.recordType === recordType);
-    if (typeSources.length > 0) await importRecordType(recordType, typeSources, context);
+    if (typeSources.length === 0) continue;
+    const { counts, errors } = await importRecordType(recordType, typeSources, context);
+    report[recordType.name] = counts;
+    report.errors = report.errors.concat(errors);
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
 
@@ -66,7 +43,7 @@ async function applyImport(sources, context) {
  * `dryRun`, `notify`, `snapshot`, `force`, `skipInvalid` and `onProgress(processedRowCount, totalRowCount)`.
  */
 export async function importRecords({ config, storage }, sources, options = {}) {
-  const totalRowCount = countRows(sources);
+  const totalRowCount = sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
   let processedRowCount = 0;
   const report = {
     errors: [],

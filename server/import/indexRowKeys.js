@@ -2,25 +2,30 @@ import { buildRowKey } from './createPlan.js';
 
 /** Reads the key of every row in `sources`, valid or not, to answer which are present and which repeat. */
 export function indexRowKeys(recordType, sources, { skipInvalid }) {
-  const firstRowsByKey = new Map();
-  const repeatedRowsByKey = new Map();
-  for (const source of sources) {
-    for (let rowIndex = 0; rowIndex < source.rowCount; rowIndex += 1) {
-      const key = buildRowKey(recordType, source.getCells(rowIndex));
-      (firstRowsByKey.has(key) ? repeatedRowsByKey : firstRowsByKey).set(key, { source, rowIndex });
+  function forEachKey(visitKey) {
+    for (const source of sources) {
+      for (let rowIndex = 0; rowIndex < source.rowCount; rowIndex += 1) {
+        visitKey(buildRowKey(recordType, source.getCells(rowIndex)), source, rowIndex);
+      }
     }
   }
 
-  function findDuplicateError({ source, rowIndex, cells }) {
-    if (repeatedRowsByKey.size === 0) return undefined;
-    const key = buildRowKey(recordType, cells);
-    if (!repeatedRowsByKey.has(key) || recordType.keyColumns.some((name) => !cells[name])) return undefined;
+  // Row positions are kept for repeated keys only, which takes a second pass but far less memory.
+  const keys = new Set();
+  const rowsByRepeatedKey = new Map();
+  forEachKey((key) => (keys.has(key) ? rowsByRepeatedKey.set(key, []) : keys.add(key)));
+  if (rowsByRepeatedKey.size > 0) {
+    forEachKey((key, source, rowIndex) => rowsByRepeatedKey.get(key)?.push({ source, rowIndex }));
+  }
 
-    const firstRow = firstRowsByKey.get(key);
+  function findDuplicateError({ source, rowIndex, cells }) {
+    if (rowsByRepeatedKey.size === 0) return undefined;
+    const [firstRow, secondRow] = rowsByRepeatedKey.get(buildRowKey(recordType, cells)) ?? [];
+    if (!firstRow || recordType.keyColumns.some((name) => !cells[name])) return undefined;
     const isFirstRow = firstRow.source === source && firstRow.rowIndex === rowIndex;
     // With skipInvalid the first row is skipped too: nothing says which of the rows is right.
     if (isFirstRow && !skipInvalid) return undefined;
-    const otherRow = isFirstRow ? repeatedRowsByKey.get(key) : firstRow;
+    const otherRow = isFirstRow ? secondRow : firstRow;
     const otherFile = otherRow.source === source ? '' : ` of ${otherRow.source.name}`;
     const otherRowNumber = otherRow.source.getRowNumber(otherRow.rowIndex);
     return {
@@ -29,5 +34,5 @@ export function indexRowKeys(recordType, sources, { skipInvalid }) {
     };
   }
 
-  return { hasRow: (cells) => firstRowsByKey.has(buildRowKey(recordType, cells)), findDuplicateError };
+  return { hasRow: (cells) => keys.has(buildRowKey(recordType, cells)), findDuplicateError };
 }

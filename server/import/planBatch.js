@@ -1,27 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listStoredRecords } from '../queries/importRecords.js';
-import { createPlan } from './createPlan.js';
-import { indexRowKeys } from './indexRowKeys.js';
 import { parseRow } from './parseRow.js';
-import { planSnapshot } from './planSnapshot.js';
-
-export const BATCH_SIZE = 5000;
 
 export function listChangedFields({ storedFields }, { record, stored }) {
   return storedFields.filter(
     (field) => record[field] !== stored[field] && !isDeepStrictEqual(record[field], stored[field]),
   );
-}
-
-function* readBatches(sources) {
-  for (const source of sources) {
-    for (let startIndex = 0; startIndex < source.rowCount; startIndex += BATCH_SIZE) {
-      yield Array.from({ length: Math.min(BATCH_SIZE, source.rowCount - startIndex) }, (_, offset) => {
-        const rowIndex = startIndex + offset;
-        return { source, rowIndex, cells: source.getCells(rowIndex) };
-      });
-    }
-  }
 }
 
 function parseValidRows(rows, plan, context) {
@@ -77,26 +61,12 @@ async function compareWithStoredRecords(recordType, rows, plan, context) {
     }
     const action = chooseAction(recordType, row);
     if (action) plan.changes.push({ action, record, stored: row.stored, source, rowIndex });
-    else plan.unchangedCount += 1;
+    else plan.counts.unchangedCount += 1;
   }
 }
 
-/** Validates the rows of `sources` and compares them with the stored records, without writing. */
-export async function planChanges(recordType, sources, context) {
-  const plan = Object.assign(
-    createPlan(recordType, context),
-    indexRowKeys(recordType, sources, context.options),
-  );
-
-  for (const rows of readBatches(sources)) {
-    await context.references.load(recordType, rows);
-    await compareWithStoredRecords(recordType, parseValidRows(rows, plan, context), plan, context);
-    context.advanceProgress(rows.length / 2);
-  }
-
-  await recordType.reviewChanges?.(plan.changes, context, plan);
-  plan.changes = plan.changes.filter((change) => change.action !== 'reject');
-  plan.errors.sort((left, right) => left.file.localeCompare(right.file) || left.row - right.row);
-  if (context.options.snapshot && recordType.snapshot) await planSnapshot(recordType, plan, context);
-  return plan;
+/** Validates `rows`, compares them with the stored records and adds the outcome to `plan`, without writing. */
+export async function planBatch(recordType, rows, plan, context) {
+  await context.references.load(recordType, rows);
+  await compareWithStoredRecords(recordType, parseValidRows(rows, plan, context), plan, context);
 }

@@ -3,9 +3,8 @@ import { ImportRejectedError } from './importErrors.js';
 const MAX_ABSENT_COUNT = 10;
 const MAX_ABSENT_FRACTION = 0.1;
 
-/** Adds to `plan` the removal of the stored records that the rows of `recordType` do not list. */
-export async function planSnapshot({ name, snapshot }, plan, { transaction, options }) {
-  const storedKeys = await snapshot.listStoredKeys(transaction);
+/** Adds to `plan` the removal of each record in `storedKeys` that no imported row lists. */
+export function planSnapshot({ name, snapshot }, storedKeys, plan, options) {
   const absentKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
 
   if (

@@ -1,5 +1,7 @@
-import { analyseTable, deleteRecords, insertRecords, updateRecords } from '../queries/importRecords.js';
-import { BATCH_SIZE, listChangedFields } from './planChanges.js';
+import { deleteRecords, insertRecords, updateRecords } from '../queries/importRecords.js';
+import { listChangedFields } from './planBatch.js';
+
+export const BATCH_SIZE = 5000;
 
 function buildPatch(recordType, change) {
   const entries = listChangedFields(recordType, change).map((field) => [field, change.record[field]]);
@@ -22,23 +24,20 @@ const ACTION_WRITERS = [
   },
 ];
 
-/** Writes `changes` and returns their counts. `onBatchWritten` receives the fraction that a batch makes up. */
-export async function writeChanges(recordType, changes, context, onBatchWritten) {
-  const counts = {};
+/** Writes and counts the changes in `plan`, and removes them from it. */
+export async function writeChanges(recordType, plan, context) {
+  const changes = plan.changes.splice(0).filter((change) => change.action !== 'reject');
+  if (changes.length === 0) return;
+
   await recordType.beforeWrite?.(changes, context);
   for (const { action, countName, writeBatch, getValue } of ACTION_WRITERS) {
-    const actionChanges = changes.filter((change) => change.action === action);
-    counts[countName] = actionChanges.length;
-    for (let startIndex = 0; startIndex < actionChanges.length; startIndex += BATCH_SIZE) {
-      const values = actionChanges
-        .slice(startIndex, startIndex + BATCH_SIZE)
-        .map((change) => getValue(recordType, change));
-      await writeBatch(context.transaction, recordType, values);
-      onBatchWritten(values.length / changes.length);
+    const values = changes
+      .filter((change) => change.action === action)
+      .map((change) => getValue(recordType, change));
+    for (let startIndex = 0; startIndex < values.length; startIndex += BATCH_SIZE) {
+      await writeBatch(context.transaction, recordType, values.slice(startIndex, startIndex + BATCH_SIZE));
     }
+    if (values.length > 0) plan.counts[countName] = (plan.counts[countName] ?? 0) + values.length;
   }
-  // Autovacuum cannot see uncommitted rows, and the rest of the import needs current statistics.
-  if (changes.length >= BATCH_SIZE) await analyseTable(context.transaction, recordType);
   await recordType.afterWrite?.(changes, context);
-  return counts;
 }

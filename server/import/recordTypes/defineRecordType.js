@@ -23,7 +23,7 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  * - `completeRecord({ record, stored, references, source }, context)` edits `record`; it may be async.
  * - `validateRecord({ record, stored })` returns `{ column, message }` for an invalid record.
  * - `reviewChanges(changes, context, plan)` checks across rows and calls `plan.rejectChange`.
- * - `beforeWrite(changes, context)` and `afterWrite(changes, context)`.
+ * - `beforeWrite(changes, context)` and `afterWrite(changes, context)` can run several times in one import.
  */
 export function defineRecordType({ columns, keyColumns = ['id'], derivedFields = [], ...description }) {
   const columnList = Object.entries(columns).map(([name, column]) => ({

@@ -1,4 +1,5 @@
 import { normaliseName } from '../normaliseName.js';
+import { unpackRow } from './packedRows.js';
 
 export const MAX_HEADER_ROW_NUMBER = 50;
 
@@ -35,6 +36,7 @@ export function findHeader(rows, recordType, mapping) {
   };
   return rows
     .slice(0, MAX_HEADER_ROW_NUMBER)
+    .map(unpackRow)
     .map(describeRow)
     .reduce(
       (best, header) => (header.columns.length > best.columns.length ? header : best),

@@ -1,6 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { SourceError } from '../importErrors.js';
 import { findHeader, MAX_HEADER_ROW_NUMBER } from './findHeader.js';
+import { packRow } from './packedRows.js';
 import { ROW_LIMIT_MESSAGE } from './tableSource.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -14,6 +15,7 @@ const PARSER_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
   trim: true,
+  on_record: packRow,
 };
 
 function decodeText(bytes, encoding) {
@@ -47,7 +49,7 @@ function detectDelimiter(text, recordType, mapping) {
   return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
 }
 
-/** Parses `bytes` into rows whose index + 1 is the row number that a spreadsheet shows. */
+/** Parses `bytes` into packed rows whose index + 1 is the row number that a spreadsheet shows. */
 export function readCsvRows(bytes, { recordType, mapping, encoding = 'utf-8' }) {
   const fileText = decodeText(bytes, encoding);
   const [separatorLine = '', declaredDelimiter] = fileText.match(SEPARATOR_LINE_PATTERN) ?? [];

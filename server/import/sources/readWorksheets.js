@@ -1,6 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { SourceError } from '../importErrors.js';
-import { hasContent } from './tableSource.js';
+import { hasContent, packRow } from './packedRows.js';
 
 // Excel shows 15 significant digits; the remaining ones are floating-point error.
 const EXCEL_PRECISION = 15;
@@ -18,7 +18,7 @@ export async function readWorksheets(bytes) {
   try {
     const sheets = await readExcelFile(bytes);
     return sheets
-      .map(({ sheet, data }) => ({ sheetName: sheet, rows: data.map((row) => row.map(formatCell)) }))
+      .map(({ sheet, data }) => ({ sheetName: sheet, rows: data.map((row) => packRow(row.map(formatCell))) }))
       .filter(({ rows }) => rows.some(hasContent));
   } catch (error) {
     throw new SourceError(

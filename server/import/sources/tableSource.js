@@ -3,11 +3,10 @@ import { SourceError } from '../importErrors.js';
 import { normaliseName } from '../normaliseName.js';
 import { createSource } from './createSource.js';
 import { findHeader } from './findHeader.js';
+import { hasContent, unpackRow } from './packedRows.js';
 
 export const MAX_ROW_COUNT = 1_000_000;
 export const ROW_LIMIT_MESSAGE = `has more than ${MAX_ROW_COUNT.toLocaleString('en')} rows. Split it into several files`;
-
-export const hasContent = (row) => row.some((cell) => cell.trim() !== '');
 
 function assertCompleteHeader({ rowIndex, columns, missingHeaders }) {
   if (rowIndex === -1) {
@@ -47,17 +46,17 @@ function createCellReader({ name, indexes }, mapping) {
   };
 }
 
-/** Creates the source for `rows`, the text cells of a CSV file or a worksheet from its first row on. */
+/** Creates the source for `rows`, the packed rows of a CSV file or a worksheet from its first row on. */
 export function createTableSource({ rows, recordType, mapping, ...description }) {
   const header = findHeader(rows, recordType, mapping);
   assertCompleteHeader(header);
-  const headerRow = rows[header.rowIndex];
-  const headerWidth = headerRow.findLastIndex((cell) => cell.trim() !== '') + 1;
+  const headerRow = unpackRow(rows[header.rowIndex]);
+  const headerWidth = headerRow.findLastIndex(hasContent) + 1;
   const usedIndexes = header.columns.flatMap((column) => column.indexes);
   const cellReaders = header.columns.map((column) => [column.name, createCellReader(column, mapping)]);
 
   // Reports repeat the header on each page.
-  const isDataRow = (row) => hasContent(row) && !headerRow.every((cell, index) => cell === row[index]);
+  const isDataRow = (row) => hasContent(row) && row !== rows[header.rowIndex];
   const dataRowIndexes = [...rows.keys()].filter(
     (index) => index > header.rowIndex && isDataRow(rows[index]),
   );
@@ -67,22 +66,23 @@ export function createTableSource({ rows, recordType, mapping, ...description })
     ...description,
     recordType,
     rowCount: dataRowIndexes.length,
-    ignoredColumns: headerRow.filter((cell, index) => cell.trim() !== '' && !usedIndexes.includes(index)),
+    ignoredColumns: headerRow.filter((cell, index) => hasContent(cell) && !usedIndexes.includes(index)),
     getRowNumber: (rowIndex) => dataRowIndexes[rowIndex] + 1,
     getHeader(columnName) {
       const column = header.columns.find(({ name }) => name === columnName);
       return column?.indexes.map((index) => headerRow[index].trim()).join(' + ') ?? columnName;
     },
     getCells(rowIndex) {
+      const row = unpackRow(rows[dataRowIndexes[rowIndex]]);
       const cells = {};
       for (const [columnName, readCell] of cellReaders) {
-        cells[columnName] = readCell(rows[dataRowIndexes[rowIndex]]);
+        cells[columnName] = readCell(row);
       }
       return cells;
     },
     findRowError(rowIndex) {
-      const row = rows[dataRowIndexes[rowIndex]];
-      if (row.length <= headerRow.length || !hasContent(row.slice(headerWidth))) return undefined;
+      const row = unpackRow(rows[dataRowIndexes[rowIndex]]);
+      if (row.length <= headerRow.length || !row.slice(headerWidth).some(hasContent)) return undefined;
       return {
         message: `has ${row.length} cells but the header has ${headerRow.length}. Put text that contains the separator in double quotes`,
       };
