@@ -1,7 +1,12 @@
 import { parseInstant } from './cells/parseInstant.js';
 import { CellError } from './importErrors.js';
 
+const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/;
+
 function parseCell(column, cell, { timeZone, getDateOrder }) {
+  if (SPREADSHEET_ERROR_PATTERN.test(cell)) {
+    throw new CellError('is a spreadsheet error. Correct the cell and save the file again');
+  }
   const { data, error } = column.type.schema.safeParse(cell);
   if (error) throw new CellError(error.issues[0].message);
   if (!column.type.isInstant) return data;

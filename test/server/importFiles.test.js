@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { DateTime } from 'luxon';
 import writeExcelFile from 'write-excel-file/node';
 import { getImportErrors } from '../support/assertions.js';
@@ -87,6 +88,22 @@ test("a workbook is read per worksheet, with date cells and the worksheet's row 
     [row.starts_at.toISOString(), row.ends_at.toISOString(), row.room],
     ['2031-07-01T08:10:00.000Z', '2031-07-01T22:59:59.999Z', '2.14'],
   );
+});
+
+test('an error cell in a workbook is refused instead of being read as empty', async () => {
+  const rows = [
+    ['id', 'runId', 'participantId', 'kind', 'name', 'file'],
+    ['D', run.id, 99, 'material', 'Personal', 'a.pdf'],
+  ];
+  const entries = unzipSync(await writeExcelFile(rows).toBuffer());
+  const sheetName = 'xl/worksheets/sheet1.xml';
+  entries[sheetName] = strToU8(
+    strFromU8(entries[sheetName]).replace(/<c r="C2".*?<\/c>/, '<c r="C2" t="e"><v>#N/A</v></c>'),
+  );
+  const [error] = await getImportErrors(
+    server.importFiles({ 'documents.xlsx': zipSync(entries), 'a.pdf': 'a' }),
+  );
+  assert.deepEqual([error.column, error.value], ['participantId', '#N/A']);
 });
 
 test('random records in random dialects are read back unchanged', async () => {

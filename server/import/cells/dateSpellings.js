@@ -71,6 +71,9 @@ function readOffsetMinutes({ utc, sign, offsetHour, offsetMinute = 0 }) {
  * time read as UTC. `getDateOrder` is called only for a numeric date that ends with its year.
  */
 export function parseDateText(text, getDateOrder) {
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+    throw new CellError("is a spreadsheet's day number, not a date. Format the column as dates");
+  }
   const parts = matchDate(text);
   if (!parts) throw new CellError('is not a date. Write it like 2031-03-27 09:00 or 27 March 2031');
   if (/\s\d{1,2}[:.]\d\d ?-\d\d:?\d\d$/.test(text)) {

@@ -9,6 +9,7 @@ export function normaliseCell(text) {
       .replace(/^="([^"]*)"$/, '$1')
       .replace(/\r\n?/g, '\n')
       .replace(/[\u200B\u2060\uFEFF]/g, '')
+      .replace(/[\u00A0\u202F]/g, ' ')
       .normalize('NFC')
       .trim()
   );

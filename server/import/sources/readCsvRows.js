@@ -19,17 +19,19 @@ const PARSER_OPTIONS = {
 };
 
 function decodeText(bytes, encoding) {
+  let defect = 'it contains invalid bytes';
   try {
     // Without `stream`, Node 20 decodes windows-1252 as ISO 8859-1 and loses characters such as € and ’.
     const text = new TextDecoder(encoding, { fatal: true }).decode(bytes, {
       stream: encoding === 'windows-1252',
     });
     if (!text.includes('\0')) return text;
+    defect = 'it contains NUL characters';
   } catch (error) {
     if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
   }
   throw new SourceError(
-    `is not ${encoding.toUpperCase()} text. Save it as "CSV UTF-8", or name its encoding with --encoding ` +
+    `is not ${encoding.toUpperCase()} text: ${defect}. Save it as "CSV UTF-8", or name its encoding with --encoding ` +
       '(windows-1252 for Excel\'s plain "CSV", utf-16le for "Unicode Text")',
   );
 }
