@@ -3,6 +3,7 @@ import path from 'node:path';
 import { describeFileSystemError, ImportRejectedError, SourceError } from '../importErrors.js';
 import { normaliseName } from '../normaliseName.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
+import { findHeader } from './findHeader.js';
 import { openDocumentFile } from './openDocumentFile.js';
 import { readCsvRows } from './readCsvRows.js';
 import { readWorksheets } from './readWorksheets.js';
@@ -34,6 +35,16 @@ async function readBytes(filePath, maxMegabytes) {
   return readFile(filePath);
 }
 
+/** Gives a workbook's `recordType` to its untyped worksheets that have its columns, or else to the first. */
+function assignFileRecordType(tables, recordType, { mapping }) {
+  for (const table of tables) {
+    const { missingHeaders } = findHeader(table.rows, recordType, mapping?.[recordType.name]);
+    if (missingHeaders.length === 0) table.recordType ??= recordType;
+  }
+  if (!tables.some((table) => table.recordType)) tables[0].recordType = recordType;
+  return tables;
+}
+
 /** Returns the tables in `filePath` as `{ name, recordType, rows }`; an unknown `recordType` is undefined. */
 async function readTables(filePath, options) {
   const { base, name: baseName, ext } = path.parse(filePath);
@@ -44,12 +55,13 @@ async function readTables(filePath, options) {
 
   if (ext.toLowerCase() === '.xlsx') {
     const worksheets = await readWorksheets(await readBytes(filePath, MAX_XLSX_MEGABYTES));
-    return worksheets.map(({ sheetName, rows }) => ({
+    if (worksheets.length === 0) throw new SourceError('has no worksheet with any content');
+    const tables = worksheets.map(({ sheetName, rows }) => ({
       name: `${base}, worksheet ${sheetName}`,
-      recordType:
-        findRecordType(sheetName, options) ?? (worksheets.length === 1 ? fileRecordType : undefined),
+      recordType: options.type ? undefined : findRecordType(sheetName, options),
       rows,
     }));
+    return fileRecordType ? assignFileRecordType(tables, fileRecordType, options) : tables;
   }
   if (!fileRecordType) return [{ name: base }];
   const csvOptions = {
