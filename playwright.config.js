@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'test/acceptance',
   globalSetup: './test/support/browser/globalSetup.js',
   fullyParallel: true,
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,

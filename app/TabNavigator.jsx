@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from '@/components/TabBar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUnreadCount } from '@/hooks/useMessages';
 import { useNotificationNavigation } from '@/hooks/useNotifications';
 import ExploreScreen from './explore';
@@ -12,6 +14,8 @@ const Tab = createBottomTabNavigator();
 export default function TabNavigator({ navigation }) {
   const unreadCount = useUnreadCount();
   useNotificationNavigation(navigation);
+  // Announced here, once, because every mounted screen has its own offline bar.
+  useAnnouncement(useIsOffline() && 'You are offline.');
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

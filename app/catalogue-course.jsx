@@ -34,6 +34,7 @@ export default function CatalogueCourseScreen({ route }) {
             <Banner
               icon="information-circle"
               color="primary"
+              isAnnounced={false}
               message="Booking is not available in the app; contact the provider."
             />
             <ProviderContact />

@@ -18,7 +18,7 @@ export default function MessageScreen({ navigation, route }) {
   return (
     <Screen title="Message">
       <QueryContent query={messageQuery}>
-        {({ title, body, sentAt, runId }) => (
+        {({ title, body, sentAt, runId, catalogueCourseId }) => (
           <>
             <AppText role="heading" aria-level={2} variant="title">
               {title}
@@ -36,6 +36,15 @@ export default function MessageScreen({ navigation, route }) {
                   title={courseTitle}
                   details={['Open course']}
                   onPress={() => navigation.navigate('Course', { runId }, { pop: true })}
+                />
+              </RowGroup>
+            )}
+            {!courseTitle && catalogueCourseId && (
+              <RowGroup>
+                <ListRow
+                  icon="compass-outline"
+                  title="About this course"
+                  onPress={() => navigation.navigate('CatalogueCourse', { courseId: catalogueCourseId })}
                 />
               </RowGroup>
             )}

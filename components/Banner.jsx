@@ -4,7 +4,7 @@ import { useTheme } from '@/hooks/useTheme';
 import Notice from './Notice';
 
 /** An inline Notice on a background tinted with `color`. */
-export default function Banner({ icon = 'alert-circle', color = 'error', message, action }) {
+export default function Banner({ icon = 'alert-circle', color = 'error', action, ...noticeProps }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.banner, { backgroundColor: colors[color] + TINT_ALPHA }]}>
@@ -12,7 +12,7 @@ export default function Banner({ icon = 'alert-circle', color = 'error', message
         icon={icon}
         iconColor={color}
         textColor={color}
-        message={message}
+        {...noticeProps}
         action={action && { ...action, color, isUnderlined: true }}
       />
     </View>

@@ -6,10 +6,10 @@ import Icon from './Icon';
 import TextButton from './TextButton';
 
 /** A `message` that screen readers announce, with the props of a TextButton as its optional `action`. */
-export default function Notice({ icon, iconColor, textColor, message, action }) {
-  useAnnouncement(message);
+export default function Notice({ icon, iconColor, textColor, message, action, isAnnounced = true }) {
+  useAnnouncement(isAnnounced && message);
   return (
-    <View role="alert" style={styles.notice}>
+    <View role={isAnnounced ? 'alert' : 'status'} style={styles.notice}>
       <Icon name={icon} color={iconColor} size={18} />
       <View style={styles.content}>
         <AppText variant="label" color={textColor} style={styles.message}>

@@ -10,6 +10,7 @@ export default function OfflineBar() {
     <Banner
       icon="cloud-offline-outline"
       color="warning"
+      isAnnounced={false}
       message={formatOfflineStatus(updatedAtMs, useToday())}
     />
   );

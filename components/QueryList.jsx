@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList } from 'react-native';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useScrollProps } from '@/hooks/useScrollProps';
@@ -6,8 +8,12 @@ import QueryFallback from './QueryFallback';
 /** A refreshable list of `items` from `query`, with its skeleton, empty and error states. */
 export default function QueryList({ query, items, emptyState, ...listProps }) {
   const scrollProps = useScrollProps(useRefresh());
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
   return (
     <FlatList
+      ref={listRef}
       data={items}
       initialNumToRender={6}
       windowSize={7}

@@ -3,6 +3,7 @@ import { splitTextLinks } from '@/utils/domain/textLinks';
 import { TEST_ACCOUNTS } from '../testAccounts';
 import NotificationSection from './NotificationSection';
 
+const SWITCH_LABELS = { isAirplaneMode: 'Airplane mode', hasSlowDownloads: 'Slow downloads' };
 const PERMISSION_LABELS = {
   calendarPermission: 'Calendar access',
   notificationPermission: 'Notification access',
@@ -58,14 +59,16 @@ export default function Panel({ phone, outbox, services }) {
       ))}
 
       <h2>Phone</h2>
-      <label>
-        <input
-          type="checkbox"
-          checked={phoneState.isAirplaneMode}
-          onChange={(event) => phone.setState({ isAirplaneMode: event.target.checked })}
-        />{' '}
-        Airplane mode
-      </label>
+      {Object.entries(SWITCH_LABELS).map(([stateName, label]) => (
+        <label key={stateName}>
+          <input
+            type="checkbox"
+            checked={phoneState[stateName]}
+            onChange={(event) => phone.setState({ [stateName]: event.target.checked })}
+          />{' '}
+          {label}
+        </label>
+      ))}
       {Object.entries(PERMISSION_LABELS).map(([stateName, label]) => (
         <label key={stateName}>
           <select

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { buffer as readAllBytes } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { BRAND } from '../../brand.js';
@@ -10,7 +11,8 @@ const MATERIALS = [
     text: 'Check for danger, check for a response, call for help.',
   },
   { runId: 'fire-safety', name: 'Course handbook', text: 'A fire needs heat, fuel and oxygen. Remove one.' },
-  { runId: 'fire-safety', name: 'Day 1: Q&A', text: 'Never use water on burning oil.' },
+  // Large enough to show the progress of a download.
+  { runId: 'fire-safety', name: 'Slides', text: 'Never use water on burning oil.', paddingBytes: 8e6 },
   {
     runId: 'fire-safety',
     name: 'Inspection checklist',
@@ -25,8 +27,9 @@ const CERTIFICATES = [
   { runId: 'manual-handling', name: 'Certificate of attendance', publishedDay: -799, expiryDay: -70 },
 ];
 
-function renderPdf(title, text) {
+function renderPdf(title, text, paddingBytes) {
   const pdf = new PDFDocument({ size: 'A4' });
+  if (paddingBytes) pdf.file(randomBytes(paddingBytes), { name: 'padding', hidden: true });
   pdf.fillColor(BRAND.light.primary).fontSize(28).text(title).moveDown();
   pdf.fillColor('black').fontSize(14).text(text).end();
   return readAllBytes(pdf);
@@ -45,8 +48,11 @@ export async function buildSampleDocuments(participant) {
 
   const documents = [];
   const filesByName = new Map();
-  for (const [index, { text, extension = 'pdf', ...fields }] of [...MATERIALS, ...certificates].entries()) {
-    const bytes = extension === 'pdf' ? await renderPdf(fields.name, text) : Buffer.from(text);
+  for (const [index, { text, extension = 'pdf', paddingBytes, ...fields }] of [
+    ...MATERIALS,
+    ...certificates,
+  ].entries()) {
+    const bytes = extension === 'pdf' ? await renderPdf(fields.name, text, paddingBytes) : Buffer.from(text);
     const file = `document-${index + 1}.${extension}`;
     filesByName.set(file, { sizeBytes: bytes.length, readChunks: () => [bytes] });
     documents.push({

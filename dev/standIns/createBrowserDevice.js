@@ -27,7 +27,7 @@ export function createBrowserDevice(phone, outbox) {
   return {
     HtmlView: HtmlFrame,
     calendar: createCalendarStandIn(phone),
-    files: createFilesStandIn(network),
+    files: createFilesStandIn(phone, network),
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
     network,

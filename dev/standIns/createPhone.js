@@ -2,6 +2,7 @@ import { createStore } from '@/utils/createStore';
 
 const NEW_PHONE_STATE = {
   isAirplaneMode: false,
+  hasSlowDownloads: false,
   secureItems: {},
   calendarPermission: 'willGrant',
   calendarEvents: [],

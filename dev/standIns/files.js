@@ -1,9 +1,10 @@
 const CACHE_NAME = 'standInFiles';
+const SLOW_CHUNK_DELAY_MS = 1500;
 
 const buildCacheKey = (path) => `${location.origin}/${path.map(encodeURIComponent).join('/')}`;
 
 /** Keeps files in the browser's Cache Storage, which survives a reload. */
-export function createFilesStandIn(network) {
+export function createFilesStandIn(phone, network) {
   const openCache = () => caches.open(CACHE_NAME);
   const readResponse = async (path) => (await openCache()).match(buildCacheKey(path));
   const getFileUri = async (path) => URL.createObjectURL(await (await readResponse(path)).blob());
@@ -20,14 +21,17 @@ export function createFilesStandIn(network) {
     if (!response.ok) throw new Error(`response has status ${response.status}`);
     let byteCount = 0;
     const progressStream = new TransformStream({
-      transform(chunk, controller) {
+      async transform(chunk, controller) {
+        if (phone.getState().hasSlowDownloads) {
+          await new Promise((resolve) => setTimeout(resolve, SLOW_CHUNK_DELAY_MS));
+        }
         onProgress((byteCount += chunk.length));
         controller.enqueue(chunk);
       },
     });
     await (
       await openCache()
-    ).put(buildCacheKey(path), new Response(response.body.pipeThrough(progressStream), response));
+    ).put(buildCacheKey(path), new Response(response.body.pipeThrough(progressStream, { signal }), response));
     return byteCount;
   }
 

@@ -1,6 +1,10 @@
 const MESSAGE_FIELDS = `
   message.id, message.participant_id AS "participantId", message.run_id AS "runId", title, body,
-  format_instant(message.sent_at) AS "sentAt"`;
+  format_instant(message.sent_at) AS "sentAt",
+  CASE WHEN audience <> 'run' AND message.run_id IS NOT NULL THEN (
+    SELECT course_id FROM course_run JOIN course ON course.id = course_id
+    WHERE course_run.id = message.run_id AND course.bookable
+  ) END AS "catalogueCourseId"`;
 
 const READ_AT_FIELD = `(
   SELECT format_instant(read_at) FROM message_read WHERE participant_id = $1 AND message_id = message.id

@@ -9,6 +9,9 @@ const messageSchema = z.object({
   id: idSchema,
   participantId: idSchema.nullable(),
   runId: idSchema.nullable(),
+  catalogueCourseId: idSchema
+    .nullable()
+    .describe('The course to show to a recipient who is not enrolled in runId'),
   title: z.string(),
   body: z.string().describe('Plain text'),
   sentAt: instantSchema,

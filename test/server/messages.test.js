@@ -86,6 +86,12 @@ test('runId filters the items but not unreadCount, also when messagesEnabled is 
   assert.deepEqual([body.items.map((item) => item.title), body.unreadCount], [['Run'], 2]);
 });
 
+test('a broadcast about a run names its course in the catalogue', async () => {
+  const [participant, run] = [await server.insertParticipant(), await server.insertRun()];
+  await server.insertMessage({ audience: 'all', runId: run.id });
+  assert.deepEqual(await listItems(participant, '/messages', 'catalogueCourseId'), [run.course.uuid]);
+});
+
 test('read state is per participant, and a repeated read keeps the first readAt', async () => {
   const [reader, other] = [await server.insertParticipant(), await server.insertParticipant()];
   const { uuid } = await server.insertMessage({ audience: 'all' });

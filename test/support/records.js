@@ -78,6 +78,13 @@ export function buildEvaluation({ runId }, fields) {
 }
 
 export function buildMessage(fields) {
-  const defaults = { participantId: null, runId: null, title: 'Welcome', body: 'Hello', readAt: null };
+  const defaults = {
+    participantId: null,
+    runId: null,
+    catalogueCourseId: null,
+    title: 'Welcome',
+    body: 'Hello',
+    readAt: null,
+  };
   return { id: randomUUID(), sentAt: formatHoursFromNow(0), ...defaults, ...fields };
 }
