@@ -1,3 +1,4 @@
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { BRAND } from '@/brand';
 
 const prefixes = [`${BRAND.linkScheme}://`];
@@ -13,6 +14,12 @@ export const SIGNED_OUT_LINKING = {
 
 export const SIGNED_IN_LINKING = {
   prefixes,
+  // The system keeps reporting the link that launched the app, which must not open again at a later sign-in.
+  getInitialURL() {
+    const launchUrl = getLinkingURL();
+    clearInitialURL();
+    return launchUrl;
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -6,7 +6,7 @@ import AppText from './AppText';
 import TextButton from './TextButton';
 
 /** A centred dialog. Cancel, the backdrop and Android's back button call `onClose`. */
-export default function Dialog({ isVisible, title, message, onClose, children }) {
+export default function Dialog({ isVisible, title, message, onClose, onDismiss, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -19,6 +19,7 @@ export default function Dialog({ isVisible, title, message, onClose, children })
       supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <View style={[styles.backdrop, { paddingVertical: SPACING.xl + Math.max(top, bottom) }]}>
         <Pressable

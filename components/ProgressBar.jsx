@@ -11,6 +11,7 @@ export default function ProgressBar({ label, fraction }) {
   }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

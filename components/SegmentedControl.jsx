@@ -14,33 +14,37 @@ export default function SegmentedControl({ label, options, value, onChange, role
   const [groupRole, stateName] =
     role === 'tab' ? ['tablist', 'aria-selected'] : ['radiogroup', 'aria-checked'];
   return (
-    <View role={groupRole} aria-label={label} style={[styles.track, { backgroundColor: colors.tint }]}>
-      {Object.entries(options).map(([optionValue, optionLabel]) => {
-        const isSelected = optionValue === value;
-        return (
-          <Touchable
-            key={optionValue}
-            role={role}
-            {...{ [stateName]: isSelected }}
-            onPress={() => onChange(optionValue)}
-            style={[
-              styles.segment,
-              { minWidth },
-              isSelected && [styles.selectedSegment, { backgroundColor: colors.card }],
-            ]}
-          >
-            <AppText variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
-              {optionLabel}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View style={[styles.track, { backgroundColor: colors.tint }]}>
+      {/* Yoga ignores a wrapping container's padding when it resolves a percentage minWidth. */}
+      <View role={groupRole} aria-label={label} style={styles.segments}>
+        {Object.entries(options).map(([optionValue, optionLabel]) => {
+          const isSelected = optionValue === value;
+          return (
+            <Touchable
+              key={optionValue}
+              role={role}
+              {...{ [stateName]: isSelected }}
+              onPress={() => onChange(optionValue)}
+              style={[
+                styles.segment,
+                { minWidth },
+                isSelected && [styles.selectedSegment, { backgroundColor: colors.card }],
+              ]}
+            >
+              <AppText variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
+                {optionLabel}
+              </AppText>
+            </Touchable>
+          );
+        })}{' '}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: RADIUS.control },
+  segments: { flexDirection: 'row', flexWrap: 'wrap' },
+  track: { padding: TRACK_PADDING, borderRadius: RADIUS.control },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

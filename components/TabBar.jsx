@@ -52,18 +52,19 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, safeArea, { backgroundColor: colors.card, borderTopColor: colors.border }]}
-    >
-      <View style={styles.pair}>{tabs.slice(0, 2)}</View>
-      <View style={styles.pair}>{tabs.slice(2)}</View>
+    <View style={[styles.bar, safeArea, { backgroundColor: colors.card, borderTopColor: colors.border }]}>
+      {/* Yoga ignores a wrapping container's padding when it resolves a percentage minWidth. */}
+      <View role="tablist" style={styles.tabList}>
+        <View style={styles.pair}>{tabs.slice(0, 2)}</View>
+        <View style={styles.pair}>{tabs.slice(2)}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1 },
+  bar: { borderTopWidth: 1 },
+  tabList: { flexDirection: 'row', flexWrap: 'wrap' },
   pair: { flexDirection: 'row', flexGrow: 1, minWidth: '50%' },
   tab: {
     flexGrow: 1,

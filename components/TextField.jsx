@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 2 * MIN_CONTROL_HEIGHT, textAlignVertical: 'top' },
+  // It scrolls instead of growing, because iOS would let it grow behind the keyboard.
+  multilineInput: { height: 3 * MIN_CONTROL_HEIGHT, textAlignVertical: 'top' },
 });

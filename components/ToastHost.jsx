@@ -28,7 +28,8 @@ function renderToast({ isVisible, hide, props: { message, tone, action } }) {
           icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
           iconColor={tone}
           message={message}
-          action={action && { label: action.label, onPress: runToastAction }}
+          // The toast's swipe handler would otherwise take over a press that moves by two points.
+          action={action && { label: action.label, onPress: runToastAction, cancelable: false }}
         />
       </Card>
     </View>

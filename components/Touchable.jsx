@@ -1,11 +1,12 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
 /** A button with the minimum touch size and pressed feedback. `onPress` receives no event. */
-export default function Touchable({ onPress, style, ...pressableProps }) {
+export default function Touchable({ role = 'button', onPress, style, ...pressableProps }) {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not say that one can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchable, style, pressed && styles.pressed]}
       {...pressableProps}

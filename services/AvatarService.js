@@ -4,7 +4,8 @@ import { MAX_AVATAR_BYTES, MAX_AVATAR_SIDE_PIXELS } from '@/utils/domain/limits'
 import { RefusalError } from '@/utils/errors';
 import { createFileCache } from './FileCache';
 
-const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png'];
+// Android's picker cannot convert the camera's own HEIF photos as iOS's does, so they are converted here.
+const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 const JPEG_QUALITIES = [0.85, 0.6, 0.35];
 
 /** Changes the profile photo and keeps a copy on the device, at `fileUri`, so that it shows offline. */

@@ -1,6 +1,8 @@
 import { coalesceCalls } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
 
+const SOCKET_CONNECTING = 0;
+
 /** Keeps a WebSocket open while the app is in the foreground, and passes its events to the inbox. */
 export function createRealtimeService({ api, apiUrl, connectivity, device, inbox, signal, sync }) {
   const retryTimer = createRetryTimer(() => connectSocket(), { signal });
@@ -10,8 +12,11 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
 
   function closeSocket() {
     if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    const closingSocket = socket;
     socket = null;
+    // Android ignores a close during the handshake, and React Native then ignores any later one.
+    Object.assign(closingSocket, { onopen: () => closingSocket.close(), onmessage: null, onclose: null });
+    if (closingSocket.readyState !== SOCKET_CONNECTING) closingSocket.close();
   }
 
   function handleOpen() {

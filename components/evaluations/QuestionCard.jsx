@@ -28,14 +28,14 @@ function TextAnswer({ label, answer, isReadOnly, onChange }) {
 
 export default function QuestionCard({ question, ...answerProps }) {
   const Answer = question.type === 'text' ? TextAnswer : OptionGroup;
-  const label = question.required ? `${question.label} (required)` : question.label;
+  const label = question.required ? `${question.label} (required)` : undefined;
   return (
     <Card style={styles.card}>
-      <AppText role="heading" aria-level={2} variant="heading">
+      <AppText role="heading" aria-level={2} aria-label={label} variant="heading">
         {question.label}
         {question.required && ' *'}
       </AppText>
-      <Answer question={question} label={label} {...answerProps} />
+      <Answer question={question} label={question.label} {...answerProps} />
     </Card>
   );
 }

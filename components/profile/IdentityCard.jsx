@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
@@ -16,16 +16,27 @@ export default function IdentityCard({ participant: { fullName, email, avatarUrl
   const { fileUri, isUpdating, changePhoto, removePhoto } = useAvatar();
   const isOffline = useIsOffline();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [deferredAction, setDeferredAction] = useState(null);
   const closeDialog = () => setIsDialogOpen(false);
 
-  // The dialog closes afterwards, because iOS cannot present the picker while a modal is closing.
+  function chooseAction(updatePhoto) {
+    closeDialog();
+    // iOS cannot present the picker until the dialog has finished closing.
+    if (Platform.OS === 'ios') setDeferredAction(() => updatePhoto);
+    else updatePhoto();
+  }
+
+  function runDeferredAction() {
+    setDeferredAction(null);
+    deferredAction?.();
+  }
   const renderAction = (icon, label, updatePhoto) => (
     <Button
       variant="secondary"
       icon={icon}
       label={label}
       isDisabled={isOffline || isUpdating}
-      onPress={() => updatePhoto().then(closeDialog)}
+      onPress={() => chooseAction(updatePhoto)}
     />
   );
 
@@ -38,14 +49,19 @@ export default function IdentityCard({ participant: { fullName, email, avatarUrl
           {email}
         </AppText>
       </View>
-      <Dialog isVisible={isDialogOpen} title="Profile photo" onClose={closeDialog}>
+      {isUpdating && <ActivityIndicator aria-label="Saving" color={colors.primary} />}
+      <Dialog
+        isVisible={isDialogOpen}
+        onDismiss={runDeferredAction}
+        title="Profile photo"
+        onClose={closeDialog}
+      >
         {isOffline && (
           <Banner icon="cloud-offline-outline" color="warning" message="Go online to change your photo." />
         )}
         {renderAction('camera-outline', 'Take a photo', () => changePhoto('camera'))}
         {renderAction('images-outline', 'Choose from gallery', () => changePhoto('gallery'))}
         {avatarUrl && renderAction('trash-outline', 'Remove photo', removePhoto)}
-        {isUpdating && <ActivityIndicator aria-label="Saving" color={colors.primary} />}
       </Dialog>
     </Card>
   );

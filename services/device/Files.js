@@ -76,7 +76,7 @@ export const Files = {
       await startActivityAsync('android.intent.action.VIEW', intent);
     } catch (error) {
       // Any other rejection means that no installed app views this type.
-      if (error.code !== 'ERR_ACTIVITY_ALREADY_STARTED') await Files.shareFile(path, mimeType);
+      if (error.code !== 'E_ACTIVITY_ALREADY_STARTED') await Files.shareFile(path, mimeType);
     }
   },
 };

@@ -3,8 +3,10 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -70,13 +72,21 @@ export function createPushService() {
         () => null,
       ),
 
-    /** Replaces the scheduled notifications with `notifications` (`{ title, body, data, triggerAtMs }`). */
+    /**
+     * Replaces the scheduled notifications with `notifications` (`{ id, title, body, data, triggerAtMs }`).
+     * One that is already due stays if the system has yet to show it, and is not scheduled again.
+     */
     async scheduleNotifications(notifications) {
-      await cancelAllScheduledNotificationsAsync();
+      for (const { identifier } of await getAllScheduledNotificationsAsync()) {
+        if (!notifications.some(({ id }) => id === identifier)) {
+          await cancelScheduledNotificationAsync(identifier);
+        }
+      }
       if (notifications.length > 0) await createAndroidChannel();
-      for (const { triggerAtMs, ...content } of notifications) {
+      for (const { id, triggerAtMs, ...content } of notifications) {
+        if (triggerAtMs <= Date.now()) continue;
         const trigger = { type: SchedulableTriggerInputTypes.DATE, date: triggerAtMs, channelId: CHANNEL_ID };
-        await scheduleNotificationAsync({ content: { ...content, sound: true }, trigger });
+        await scheduleNotificationAsync({ identifier: id, content: { ...content, sound: true }, trigger });
       }
     },
 

@@ -82,6 +82,12 @@ test('a file without a viewer is shared instead', async () => {
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a second file opened while the Android viewer is open is not shared over it', async () => {
+  startActivityAsync.mockRejectedValue(Object.assign(new Error(), { code: 'E_ACTIVITY_ALREADY_STARTED' }));
+  await Files.viewFile(FILE_PATH, MIME_TYPE);
+  expect(shareAsync).toHaveBeenCalledTimes(Platform.select({ android: 0, ios: 1 }));
+});
+
 test('a temporary file is opened as a File, and is deleted only from the cache directory', async () => {
   const files = [new File(Paths.cache, 'picked.jpg'), new File(Paths.document, 'original.jpg')];
   for (const file of files) file.write('123');

@@ -10,6 +10,11 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => [
+    { identifier: 'overdue' },
+    { identifier: 'obsolete' },
+  ]),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -43,13 +48,20 @@ test('getToken gives the native token, or null when the build has no push config
   expect([await push.getToken(), await push.getToken()]).toEqual(['token', null]);
 });
 
-test('scheduling replaces earlier notifications and uses a typed date trigger', async () => {
-  await createPushService().scheduleNotifications([{ title: 'T', body: 'B', data: {}, triggerAtMs: 5000 }]);
-  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    content: { title: 'T', body: 'B', data: {}, sound: true },
-    trigger: { type: 'date', date: 5000, channelId: 'default' },
-  });
+test('scheduling cancels obsolete notifications, leaves overdue ones, and uses a typed date trigger', async () => {
+  const triggerAtMs = Date.now() + 3_600_000;
+  await createPushService().scheduleNotifications([
+    { id: 'overdue', triggerAtMs: Date.now() - 1 },
+    { id: 'future', title: 'T', body: 'B', data: {}, triggerAtMs },
+  ]);
+  expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['obsolete']]);
+  expect(Notifications.scheduleNotificationAsync.mock.calls.flat()).toEqual([
+    {
+      identifier: 'future',
+      content: { title: 'T', body: 'B', data: {}, sound: true },
+      trigger: { type: 'date', date: triggerAtMs, channelId: 'default' },
+    },
+  ]);
 });
 
 test('onMessage reports and clears the tap that launched the app, then reports arrivals', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { advanceTime, pressControl, renderSignedInApp, setAirplaneMode } from '../support/app/renderApp';
 import { buildInterval } from '../support/instants';
@@ -104,4 +105,13 @@ test('a denied calendar permission shows a toast that opens the settings', async
   expect(screen.getByText('Calendar access is off.')).toBeOnTheScreen();
   await pressControl('Open settings');
   expect(phone.device.system.openSettings).toHaveBeenCalled();
+});
+
+test("a calendar event's link opens its course after sign-in, and is then cleared", async () => {
+  const enrolment = buildEnrolment();
+  getLinkingURL.mockReturnValueOnce(`courseday://courses/${enrolment.runId}?event=a.b`);
+  clearInitialURL.mockClear();
+  await renderSignedInApp({ enrolments: [enrolment] });
+  expect(screen.getByText('12 Quay Street')).toBeOnTheScreen();
+  expect(clearInitialURL).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { stallRequest } from '../support/app/createTestPhone';
 import {
   advanceTime,
@@ -23,6 +24,8 @@ async function openProfile() {
 async function pressPhotoAction(label) {
   await pressControl('Change photo');
   await pressControl(label);
+  // Only iOS reports that a modal has finished closing.
+  if (Platform.OS === 'ios') await runAndSettle(screen.UNSAFE_getAllByType(Modal)[0].props.onDismiss);
 }
 
 test('a replaced photo shows at once, and removing it shows the initials', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import App from '@/app/App';
 import { FAKE_PASSWORD } from '../fakeServer';
 import { createTestPhone } from './createTestPhone';
@@ -18,7 +18,8 @@ export async function runAndSettle(action, durationMs = 400) {
 }
 
 export const advanceTime = (durationMs) => runAndSettle(undefined, durationMs);
-export const getControl = (name, role = 'button') => screen.getByRole(role, { name });
+export const getControl = (name, role = 'button') =>
+  screen.getByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, { name });
 export const pressControl = (name, role) => runAndSettle(() => fireEvent.press(getControl(name, role)));
 export const typeText = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));

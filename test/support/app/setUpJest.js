@@ -3,3 +3,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null), clearInitialURL: jest.fn() }));
