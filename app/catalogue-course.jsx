@@ -9,12 +9,12 @@ import ProviderContact from '@/components/ProviderContact';
 import QueryContent from '@/components/QueryContent';
 import Screen from '@/components/Screen';
 import { useCatalogueCourse } from '@/hooks/useCatalogue';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatNextStart } from '@/utils/scheduleText';
 
 export default function CatalogueCourseScreen({ route }) {
   const courseQuery = useCatalogueCourse(route.params.courseId);
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
 
   return (
     <Screen title="Course" headerAction={courseQuery.data && <HeartButton course={courseQuery.data} />}>

@@ -40,6 +40,7 @@ function EvaluationForm({ evaluation }) {
           key={question.id}
           question={question}
           answer={draftAnswers[question.id]}
+          isReadOnly={isSubmitting}
           onChange={(answer) => setAnswer(question.id, answer)}
         />
       ))}

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '@/components/EmptyState';
 import EnrolmentCard from '@/components/enrolments/EnrolmentCard';
-import NextSessionCard from '@/components/enrolments/NextSessionCard';
+import NextCourseSessionCard from '@/components/enrolments/NextCourseSessionCard';
 import ReminderOffer from '@/components/enrolments/ReminderOffer';
 import EvaluationPrompts from '@/components/evaluations/EvaluationPrompts';
 import QueryList from '@/components/QueryList';
@@ -14,7 +14,7 @@ import { useEnrolments } from '@/hooks/useEnrolments';
 const SEGMENTS = { upcoming: 'Upcoming', history: 'History' };
 
 export default function HomeScreen({ navigation }) {
-  const { enrolmentsQuery, upcoming, history, next } = useEnrolments();
+  const { enrolmentsQuery, upcoming, history, nextCourseSession } = useEnrolments();
   const [segment, setSegment] = useState('upcoming');
   const isUpcoming = segment === 'upcoming';
   const openCourse = useCallback((runId) => navigation.navigate('Course', { runId }), [navigation]);
@@ -29,9 +29,11 @@ export default function HomeScreen({ navigation }) {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <SegmentedControl label="My courses" options={SEGMENTS} value={segment} onChange={setSegment} />
-            {isUpcoming && next && <NextSessionCard {...next} onOpen={openCourse} />}
+            {isUpcoming && nextCourseSession && (
+              <NextCourseSessionCard {...nextCourseSession} onOpen={openCourse} />
+            )}
             <EvaluationPrompts />
-            {isUpcoming && next && <ReminderOffer />}
+            {isUpcoming && nextCourseSession && <ReminderOffer />}
           </View>
         }
         emptyState={

@@ -7,13 +7,13 @@ import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useOpenedMessage } from '@/hooks/useMessages';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatDayAndTime } from '@/utils/scheduleText';
 
 export default function MessageScreen({ navigation, route }) {
   const messageQuery = useOpenedMessage(route.params.messageId);
   const courseTitle = useCourseTitle(messageQuery.data?.runId);
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
 
   return (
     <Screen title="Message">

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import logo from '@/assets/logo.png';
 import { BRAND } from '@/brand';
@@ -22,18 +22,24 @@ export default function SignInScreen({ navigation }) {
   const [password, setPassword] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const passwordInputRef = useRef(null);
+  const submitFormRef = useRef(null);
 
   function submitForm() {
     setWasSubmitted(true);
     const credentials = { email: normaliseEmail(email), password };
-    if (isValidEmail(credentials.email) && password) signIn(credentials);
+    if (isValidEmail(credentials.email) && password) signIn(credentials, () => submitFormRef.current());
   }
+
+  // The toast's Retry must submit what the fields hold by then.
+  useEffect(() => {
+    submitFormRef.current = submitForm;
+  });
 
   return (
     <ScreenFrame>
       <ScrollContent>
         <View style={styles.form}>
-          <View style={styles.masthead}>
+          <View style={styles.header}>
             <Image source={logo} aria-hidden style={styles.logo} />
             <AppText role="heading" variant="display">
               {BRAND.appName}
@@ -77,7 +83,7 @@ export default function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
-  masthead: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xl },
+  header: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xl },
   logo: { width: 72, height: 72 },
   centredText: { textAlign: 'center' },
 });

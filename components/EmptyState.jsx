@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 
-export default function EmptyState({ icon, title, description, actionLabel, onAction, isBusy, children }) {
+export default function EmptyState({ icon, title, description, actionLabel, onAction, children }) {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} size={80} isRound />
@@ -14,7 +14,7 @@ export default function EmptyState({ icon, title, description, actionLabel, onAc
       <AppText variant="detail" color="textSecondary" style={styles.text}>
         {description}
       </AppText>
-      {onAction && <Button label={actionLabel} onPress={onAction} isBusy={isBusy} />}
+      {onAction && <Button label={actionLabel} onPress={onAction} />}
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import { NetworkError } from '@/utils/errors';
 import EmptyState from './EmptyState';
 
-export default function LoadError({ error, onRetry, isRetrying }) {
+export default function LoadError({ error, onRetry }) {
   const isOffline = error instanceof NetworkError;
   return (
     <EmptyState
@@ -10,7 +10,6 @@ export default function LoadError({ error, onRetry, isRetrying }) {
       description={isOffline ? 'Connect to the internet and try again.' : 'Please try again in a moment.'}
       actionLabel="Retry"
       onAction={onRetry}
-      isBusy={isRetrying}
     />
   );
 }

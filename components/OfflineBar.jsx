@@ -1,5 +1,5 @@
 import { useAccount } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { useStore } from '@/hooks/useStore';
 import { formatOfflineStatus } from '@/utils/scheduleText';
 import Banner from './Banner';
@@ -11,7 +11,7 @@ export default function OfflineBar() {
       icon="cloud-offline-outline"
       color="warning"
       isAnnounced={false}
-      message={formatOfflineStatus(updatedAtMs, useToday())}
+      message={formatOfflineStatus(updatedAtMs, useTodayMs())}
     />
   );
 }

@@ -5,7 +5,7 @@ import Skeleton from './Skeleton';
 /** What a `query` without data shows: that its record is gone, its error, or a skeleton. */
 export default function QueryFallback({ query }) {
   if (query.isFetching) return <Skeleton />;
-  if (query.error && query.error.code !== 'not_found') {
+  if (query.error) {
     return <LoadError error={query.error} onRetry={query.refetch} />;
   }
   if (query.isPending) return <Skeleton />;

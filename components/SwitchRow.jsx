@@ -18,13 +18,13 @@ function SwitchIndicator({ isOn }) {
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
   }));
   return (
-    <Animated.View style={[styles.track, trackStyle]}>
+    <Animated.View style={[styles.track, isOn === undefined && styles.unknownState, trackStyle]}>
       <Animated.View style={[styles.thumb, { backgroundColor: colors.card }, thumbStyle]} />
     </Animated.View>
   );
 }
 
-/** A row that is one switch. It is disabled while `isOn` is undefined. */
+/** A row that is one switch. It is disabled, and shows no position, while `isOn` is undefined. */
 export default function SwitchRow({ isOn, onChange, ...rowProps }) {
   const { system } = useServices().device;
 
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: THUMB_SIZE,
   },
+  unknownState: { opacity: 0 },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE },
 });

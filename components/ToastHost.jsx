@@ -9,6 +9,7 @@ import Notice from './Notice';
 
 // Toasts appear below the screen's header, so that they never cover Back.
 const HEADER_CLEARANCE = 64;
+const OFFLINE_BAR_CLEARANCE = 44;
 const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 8000;
 
@@ -39,7 +40,7 @@ function renderToast({ isVisible, hide, props: { message, tone, action } }) {
 const TOAST_CONFIG = { notice: renderToast };
 
 export default function ToastHost() {
-  const { toasts, auth } = useServices();
+  const { auth, connectivity, toasts } = useServices();
   const { top } = useSafeAreaInsets();
 
   useEffect(
@@ -47,14 +48,16 @@ export default function ToastHost() {
       toasts.subscribe((toast) =>
         Toast.show({
           props: toast,
+          topOffset:
+            top + HEADER_CLEARANCE + (connectivity.store.getState().isOffline ? OFFLINE_BAR_CLEARANCE : 0),
           visibilityTime: toast.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
         }),
       ),
-    [toasts],
+    [connectivity, toasts, top],
   );
   useEffect(() => auth.store.subscribe(() => Toast.hide()), [auth]);
 
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
+  return <Toast type="notice" config={TOAST_CONFIG} />;
 }
 
 const styles = StyleSheet.create({

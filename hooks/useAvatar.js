@@ -7,7 +7,9 @@ import { useStore } from './useStore';
 export function useAvatar() {
   const { store, changePhoto, removePhoto } = useAccount().avatar;
   const { toasts } = useServices();
-  const { runAction, isPending } = useAction((updatePhoto) => updatePhoto().catch(toasts.showError));
+  const updateWithRetry = (updatePhoto) =>
+    updatePhoto().catch((error) => toasts.showError(error, () => updateWithRetry(updatePhoto)));
+  const { runAction, isPending } = useAction(updateWithRetry);
   return {
     fileUri: useStore(store, (state) => state.fileUri),
     isUpdating: isPending,

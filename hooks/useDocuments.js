@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getDownloadFraction, getDownloadStatus, getFileKey } from '@/services/DocumentService';
+import { CancelledError } from '@/utils/errors';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useResource } from './useResource';
@@ -31,7 +32,13 @@ export function useDocument(document) {
 
   const { runAction: downloadAndPresent } = useAction(async (presentDocument) => {
     try {
-      await documents.downloadDocument(document);
+      await documents.downloadDocument(document).catch((error) => {
+        if (error instanceof CancelledError || !documents.hasAnyVersion(document)) throw error;
+        toasts.showToast({
+          message: 'This is an earlier version. Go online to get the new one.',
+          tone: 'warning',
+        });
+      });
       if (navigation.isFocused()) await presentDocument(document);
     } catch (error) {
       toasts.showError(

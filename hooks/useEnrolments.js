@@ -8,7 +8,7 @@ export function useEnrolments() {
   const nowMs = useNow();
   const overview = useMemo(() => {
     const { upcoming, history } = partitionEnrolments(enrolmentsQuery.data?.items ?? [], nowMs);
-    return { upcoming, history, next: findNextCourseSession(upcoming, nowMs) };
+    return { upcoming, history, nextCourseSession: findNextCourseSession(upcoming, nowMs) };
   }, [enrolmentsQuery.data, nowMs]);
   return { enrolmentsQuery, ...overview };
 }

@@ -49,8 +49,7 @@ export function useReminderOffer() {
   const [areRemindersOn, setAreRemindersOn] = usePreference('pushReminders');
 
   async function acceptOffer() {
-    setHasAnswered(true);
-    await setAreRemindersOn(true);
+    if (await setAreRemindersOn(true)) setHasAnswered(true);
     if (store.getState().wasPermissionDenied) toasts.showPermissionDenial('Notification');
   }
 

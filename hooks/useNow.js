@@ -7,6 +7,6 @@ export function useNow() {
 }
 
 /** Returns the start of the device's current day, for rows that show dates and need not follow the minute. */
-export function useToday() {
+export function useTodayMs() {
   return useStore(useAccount().clock.store, (state) => new Date(state.nowMs).setHours(0, 0, 0, 0));
 }

@@ -26,7 +26,8 @@ export function usePagedQuery(resourceName, parameters, options) {
   );
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    // After a failure only Retry loads the page: the error footer itself makes the list reach its end again.
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
   return { query, items, loadNextPage };

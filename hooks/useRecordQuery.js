@@ -22,5 +22,6 @@ export function useRecordQuery(resourceName, id, offlineRecord) {
     },
     cache.queryClient,
   );
-  return offlineRecord ? { data: offlineRecord } : query;
+  if (offlineRecord) return { data: offlineRecord };
+  return query.error?.code === 'not_found' ? { data: null } : query;
 }

@@ -13,11 +13,10 @@ export function useSignIn() {
       toasts.showError(signInError, retrySignIn);
     }),
   );
-  const signIn = (credentials) => runAction(credentials, () => signIn(credentials));
 
   return {
-    signIn,
+    signIn: runAction,
     isSigningIn: isPending,
-    refusalMessage: error ? describeError(error) : auth.wasAccessLost && ACCESS_REVOKED_MESSAGE,
+    refusalMessage: error ? describeError(error) : auth.wasAccessRevoked && ACCESS_REVOKED_MESSAGE,
   };
 }

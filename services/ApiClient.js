@@ -3,7 +3,7 @@ import { CancelledError } from '@/utils/errors';
 const SIGN_OUT_CODES = ['access_revoked', 'invalid_refresh_token'];
 
 /** Creates the client of one authSession. It renews `tokens` silently and stops when `signal` aborts. */
-export function createApiClient({ http, tokenStore, tokens, signal, onAccessLost }) {
+export function createApiClient({ http, tokenStore, tokens, signal, onAccessRevoked }) {
   let { accessToken, refreshToken } = tokens;
   let pendingRefresh = null;
 
@@ -25,7 +25,7 @@ export function createApiClient({ http, tokenStore, tokens, signal, onAccessLost
   async function sendWithRefresh(path, options) {
     const sentAccessToken = accessToken;
     try {
-      return await http.sendRequest(path, { ...options, accessToken, signal });
+      return await http.sendRequest(path, { signal, ...options, accessToken });
     } catch (error) {
       if (error.code !== 'invalid_access_token') throw error;
     }
@@ -33,7 +33,7 @@ export function createApiClient({ http, tokenStore, tokens, signal, onAccessLost
       pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null));
       await pendingRefresh;
     }
-    return http.sendRequest(path, { ...options, accessToken, signal });
+    return http.sendRequest(path, { signal, ...options, accessToken });
   }
 
   async function sendRequest(path, options) {
@@ -42,14 +42,14 @@ export function createApiClient({ http, tokenStore, tokens, signal, onAccessLost
       return await sendWithRefresh(path, options);
     } catch (error) {
       if (!SIGN_OUT_CODES.includes(error.code)) throw error;
-      if (!signal.aborted) onAccessLost();
+      if (!signal.aborted) onAccessRevoked();
       throw new CancelledError();
     }
   }
 
   /** Returns an access token that the server has just accepted, for downloads and the WebSocket. */
-  async function getVerifiedAccessToken() {
-    await sendRequest('/me');
+  async function getVerifiedAccessToken(linkedSignal = signal) {
+    await sendRequest('/me', { signal: linkedSignal });
     return accessToken;
   }
 

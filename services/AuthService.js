@@ -9,7 +9,7 @@ import { clearAccountData, openAccount } from './openAccount';
  */
 export function createAuthService(services) {
   const { connectivity, deviceStorage, http, signal, tokenStore } = services;
-  const store = createStore({ status: 'loading', account: null, wasAccessLost: false });
+  const store = createStore({ status: 'loading', account: null, wasAccessRevoked: false });
   const runTransition = createSerialExecutor();
   const restoreTimer = createRetryTimer(() => restoreSignIn(), {
     signal,
@@ -39,17 +39,17 @@ export function createAuthService(services) {
     sendPendingLogouts();
   }
 
-  function signOut({ wasAccessLost = false } = {}) {
+  function signOut({ wasAccessRevoked = false } = {}) {
     restoreTimer.resetRetries();
     store.getState().account?.closeAccount();
-    store.setState({ status: 'signedOut', account: null, wasAccessLost });
+    store.setState({ status: 'signedOut', account: null, wasAccessRevoked });
     return runTransition(clearLocalData).catch(ignoreError);
   }
 
-  async function enterAccount(tokens, participant) {
-    const onAccessLost = () => signOut({ wasAccessLost: true });
-    const account = await openAccount(services, { tokens, participant, onAccessLost });
-    if (!account.signal.aborted) store.setState({ status: 'signedIn', account, wasAccessLost: false });
+  async function startAuthSession(tokens, participant) {
+    const onAccessRevoked = () => signOut({ wasAccessRevoked: true });
+    const account = await openAccount(services, { tokens, participant, onAccessRevoked });
+    if (!account.signal.aborted) store.setState({ status: 'signedIn', account, wasAccessRevoked: false });
   }
 
   function restoreSignIn() {
@@ -61,7 +61,7 @@ export function createAuthService(services) {
           tokenStore.loadTokens(),
         ]);
         if (store.getState().status === 'signedOut') return;
-        if (isSignedIn && tokens) await enterAccount(tokens);
+        if (isSignedIn && tokens) await startAuthSession(tokens);
         else signOut();
       } catch {
         if (store.getState().status === 'signedOut') return;
@@ -72,7 +72,7 @@ export function createAuthService(services) {
   }
 
   async function signIn(credentials) {
-    store.setState({ wasAccessLost: false });
+    store.setState({ wasAccessRevoked: false });
     const { participant, ...tokens } = await http.sendRequest('/auth/login', {
       method: 'POST',
       body: credentials,
@@ -82,7 +82,7 @@ export function createAuthService(services) {
       await clearLocalData();
       await tokenStore.saveTokens(tokens);
       await deviceStorage.writeValue('isSignedIn', true);
-      await enterAccount(tokens, participant);
+      await startAuthSession(tokens, participant);
     });
   }
 

@@ -15,11 +15,12 @@ export function createAvatarService(services) {
   const fileCache = createFileCache(services, 'avatar');
   const store = createStore({ avatarKey: undefined, fileUri: null });
 
-  const followAvatarUrl = coalesceCalls(async () => {
+  const syncAvatar = coalesceCalls(async () => {
     const participant = cache.getResource('participant');
     const avatarKey = participant?.avatarUrl?.split('/').pop() ?? null;
     if (!participant || avatarKey === store.getState().avatarKey) return;
 
+    store.setState({ avatarKey: undefined, fileUri: null });
     const storedKeys = Object.keys(await fileCache.listPathsByKey());
     if (avatarKey && !storedKeys.includes(avatarKey)) {
       await fileCache.downloadFile({
@@ -36,11 +37,13 @@ export function createAvatarService(services) {
     for (const storedKey of storedKeys) if (storedKey !== avatarKey) await fileCache.deleteFile(storedKey);
   });
   // The initials stay until the next sync repeats a failed download.
-  const refreshAvatar = () => followAvatarUrl().catch(ignoreError);
+  const refreshAvatar = () => syncAvatar().catch(ignoreError);
 
   async function sendAvatarRequest(options) {
     cache.updateResource('participant', await api.sendRequest('/me/avatar', options));
-    await refreshAvatar();
+    await syncAvatar().catch((error) =>
+      toasts.showError(error, refreshAvatar, 'Your photo is saved but could not be shown.'),
+    );
   }
 
   async function uploadPhoto({ uri, mimeType }, temporaryUris) {

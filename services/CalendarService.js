@@ -1,4 +1,4 @@
-import { buildCalendarEvents, parseEventLink } from '@/utils/calendarEvents';
+import { buildCalendarEvents, parseEventLink, parseEventNotes } from '@/utils/calendarEvents';
 import { createSerialExecutor } from '@/utils/concurrency';
 import { DAY_MS } from '@/utils/domain/durations';
 import { hasEqualJson } from '@/utils/hasEqualJson';
@@ -40,23 +40,27 @@ export function createCalendarService({ cache, device, signal, storage, sync, to
     const expectedEvents = buildExpectedEvents([addedRunId, ...ownEvents.map((event) => event.runId)]);
     const missingLinks = new Set(Object.keys(expectedEvents));
 
-    for (const { eventLink, runId, updateEvent, deleteEvent } of ownEvents) {
+    for (const { eventLink, runId, notes, updateEvent, deleteEvent } of ownEvents) {
       const details = expectedEvents[eventLink];
-      if (!missingLinks.delete(eventLink)) await deleteEvent();
-      else if (runId === addedRunId || !hasEqualJson(details, writtenEvents[eventLink])) {
-        await updateEvent(details);
+      const { checksum, userNotes } = parseEventNotes(notes);
+      if (!missingLinks.delete(eventLink)) {
+        await deleteEvent();
+      } else if (runId === addedRunId || checksum !== parseEventNotes(details.notes).checksum) {
+        await updateEvent({ ...details, notes: details.notes + userNotes });
       }
     }
     for (const eventLink of missingLinks) {
       const details = expectedEvents[eventLink];
       // An event that the user has deleted comes back only when they add the course again.
-      const isNewSession = !writtenEvents[eventLink] && Date.parse(details.endsAt) >= Date.now();
-      if (isNewSession || parseEventLink(eventLink).runId === addedRunId) await calendar.createEvent(details);
+      const isNewCourseSession = !writtenEvents[eventLink] && Date.parse(details.endsAt) >= Date.now();
+      if (isNewCourseSession || parseEventLink(eventLink).runId === addedRunId) {
+        await calendar.createEvent(details);
+      }
     }
     await storage.writeValue('calendarEvents', expectedEvents);
   }
 
-  async function followEnrolments() {
+  async function syncEvents() {
     if (!cache.getResource('enrolments') || !cache.getResource('participant')) return;
     const writtenEvents = await storage.readValue('calendarEvents');
     const writtenRunIds = Object.keys(writtenEvents ?? {}).map(
@@ -84,6 +88,6 @@ export function createCalendarService({ cache, device, signal, storage, sync, to
 
   return {
     addRun: (runId) => runCalendarTask(() => requestAndAddRun(runId)),
-    startService: () => [sync.subscribeToSyncs(() => runCalendarTask(followEnrolments))],
+    startService: () => [sync.subscribeToSyncs(() => runCalendarTask(syncEvents))],
   };
 }

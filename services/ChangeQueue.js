@@ -1,14 +1,14 @@
 import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
 import { createStore } from '@/utils/createStore';
-import { isRejection } from '@/utils/errors';
+import { isRejection, NetworkError } from '@/utils/errors';
 
 /**
  * Creates a persistent queue of idempotent changes, stored under `name` and replayed in order through
  * `sendChange`. A transport failure keeps a change; a rejection drops it and calls `onRejection`.
  */
 export function createChangeQueue(
-  { cache, signal, storage, sync, toasts },
+  { cache, connectivity, signal, storage, sync, toasts },
   { name, sendChange, onRejection },
 ) {
   // `changes` is what the screens show: the stored changes, then those that are still being stored.
@@ -20,8 +20,9 @@ export function createChangeQueue(
     maxDelayMs: 60_000,
   });
   let storedChanges = [];
+  let onlineFailureCount = 0;
 
-  const hideChange = (change) =>
+  const removePendingChange = (change) =>
     store.setState({ changes: store.getState().changes.filter((other) => other !== change) });
 
   function updateStoredChanges(getChanges) {
@@ -33,6 +34,7 @@ export function createChangeQueue(
   }
 
   const replayChanges = coalesceCalls(async () => {
+    const wasOnline = !connectivity.store.getState().isOffline;
     try {
       while (storedChanges.length > 0) {
         const [change] = storedChanges;
@@ -43,10 +45,15 @@ export function createChangeQueue(
         // The cached result is stored first, so that a restart without network still shows the change.
         await cache.storeChangedResources();
         await updateStoredChanges((changes) => changes.slice(1));
-        hideChange(change);
+        removePendingChange(change);
       }
       retryTimer.resetRetries();
-    } catch {
+      onlineFailureCount = 0;
+    } catch (error) {
+      if (wasOnline) onlineFailureCount += 1;
+      if (onlineFailureCount === 1 && !(error instanceof NetworkError)) {
+        toasts.showError(error, replayChanges);
+      }
       retryTimer.scheduleRetry();
     }
   });
@@ -57,7 +64,7 @@ export function createChangeQueue(
       await updateStoredChanges((changes) => [...changes, change]);
       replayChanges();
     } catch (error) {
-      hideChange(change);
+      removePendingChange(change);
       toasts.showError(error);
     }
   }
@@ -67,5 +74,8 @@ export function createChangeQueue(
     store.setState({ changes: storedChanges });
   }
 
-  return { store, enqueueChange, restoreState, startService: () => [sync.subscribeToSyncs(replayChanges)] };
+  // A failing change causes a reconnect and so another sync. After two failures only the timer repeats it.
+  const startService = () => [sync.subscribeToSyncs(() => onlineFailureCount < 2 && replayChanges())];
+
+  return { store, enqueueChange, restoreState, startService };
 }

@@ -23,12 +23,20 @@ export function createDocumentService(services) {
   const fileCache = createFileCache(services, 'documents');
   const store = createStore({ pathsByKey: {}, transfersByKey: {} });
   const activeDownloads = new Map();
+  const cancelledKeys = new Set();
 
   const isAvailable = (document) => getDownloadStatus(store.getState(), document) === 'available';
-  const getFilePath = (document) => store.getState().pathsByKey[getFileKey(document)];
+
   const readStoredFiles = coalesceCalls(async () =>
     store.setState({ pathsByKey: await fileCache.listPathsByKey() }),
   );
+
+  /** Returns the path of `document` or, while its replacement is missing, of its previous version. */
+  function getFilePath(document) {
+    const { pathsByKey } = store.getState();
+    const anyVersionKey = Object.keys(pathsByKey).find((fileKey) => getDocumentId(fileKey) === document.id);
+    return pathsByKey[getFileKey(document)] ?? pathsByKey[anyVersionKey];
+  }
 
   async function runDownload(document, downloadSignal) {
     const key = getFileKey(document);
@@ -78,7 +86,7 @@ export function createDocumentService(services) {
     if (fileKeys.length > 0) await readStoredFiles();
   }
 
-  const followDocumentList = coalesceCalls(async () => {
+  const syncDocuments = coalesceCalls(async () => {
     await readStoredFiles();
     const documents = cache.getResource('documents')?.items;
     if (!documents) return;
@@ -93,13 +101,17 @@ export function createDocumentService(services) {
 
     const storedKeys = Object.keys(store.getState().pathsByKey);
     const storedIds = new Set(storedKeys.map(getDocumentId));
-    await downloadDocuments(documents.filter(({ id, kind }) => kind === 'certificate' || storedIds.has(id)));
+    await downloadDocuments(
+      documents
+        .filter(({ id, kind }) => kind === 'certificate' || storedIds.has(id))
+        .filter((document) => !cancelledKeys.has(getFileKey(document))),
+    );
     await deleteFiles((fileKey) => storedKeys.includes(fileKey) && isObsolete(fileKey));
   });
 
   function startService() {
     readStoredFiles().catch(ignoreError);
-    return [sync.subscribeToSyncs(() => followDocumentList().catch(ignoreError))];
+    return [sync.subscribeToSyncs(() => syncDocuments().catch(ignoreError))];
   }
 
   return {
@@ -107,7 +119,11 @@ export function createDocumentService(services) {
     startService,
     downloadDocument,
     downloadDocuments,
-    cancelDownload: (document) => activeDownloads.get(getFileKey(document))?.controller.abort(),
+    hasAnyVersion: (document) => Boolean(getFilePath(document)),
+    cancelDownload(document) {
+      cancelledKeys.add(getFileKey(document));
+      activeDownloads.get(getFileKey(document))?.controller.abort();
+    },
     removeDownloads: (documents) =>
       deleteFiles((fileKey) => documents.some(({ id }) => id === getDocumentId(fileKey))),
     viewDocument: (document) => device.files.viewFile(getFilePath(document), document.mimeType),

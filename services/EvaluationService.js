@@ -2,6 +2,7 @@ import { coalesceCalls } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
 import { selectGivenAnswers } from '@/utils/domain/evaluations';
 import { isRejection } from '@/utils/errors';
+import { hasEqualJson } from '@/utils/hasEqualJson';
 
 /** Submits evaluations and keeps their drafts, which are stored apart from the cache. */
 export function createEvaluationService({ api, cache, storage, toasts }) {
@@ -33,6 +34,13 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
       // A rejection means that the cached evaluation is out of date: answered, closed or changed.
       if (isRejection(error)) await cache.fetchResource('evaluations');
       if (error.code !== 'already_submitted') throw error;
+      const { response } = cache.getResource('evaluations').items.find((evaluation) => evaluation.id === id);
+      if (!hasEqualJson(selectGivenAnswers(questions, response.answers), answers)) {
+        toasts.showToast({
+          message: 'You had already answered. Those answers are the ones that count.',
+          tone: 'warning',
+        });
+      }
     }
     setDraft(id, undefined);
   }

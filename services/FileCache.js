@@ -34,11 +34,11 @@ export function createFileCache({ api, apiUrl, device: { files } }, directoryNam
 
   // A native download does not report the status it failed with, so an API request checks the token.
   async function transferWithValidToken(download, targetPath) {
-    const accessToken = await api.getVerifiedAccessToken();
+    const accessToken = await api.getVerifiedAccessToken(download.signal);
     try {
       return await transferFile(download, targetPath, accessToken);
     } catch (error) {
-      const currentToken = download.signal.aborted ? accessToken : await api.getVerifiedAccessToken();
+      const currentToken = await api.getVerifiedAccessToken(download.signal);
       if (currentToken === accessToken) throw error;
       return transferFile(download, targetPath, currentToken);
     }

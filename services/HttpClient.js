@@ -29,7 +29,7 @@ function interpretResponse({ status, text }) {
 }
 
 export function createHttpClient({ apiUrl, network }) {
-  const reachability = createEmitter();
+  const reachabilityEmitter = createEmitter();
   let requestCount = 0;
   let latestReportedRequest = 0;
 
@@ -74,10 +74,10 @@ export function createHttpClient({ apiUrl, network }) {
       // The timeout of an old request says nothing once a newer request has had its outcome.
       if (requestNumber > latestReportedRequest) {
         latestReportedRequest = requestNumber;
-        reachability.emit(isReachable);
+        reachabilityEmitter.emit(isReachable);
       }
     }
   }
 
-  return { sendRequest, subscribeToReachability: reachability.subscribe };
+  return { sendRequest, subscribeToReachability: reachabilityEmitter.subscribe };
 }

@@ -22,17 +22,22 @@ export function createPreferenceService({ api, cache, notifications, toasts }) {
     cache.updateResource('prefs', await api.sendRequest('/me/prefs', { method: 'PUT', body }));
   }
 
-  /** Shows `isOn` for the switch `name` at once, and reverts it if it cannot be saved. */
+  /** Shows `isOn` for the switch `name` at once and reverts it on failure. Resolves with whether it was saved. */
   async function setPreference(name, isOn) {
     setPendingValue(name, isOn);
     const change = runSerially(() =>
       name === 'marketingOptIn' ? saveMarketingChoice(isOn) : savePushChoice(name, isOn),
     );
     latestChanges[name] = change;
-    await change.catch((error) =>
-      toasts.showError(error, () => setPreference(name, isOn), 'Your choice could not be saved.'),
-    );
-    if (latestChanges[name] === change) setPendingValue(name, undefined);
+    try {
+      await change;
+      return true;
+    } catch (error) {
+      toasts.showError(error, () => setPreference(name, isOn), 'Your choice could not be saved.');
+      return false;
+    } finally {
+      if (latestChanges[name] === change) setPendingValue(name, undefined);
+    }
   }
 
   return { store, setPreference };

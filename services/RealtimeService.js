@@ -2,6 +2,8 @@ import { coalesceCalls } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
 
 const SOCKET_CONNECTING = 0;
+// A socket that drops sooner than this does not reset the backoff.
+const STABLE_CONNECTION_MS = 10_000;
 
 /** Keeps a WebSocket open while the app is in the foreground, and passes its events to the inbox. */
 export function createRealtimeService({ api, apiUrl, connectivity, device, inbox, signal, sync }) {
@@ -9,6 +11,7 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
   const needsSocket = () => !socket && !signal.aborted && device.lifecycle.isForeground();
   let socket = null;
   let wasDropped = false;
+  let openedAtMs = Infinity;
 
   function closeSocket() {
     if (!socket) return;
@@ -20,7 +23,7 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
   }
 
   function handleOpen() {
-    retryTimer.resetRetries();
+    openedAtMs = Date.now();
     // A missed message may also have announced a change to a course.
     if (wasDropped) sync.fetchAllResources();
     else sync.fetchResources(['messages']);
@@ -30,6 +33,8 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
   function handleClose() {
     socket = null;
     wasDropped = true;
+    if (Date.now() - openedAtMs > STABLE_CONNECTION_MS) retryTimer.resetRetries();
+    openedAtMs = Infinity;
     retryTimer.scheduleRetry();
   }
 

@@ -57,6 +57,7 @@ export function createResourceCache({ api, storage, toasts }) {
   const getResource = (name) => queryClient.getQueryData([name]);
   const storedDataByName = {};
   const updateCountsByName = {};
+  const fetchersByName = {};
   let hasReportedStorageError = false;
 
   async function requestResource(name) {
@@ -100,7 +101,13 @@ export function createResourceCache({ api, storage, toasts }) {
     getResource,
     storeChangedResources,
     restoreState: () => Promise.all(RESOURCE_NAMES.map(restoreResource)),
-    fetchResource: (name) => queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 }),
+    /** Resolves with data requested after this call, because a request in progress may miss a change. */
+    fetchResource(name) {
+      fetchersByName[name] ??= coalesceCalls(() =>
+        queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 }),
+      );
+      return fetchersByName[name]();
+    },
     subscribeToResource,
     startService: () => RESOURCE_NAMES.map((name) => subscribeToResource(name, storeChangedResources)),
     /** Refetches the online queries whose key continues with `keySuffix`, now or when they are next shown. */

@@ -8,7 +8,7 @@ import { RESOURCE_NAMES } from './ResourceCache';
 /** Refetches everything that must work offline: at start, on foreground, on reconnect and on request. */
 export function createSyncService({ cache, connectivity, device, settings, signal, storage, toasts }) {
   const store = createStore({ updatedAtMs: null });
-  const completions = createEmitter();
+  const completionEmitter = createEmitter();
   const retryTimer = createRetryTimer(() => fetchAllResources(), {
     signal,
     initialDelayMs: 10_000,
@@ -19,7 +19,7 @@ export function createSyncService({ cache, connectivity, device, settings, signa
   /** Refetches `resourceNames` in parallel and resolves with the first error, if any. */
   async function fetchResources(resourceNames, otherRequests = []) {
     const results = await Promise.allSettled([...resourceNames.map(cache.fetchResource), ...otherRequests]);
-    if (!signal.aborted) completions.emit();
+    if (!signal.aborted) completionEmitter.emit();
     return results.find((result) => result.status === 'rejected')?.reason;
   }
 
@@ -48,8 +48,8 @@ export function createSyncService({ cache, connectivity, device, settings, signa
   async function syncAutomatically() {
     const error = await fetchAllResources();
     // The offline bar already reports a plain lack of network.
-    const isPlainlyOffline = error instanceof NetworkError && !error.isIntercepted;
-    if (error && !isPlainlyOffline) toasts.showError(error, syncOnRequest);
+    const isTransportFailure = error instanceof NetworkError && !error.isIntercepted;
+    if (error && !isTransportFailure) toasts.showError(error, syncOnRequest);
   }
 
   async function restoreState() {
@@ -73,6 +73,6 @@ export function createSyncService({ cache, connectivity, device, settings, signa
     fetchAllResources,
     syncOnRequest,
     /** Calls its listener after every sync, also a failed one. */
-    subscribeToSyncs: completions.subscribe,
+    subscribeToSyncs: completionEmitter.subscribe,
   };
 }

@@ -11,6 +11,7 @@ export function createWishlistService(services) {
     name: 'wishlistQueue',
     async sendChange(change) {
       await api.sendRequest(`/wishlist/${change.course.id}`, { method: change.isSaved ? 'PUT' : 'DELETE' });
+      await cache.ensureResource('wishlist');
       cache.updateResource('wishlist', ({ items }) => ({ items: applyWishlistChange(items, change) }));
     },
     onRejection({ course }) {

@@ -38,12 +38,12 @@ const ACCOUNT_SERVICE_FACTORIES = {
  * Creates the services for one authSession. After `closeAccount` they can neither send nor store anything,
  * so work that was in progress at sign-out cannot reach the next participant.
  */
-export async function openAccount(services, { tokens, participant, onAccessLost }) {
+export async function openAccount(services, { tokens, participant, onAccessRevoked }) {
   const controller = new AbortController();
   const { signal } = controller;
   const account = {
     signal,
-    api: createApiClient({ ...services, tokens, signal, onAccessLost }),
+    api: createApiClient({ ...services, tokens, signal, onAccessRevoked }),
     storage: restrictStorage(services.accountStorage, signal),
     closeAccount: () => controller.abort(),
   };

@@ -14,6 +14,17 @@ export function parseEventLink(text) {
   return { eventLink, runId, participantId };
 }
 
+/** Returns the `checksum` of the details that `notes` were written with, and the `userNotes` added after it. */
+export function parseEventNotes(notes) {
+  const [, checksum, userNotes = ''] = notes.match(/\?event=[\w.-]+&(?:amp;)?v=(\w+)([^]*)/) ?? [];
+  return { checksum, userNotes };
+}
+
+function computeChecksum(details) {
+  const addCharacter = (checksum, character) => (checksum * 31 + character.codePointAt(0)) >>> 0;
+  return [...JSON.stringify(details)].reduce(addCharacter, 0).toString(36);
+}
+
 function buildEventEntry({ participantId, run }, { id, startsAt, endsAt, room }) {
   const eventLink = `${BRAND.linkScheme}://courses/${run.id}?event=${participantId}.${id}`;
   const { start, lastMinute, isAllDay } = getLocalInterval({ startsAt, endsAt }, run.venue.timeZone);
@@ -28,7 +39,7 @@ function buildEventEntry({ participantId, run }, { id, startsAt, endsAt, room })
       lastDay: lastMinute.toISOString().slice(0, 10),
     }),
   };
-  return [eventLink, details];
+  return [eventLink, { ...details, notes: `${details.notes}&v=${computeChecksum(details)}` }];
 }
 
 /** Returns, by event link, the details of one event per course session of the uncancelled `enrolments`. */

@@ -26,8 +26,8 @@ export function coalesceCalls(task) {
 /** Returns an AbortController that also aborts with `parentSignal`, and the function that unlinks it. */
 export function createLinkedController(parentSignal) {
   const controller = new AbortController();
-  const abortController = () => controller.abort();
-  if (parentSignal?.aborted) abortController();
-  parentSignal?.addEventListener('abort', abortController);
-  return { controller, unlinkController: () => parentSignal?.removeEventListener('abort', abortController) };
+  const propagateAbort = () => controller.abort();
+  if (parentSignal?.aborted) propagateAbort();
+  parentSignal?.addEventListener('abort', propagateAbort);
+  return { controller, unlinkController: () => parentSignal?.removeEventListener('abort', propagateAbort) };
 }

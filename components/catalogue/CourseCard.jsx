@@ -5,14 +5,14 @@ import Badge from '@/components/Badge';
 import Card from '@/components/Card';
 import DetailLine from '@/components/DetailLine';
 import { SPACING } from '@/constants/theme';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatNextStart } from '@/utils/scheduleText';
 import HeartButton from './HeartButton';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from wishlist' }];
 
 function CourseCard({ course, isDisabled = false, onOpen, onRemove }) {
-  const nextStart = formatNextStart(course, useToday());
+  const nextStart = formatNextStart(course, useTodayMs());
   return (
     <Card
       aria-label={`${course.title}, ${course.category}, ${nextStart}, ${course.city}`}

@@ -23,7 +23,7 @@ export default function FilterChip({ label, options, value, onChange }) {
     <>
       <Touchable
         aria-label={value ? `${value}, clear ${label.toLowerCase()}` : label}
-        disabled={!value && options.length === 0}
+
         onPress={() => (value ? onChange(undefined) : setIsChoosing(true))}
         style={[
           styles.chip,
@@ -35,7 +35,12 @@ export default function FilterChip({ label, options, value, onChange }) {
         </AppText>
         <Icon name={value ? 'close' : 'chevron-down'} color={color} size={16} />
       </Touchable>
-      <Dialog isVisible={isChoosing} title={label} onClose={() => setIsChoosing(false)}>
+      <Dialog
+        isVisible={isChoosing}
+        title={label}
+        message={options.length === 0 && 'The choices appear once the courses have loaded.'}
+        onClose={() => setIsChoosing(false)}
+      >
         <View role="radiogroup" aria-label={label}>
           {options.map((option) => (
             <RadioOption

@@ -1,11 +1,11 @@
 import ListRow from '@/components/ListRow';
 import RowGroup from '@/components/RowGroup';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { listCourseSessions } from '@/utils/domain/enrolments';
 import { formatIntervalDays, formatTimeAndRoom } from '@/utils/scheduleText';
 
 export default function CourseSessionList({ run }) {
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
   const { timeZone } = run.venue;
   return (
     <RowGroup>

@@ -7,13 +7,13 @@ import DetailLine from '@/components/DetailLine';
 import CertificateButton from '@/components/documents/CertificateButton';
 import { ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
 import { SPACING } from '@/constants/theme';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatIntervalDays } from '@/utils/scheduleText';
 import DateTile from './DateTile';
 
 function EnrolmentCard({ enrolment, onOpen }) {
   const { run, status, certificateId } = enrolment;
-  const dateRange = formatIntervalDays(run, run.venue.timeZone, useToday());
+  const dateRange = formatIntervalDays(run, run.venue.timeZone, useTodayMs());
   const badge = ENROLMENT_BADGES[status];
   const isCancelled = status === 'cancelled';
 

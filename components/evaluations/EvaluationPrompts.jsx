@@ -3,7 +3,7 @@ import ListRow from '@/components/ListRow';
 import RowGroup from '@/components/RowGroup';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useEvaluations } from '@/hooks/useEvaluations';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatDeadline } from '@/utils/scheduleText';
 
 // Those that close first are shown; the others follow as these are answered.
@@ -12,7 +12,7 @@ const MAX_PROMPT_COUNT = 2;
 function EvaluationPrompt({ evaluation }) {
   const navigation = useNavigation();
   const run = useEnrolment(evaluation.runId).data?.run;
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
   if (!run) return null;
   return (
     <RowGroup edgeColor="warning">

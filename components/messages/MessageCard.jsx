@@ -7,7 +7,7 @@ import SplitRow from '@/components/SplitRow';
 import { SPACING } from '@/constants/theme';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useIsUnread } from '@/hooks/useMessages';
-import { useToday } from '@/hooks/useNow';
+import { useTodayMs } from '@/hooks/useNow';
 import { formatRecentTime } from '@/utils/scheduleText';
 
 // More than two lines can show. The u flag keeps an emoji whole.
@@ -16,7 +16,7 @@ const PREVIEW_PATTERN = /^[^]{0,240}/u;
 function MessageCard({ message, onOpen }) {
   const isUnread = useIsUnread(message);
   const courseTitle = useCourseTitle(message.runId);
-  const sentTime = formatRecentTime(message.sentAt, useToday());
+  const sentTime = formatRecentTime(message.sentAt, useTodayMs());
 
   return (
     <Card

@@ -24,7 +24,7 @@ export default function MessageList({ runId, header }) {
         <PageFooter query={olderMessagesQuery} errorMessage="Older messages could not be loaded." />
       }
       emptyState={
-        olderMessagesQuery.isLoading ? null : (
+        olderMessagesQuery.isLoading || olderMessagesQuery.isError ? null : (
           <EmptyState
             icon="mail-outline"
             title="No messages."

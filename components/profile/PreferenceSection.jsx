@@ -4,6 +4,8 @@ import Section from '@/components/Section';
 import SwitchRow from '@/components/SwitchRow';
 import { useNotificationPermission } from '@/hooks/useNotifications';
 import { usePreference } from '@/hooks/usePreference';
+import { useResource } from '@/hooks/useResource';
+import { useSetting } from '@/hooks/useSetting';
 
 function PreferenceRow({ name, ...rowProps }) {
   const [isOn, setIsOn] = usePreference(name);
@@ -12,8 +14,18 @@ function PreferenceRow({ name, ...rowProps }) {
 
 export default function PreferenceSection() {
   const { isBlocked, openSettings } = useNotificationPermission();
+  const prefsQuery = useResource('prefs');
+  const [provider] = useSetting('provider');
+  const messagesNote = provider?.remotePushEnabled === false ? 'For now, only shown in the app' : undefined;
+
   return (
     <Section title="Notifications">
+      {prefsQuery.isLoadingError && (
+        <Banner
+          message="Your choices could not be loaded."
+          action={{ label: 'Retry', onPress: prefsQuery.refetch }}
+        />
+      )}
       {isBlocked && (
         <Banner
           icon="notifications-off-outline"
@@ -24,7 +36,14 @@ export default function PreferenceSection() {
       )}
       <RowGroup>
         <PreferenceRow name="pushReminders" icon="alarm-outline" title="Course reminders" />
-        <PreferenceRow name="pushMessages" icon="mail-outline" title="Messages" />
+        <PreferenceRow
+          name="pushMessages"
+          icon="mail-outline"
+          title="Messages"
+          details={[messagesNote]}
+          aria-label="Messages"
+          accessibilityHint={messagesNote}
+        />
         <PreferenceRow name="pushEvaluations" icon="star-outline" title="Evaluations" />
       </RowGroup>
       <RowGroup>

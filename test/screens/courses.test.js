@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { advanceTime, pressControl, renderSignedInApp, setAirplaneMode } from '../support/app/renderApp';
+import {
+  advanceTime,
+  getControl,
+  pressControl,
+  renderSignedInApp,
+  setAirplaneMode,
+} from '../support/app/renderApp';
 import { buildInterval } from '../support/instants';
 import { buildEnrolment } from '../support/records';
 
@@ -114,4 +120,14 @@ test("a calendar event's link opens its course after sign-in, and is then cleare
   await renderSignedInApp({ enrolments: [enrolment] });
   expect(screen.getByText('12 Quay Street')).toBeOnTheScreen();
   expect(clearInitialURL).toHaveBeenCalled();
+});
+
+test('the next session is the one that starts first, and a long course under way does not hide it', async () => {
+  const enrolments = [
+    { title: 'Self-paced', ...buildInterval(-100, 900) },
+    { title: 'Three days', ...buildInterval(1, 60) },
+    { title: 'Webinar', ...buildInterval(30, 31) },
+  ];
+  await renderSignedInApp({ enrolments: enrolments.map(buildEnrolment) });
+  expect(getControl(/^Next session · Today, Three days/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { dropRequest, stallRequest } from '../support/app/createTestPhone';
+import { dropRequest, failRequest, stallRequest } from '../support/app/createTestPhone';
 import {
   advanceTime,
   getControl,
@@ -48,7 +48,7 @@ test('documents with unsafe or equal names are stored apart and each opens', asy
 test.each([
   ['a dropped connection', dropRequest],
   ['a truncated body', async () => new Response('x'.repeat(1000))],
-  ['a JSON error', async () => Response.json({ code: 'internal_error' }, { status: 500 })],
+  ['a JSON error', failRequest],
 ])('%s leaves no file and offers Retry', async (_, interceptor) => {
   const phone = await openDocuments({});
   phone.interceptRequests(/file$/, interceptor);
@@ -112,4 +112,14 @@ test('certificates download by themselves, show their expiry, and stay when spac
     expect.arrayContaining(['C30.pdf']),
     'application/pdf',
   );
+});
+
+test('the previous version opens while its replacement cannot be downloaded', async () => {
+  const phone = await openDocuments({ kind: 'certificate' });
+  phone.account.documents[0].storageKey = 'replaced';
+  phone.interceptRequests(/file$/, dropRequest);
+  await pullToRefresh();
+  await pressControl(/^Handbook,/);
+  expect(screen.getByText(/This is an earlier version/)).toBeOnTheScreen();
+  expect(phone.device.files.viewFile).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as scheduleText from '@/utils/scheduleText';
+import { delayResponse, failRequest } from '../support/app/createTestPhone';
 import {
   getControl,
   pressControl,
@@ -82,4 +83,26 @@ test('older messages load at the end of the list, and Mark all read covers them'
     260,
     'Messages',
   ]);
+});
+
+test('a message that arrives between the first request and the opening of the socket is not missed', async () => {
+  const phone = await renderSignedInApp({}, ({ interceptRequests }) =>
+    interceptRequests(/messages/, delayResponse),
+  );
+  phone.account.messages = [buildMessage()];
+  await runAndSettle(phone.sockets[0].onopen, 7000);
+  expect(getTabLabel()).toBe('Messages, 1 unread');
+});
+
+test('a failed page is requested again only by Retry', async () => {
+  const phone = await openInbox({ messages: Array.from({ length: 260 }, () => buildMessage()) });
+  const reachListEnd = () => runAndSettle(screen.getByTestId('message-list').props.onEndReached);
+  await reachListEnd();
+  phone.interceptRequests(/cursor=250/, failRequest);
+  await reachListEnd();
+  await reachListEnd();
+  expect(phone.requests.filter((request) => request.endsWith('cursor=250'))).toHaveLength(1);
+  phone.interceptRequests();
+  await pressControl('Retry');
+  expect(screen.getByTestId('message-list').props.data).toHaveLength(260);
 });

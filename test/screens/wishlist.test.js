@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as scheduleText from '@/utils/scheduleText';
+import { dropRequest, failRequest } from '../support/app/createTestPhone';
 import {
+  advanceTime,
   getControl,
   pressControl,
   pullToRefresh,
@@ -103,4 +105,21 @@ test('the screen reader action removes a course, and Undo restores it', async ()
   phone.account.wishlist[0].course.bookable = false;
   await pullToRefresh();
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
+});
+
+test('a server error keeps a change and shows a retry toast', async () => {
+  const phone = await openExplore();
+  phone.interceptRequests(/^PUT/, failRequest);
+  await pressControl('Save Welding to wishlist');
+  phone.interceptRequests();
+  await pressControl('Retry');
+  expect(phone.account.wishlist).toHaveLength(1);
+});
+
+test('a change that keeps failing while reads succeed is retried with backoff', async () => {
+  const phone = await openExplore();
+  phone.interceptRequests(/^PUT/, dropRequest);
+  await pressControl('Save Welding to wishlist');
+  await advanceTime(60_000);
+  expect(phone.requests.filter((request) => request.startsWith('PUT')).length).toBeLessThan(8);
 });

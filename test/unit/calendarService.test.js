@@ -63,3 +63,15 @@ test("another participant's sign-in leaves the events alone", async () => {
   phone.account.enrolments = [];
   expect(await syncAndListStarts()).toEqual(listStarts(sessions));
 });
+
+test("the user's edits survive a new sign-in, and their notes also survive a moved session", async () => {
+  const { phone, sessions, syncAndListStarts } = await addCourseToCalendar();
+  const getEvent = () => phone.state.getState().calendarEvents[1];
+  Object.assign(getEvent(), { title: 'My title', notes: `${getEvent().notes}\nBring boots` });
+  phone.device.keyValueStore.entries.clear();
+  await syncAndListStarts();
+  expect(getEvent().title).toBe('My title');
+  Object.assign(sessions[0], buildInterval(80));
+  expect(await syncAndListStarts()).toEqual(listStarts(sessions));
+  expect(getEvent().notes).toMatch(/\nBring boots$/);
+});

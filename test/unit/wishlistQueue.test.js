@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { createTestPhone, dropRequest, dropResponse } from '../support/app/createTestPhone';
+import {
+  createTestPhone,
+  delayResponse,
+  dropRequest,
+  dropResponse,
+  failRequest,
+} from '../support/app/createTestPhone';
 import { buildCourse } from '../support/records';
 
 const courses = ['A', 'B', 'C'].map((title) => buildCourse({ title }));
@@ -8,9 +14,8 @@ const INTERCEPTORS = {
   healthy: (forwardRequest) => forwardRequest(),
   requestLost: dropRequest,
   responseLost: dropResponse,
-  serverError: async () => Response.json({ code: 'service_unavailable' }, { status: 503 }),
-  slowResponse: (forwardRequest) =>
-    forwardRequest().then((response) => new Promise((resolve) => setTimeout(resolve, 3000, response))),
+  serverError: failRequest,
+  slowResponse: delayResponse,
 };
 
 const stepArbitrary = fc.record({

@@ -1,3 +1,5 @@
+import { DAY_MS } from './durations.js';
+
 export const ENROLMENT_STATUSES = ['confirmed', 'attending', 'completed', 'cancelled', 'no_show'];
 
 /** The statuses under which a participant is still expected at the run. */
@@ -29,14 +31,16 @@ export function listCourseSessions(run) {
 
 /**
  * Returns the `{ enrolment, courseSession }` that the participant goes to next after `nowMs`, or null.
- * Candidates are ordered by end, so that a months-long course session does not hide tomorrow's.
+ * One that began over a day ago ranks by its end, so that a months-long course session does not hide tomorrow's.
  */
 export function findNextCourseSession(upcomingEnrolments, nowMs) {
+  const getSortKey = ({ courseSession: { startsAt, endsAt } }) =>
+    Date.parse(Date.parse(startsAt) < nowMs - DAY_MS ? endsAt : startsAt);
   const candidates = upcomingEnrolments
     .flatMap((enrolment) =>
       listCourseSessions(enrolment.run).map((courseSession) => ({ enrolment, courseSession })),
     )
     .filter(({ courseSession }) => Date.parse(courseSession.endsAt) >= nowMs)
-    .sort((left, right) => Date.parse(left.courseSession.endsAt) - Date.parse(right.courseSession.endsAt));
+    .sort((left, right) => getSortKey(left) - getSortKey(right));
   return candidates[0] ?? null;
 }

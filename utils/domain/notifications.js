@@ -9,10 +9,10 @@ export const REMINDER_LEAD_MS = DAY_MS;
 // A notification is `{ title, body, data }`, whether the server pushes it or the app schedules it.
 
 export function buildReminderNotification(run, courseTitle) {
-  const [firstSession] = listCourseSessions(run);
-  const { start, isAllDay } = getLocalInterval(firstSession, run.venue.timeZone);
+  const [firstCourseSession] = listCourseSessions(run);
+  const { start, isAllDay } = getLocalInterval(firstCourseSession, run.venue.timeZone);
   const day = formatDate(start, { hasWeekday: true, omittedYear: start.getUTCFullYear() });
-  const location = [run.venue.name, firstSession.room && formatRoom(firstSession.room)]
+  const location = [run.venue.name, firstCourseSession.room && formatRoom(firstCourseSession.room)]
     .filter(Boolean)
     .join(', ');
   return {

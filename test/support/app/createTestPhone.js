@@ -14,6 +14,9 @@ afterEach(() => runningControllers.forEach((controller) => controller.abort()));
 /** Interceptors for `interceptRequests`. */
 export const dropRequest = () => Promise.reject(new TypeError('Network request failed'));
 export const dropResponse = (forwardRequest) => forwardRequest().then(dropRequest);
+export const failRequest = async () => Response.json({ code: 'internal_error' }, { status: 500 });
+export const delayResponse = (forwardRequest) =>
+  forwardRequest().then((response) => new Promise((resolve) => setTimeout(resolve, 3000, response)));
 export const stallRequest = (forwardRequest, signal) =>
   new Promise((resolve, reject) => signal.addEventListener('abort', reject));
 

@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useVenueAction } from '@/hooks/useVenueAction';
 import { formatIntervalDays, formatTimeAndRoom, formatUpcomingDay } from '@/utils/scheduleText';
 
-export default function NextSessionCard({ enrolment: { run }, courseSession, onOpen }) {
+export default function NextCourseSessionCard({ enrolment: { run }, courseSession, onOpen }) {
   const { colors } = useTheme();
   const nowMs = useNow();
   const venueAction = useVenueAction(run.venue);
