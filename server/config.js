@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { OperatorError } from './errors.js';
+import { isTimeZoneName } from './timeZones.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
@@ -14,7 +14,7 @@ const settingsSchema = z.object({
   STORAGE_DIRECTORY: z.string(),
   PROVIDER_NAME: z.string(),
   PROVIDER_EMAIL: z.email('must be an e-mail address'),
-  PROVIDER_TIME_ZONE: z.string().refine(IANAZone.isValidZone, 'must be an IANA zone such as Europe/London'),
+  PROVIDER_TIME_ZONE: z.string().refine(isTimeZoneName, 'must be an IANA zone such as Europe/London'),
   PROVIDER_PHONE: z.string().optional(),
   IOS_APP_URL: httpUrlSchema.optional(),
   ANDROID_APP_URL: httpUrlSchema.optional(),

@@ -6,7 +6,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 export const QUERY_TIMEOUT_MS = 8000;
 
 // Starting parallel workers or the JIT compiler takes longer than any of the participant queries.
-const SESSION_OPTIONS = '-c timezone=UTC -c max_parallel_workers_per_gather=0 -c jit=off';
+const CONNECTION_SETTINGS = '-c timezone=UTC -c max_parallel_workers_per_gather=0 -c jit=off';
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
@@ -16,7 +16,7 @@ export function buildConnectionOptions(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    options: SESSION_OPTIONS,
+    options: CONNECTION_SETTINGS,
   };
 }
 

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { buildConnectionOptions } from './database.js';
 import { OperatorError } from './errors.js';
 import { createQueueLogger } from './jobs/queueLogger.js';
-import { acquireSessionLock } from './queries/locks.js';
+import { acquireConnectionLock } from './queries/locks.js';
 
 /** Returns a connected pg.Client, or throws an OperatorError that names the address without its password. */
 export async function connectClient(databaseUrl) {
@@ -21,11 +21,11 @@ export async function connectClient(databaseUrl) {
   }
 }
 
-/** Applies pending migrations. Processes that start together take turns. */
+/** Applies pending migrations. Processes that start together are serialised by an advisory lock. */
 export async function migrateDatabase(databaseUrl, logger) {
   const client = await connectClient(databaseUrl);
   try {
-    await acquireSessionLock(client, 'migration');
+    await acquireConnectionLock(client, 'migration');
     await runQueueMigrations({ connectionString: databaseUrl, logger: createQueueLogger(logger) });
     await runSchemaMigrations({
       dbClient: client,

@@ -18,7 +18,7 @@ export function rethrowStorageError(error) {
  *
  * A transaction lists each key that it adds or stops using in a journal directory, before it acts. When the
  * transaction has ended, in whatever way, the listed files that no row references are deleted. A journal
- * whose process was killed is settled by `settleAbandonedJournals`. Unlisted files are never deleted.
+ * whose process was killed is reconciled by `reconcileOrphanedJournals`. Unlisted files are never deleted.
  */
 export async function openStorage({ directory, database, logger }) {
   const fileDirectory = path.join(directory, 'files');
@@ -30,12 +30,12 @@ export async function openStorage({ directory, database, logger }) {
     throw new OperatorError(`STORAGE_DIRECTORY (${directory}) cannot be created (${error.code}).`);
   }
 
-  function settleJournal(journalId) {
+  function reconcileJournal(journalId) {
     const journalPath = path.join(journalDirectory, journalId);
     return database.runTransaction(async (transaction) => {
       // The transaction that writes a journal holds this lock until its outcome is final.
       if (!(await tryTransactionLock(transaction, journalId))) return;
-      // Another process may have settled the journal already.
+      // Another process may have reconciled the journal already.
       await mkdir(journalPath, { recursive: true });
       for (const storageKey of await listUnreferencedStorageKeys(transaction, await readdir(journalPath))) {
         await rm(path.join(fileDirectory, storageKey), { force: true });
@@ -72,14 +72,14 @@ export async function openStorage({ directory, database, logger }) {
       });
     } finally {
       if (journalId) {
-        await settleJournal(journalId).catch((error) => logger.warn({ error }, 'journal not settled'));
+        await reconcileJournal(journalId).catch((error) => logger.warn({ error }, 'journal not reconciled'));
       }
     }
   }
 
-  async function settleAbandonedJournals() {
-    for (const journalId of await readdir(journalDirectory)) await settleJournal(journalId);
+  async function reconcileOrphanedJournals() {
+    for (const journalId of await readdir(journalDirectory)) await reconcileJournal(journalId);
   }
 
-  return { fileDirectory, runTransaction, settleAbandonedJournals };
+  return { fileDirectory, runTransaction, reconcileOrphanedJournals };
 }

@@ -6,6 +6,8 @@ const COUNT_LABELS = {
   certificateNoticeCount: 'Certificate notices',
   deliveredMessageCount: 'Messages delivered',
   hiddenCertificateCount: 'Certificates hidden because the enrolment is not completed',
+  outOfRangeSessionCount: "Future sessions outside their run's startsAt and endsAt",
+  retainedRecordCount: 'Absent records kept because a skipped row may be theirs',
   erasedRowCount: 'Rows of erased participants skipped',
   skippedRowCount: 'Invalid rows skipped',
 };

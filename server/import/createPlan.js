@@ -14,6 +14,16 @@ export function createPlan(recordType, context) {
   const rejectedIds = new Set();
   context.rejectedIdsByType.set(recordType, rejectedIds);
 
+  const { keyColumns } = recordType;
+  // The keys of rejected rows, with an empty string for each key cell that could not be read.
+  const partialKeys = new Set();
+  const buildPartialKey = (cells, blankColumns) =>
+    buildRowKey(recordType, { ...cells, ...Object.fromEntries(blankColumns.map((name) => [name, ''])) });
+
+  // The id of a skipped participant is reliable; a row that names a skipped run may be a moved booking.
+  const isKeyError = ({ column, isDuplicate, isDependant }) =>
+    keyColumns.includes(column) && !isDuplicate && !(isDependant && column === keyColumns[0]);
+
   const plan = {
     changes: [],
     errors: [],
@@ -23,7 +33,13 @@ export function createPlan(recordType, context) {
 
     rejectRow({ source, rowIndex }, errors) {
       const cells = source.getCells(rowIndex);
-      rejectedIds.add(cells[recordType.keyColumns[0]]);
+      rejectedIds.add(cells[keyColumns[0]]);
+      partialKeys.add(
+        buildPartialKey(
+          cells,
+          errors.filter(isKeyError).map(({ column }) => column),
+        ),
+      );
       context.report.skippedRowCount += 1;
       // When the whole import is rejected, the dependants of an invalid row only repeat its error.
       const reportedErrors = errors.filter(({ isDependant }) => context.options.skipInvalid || !isDependant);
@@ -37,6 +53,12 @@ export function createPlan(recordType, context) {
         });
       }
     },
+
+    /** Returns whether a rejected row with an unreadable key could be the one that has `keyCells`. */
+    matchesRejectedRow: (keyCells) =>
+      [...keyColumns.map((name) => [name]), keyColumns].some((blankColumns) =>
+        partialKeys.has(buildPartialKey(keyCells, blankColumns)),
+      ),
 
     rejectChange(change, error) {
       change.action = 'reject';

@@ -3,7 +3,7 @@ import { recomputeNextStarts } from '../queries/courses.js';
 import { countHiddenCertificates } from '../queries/documents.js';
 import { getTransactionTime } from '../queries/importRecords.js';
 import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
-import { listRunSchedules } from '../queries/schedules.js';
+import { countOutOfRangeCourseSessions, listRunSchedules } from '../queries/schedules.js';
 import { loadErasureCheck } from '../services/erasure.js';
 import { ImportRejectedError } from './importErrors.js';
 import { importRecordType } from './importRecordType.js';
@@ -20,7 +20,12 @@ class DryRunCompleted extends Error {}
 async function applyImport(sources, context) {
   const { transaction, report, options } = context;
   const hasAnyType = (...typeNames) => sources.some((source) => typeNames.includes(source.recordType.name));
-  const previousRuns = hasAnyType('venues', 'runs', 'sessions') ? await listRunSchedules(transaction) : [];
+  // What change notices need to know about the state before the import. Record types add to it as they write.
+  context.previousState = {
+    runs: hasAnyType('venues', 'runs', 'sessions') ? await listRunSchedules(transaction) : [],
+    deletedEnrolments: [],
+    restoredEnrolments: [],
+  };
 
   for (const recordType of RECORD_TYPES) {
     const typeSources = sources.filter((source) => source.recordType === recordType);
@@ -35,7 +40,10 @@ async function applyImport(sources, context) {
   if (hasAnyType('documents', 'enrolments')) {
     report.hiddenCertificateCount = await countHiddenCertificates(transaction);
   }
-  Object.assign(report, await notifyParticipants(context, previousRuns));
+  if (hasAnyType('runs', 'sessions')) {
+    report.outOfRangeSessionCount = await countOutOfRangeCourseSessions(transaction);
+  }
+  Object.assign(report, await notifyParticipants(context));
 }
 
 /**
@@ -49,6 +57,7 @@ export async function importRecords({ config, storage }, sources, options = {}) 
     errors: [],
     skippedRowCount: 0,
     erasedRowCount: 0,
+    retainedRecordCount: 0,
     ignoredColumns: sources
       .filter((source) => source.ignoredColumns.length > 0)
       .map((source) => ({ file: source.name, columns: source.ignoredColumns })),
@@ -68,7 +77,7 @@ export async function importRecords({ config, storage }, sources, options = {}) 
       rejectedIdsByType: new Map(),
       advanceProgress(rowCount) {
         processedRowCount += rowCount;
-        options.onProgress?.(Math.round(processedRowCount), totalRowCount);
+        options.onProgress?.(processedRowCount, totalRowCount);
       },
     });
     if (options.dryRun) throw new DryRunCompleted();

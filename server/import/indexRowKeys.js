@@ -30,6 +30,7 @@ export function indexRowKeys(recordType, sources, { skipInvalid }) {
     const otherRowNumber = otherRow.source.getRowNumber(otherRow.rowIndex);
     return {
       column: recordType.keyColumns.at(-1),
+      isDuplicate: true,
       message: `is a duplicate: row ${otherRowNumber}${otherFile} has the same ${recordType.keyColumns.join(' and ')}`,
     };
   }

@@ -13,8 +13,7 @@ function parseCell(column, cell, { timeZone, getDateOrder }) {
   return parseInstant(data, { timeZone, getDateOrder, isEndOfDay: column.type.isEndOfDay });
 }
 
-function describeMissingReference({ name, references }, externalId, context) {
-  const isDependant = context.rejectedIdsByType.get(references)?.has(externalId) ?? false;
+function describeReferenceError({ name, references }, isDependant) {
   const message = isDependant
     ? `refers to a row of ${references.name} that was skipped`
     : `is not in ${references.name}, neither in this import nor in an earlier one`;
@@ -50,8 +49,9 @@ export function parseRow(source, cells, context) {
     }
 
     if (column.references) {
-      const reference = context.references.find(column.references, cell);
-      if (!reference) errors.push(describeMissingReference(column, cell, context));
+      const reference = context.references.findReference(column.references, cell);
+      const isDependant = context.rejectedIdsByType.get(column.references)?.has(cell);
+      if (!reference || isDependant) errors.push(describeReferenceError(column, isDependant));
       references[column.name] = reference;
       record[column.field] = reference?.id;
       dateOptions.timeZone = reference?.timeZone ?? dateOptions.timeZone;

@@ -53,7 +53,7 @@ async function compareWithStoredRecords(recordType, rows, plan, context) {
     if (!record.deleted) {
       fillOmittedFields(recordType, row, context);
       await recordType.completeRecord?.(row, context);
-      const error = recordType.validateRecord?.(row);
+      const error = recordType.validateRecord?.(row, context);
       if (error) {
         plan.rejectRow(row, [error]);
         continue;
@@ -67,6 +67,6 @@ async function compareWithStoredRecords(recordType, rows, plan, context) {
 
 /** Validates `rows`, compares them with the stored records and adds the outcome to `plan`, without writing. */
 export async function planBatch(recordType, rows, plan, context) {
-  await context.references.load(recordType, rows);
+  await context.references.loadReferences(recordType, rows);
   await compareWithStoredRecords(recordType, parseValidRows(rows, plan, context), plan, context);
 }

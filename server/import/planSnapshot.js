@@ -4,8 +4,10 @@ const MAX_ABSENT_COUNT = 10;
 const MAX_ABSENT_FRACTION = 0.1;
 
 /** Adds to `plan` the removal of each record in `storedKeys` that no imported row lists. */
-export function planSnapshot({ name, snapshot }, storedKeys, plan, options) {
-  const absentKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
+export function planSnapshot({ name, snapshot }, storedKeys, plan, { options, report }) {
+  const unlistedKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
+  const absentKeys = unlistedKeys.filter((keyCells) => !plan.matchesRejectedRow(keyCells));
+  report.retainedRecordCount += unlistedKeys.length - absentKeys.length;
 
   if (
     !options.force &&

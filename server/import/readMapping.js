@@ -9,6 +9,7 @@ function createTypeMappingSchema({ columns }) {
   return z
     .strictObject({
       file: z.string(),
+      encoding: z.string().transform((label) => new TextDecoder(label).encoding),
       columns: z.partialRecord(columnNameSchema, z.union([headerSchema, z.array(headerSchema).min(1)])),
       values: z.partialRecord(
         columnNameSchema,

@@ -17,9 +17,9 @@ export function createReferenceCache(transaction) {
   }
 
   return {
-    async load(recordType, rows) {
+    async loadReferences(recordType, rows) {
       for (const column of recordType.columns) if (column.references) await loadColumn(column, rows);
     },
-    find: (referencedType, externalId) => referencesByType.get(referencedType).get(externalId),
+    findReference: (referencedType, externalId) => referencesByType.get(referencedType).get(externalId),
   };
 }

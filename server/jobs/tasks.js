@@ -8,7 +8,7 @@ function createRecoveryJobs({ database, storage }) {
   return {
     periodicTasks: {
       unlockAbandonedJobs: () => unlockAbandonedJobs(database),
-      settleAbandonedJournals: storage.settleAbandonedJournals,
+      reconcileOrphanedJournals: storage.reconcileOrphanedJournals,
     },
   };
 }

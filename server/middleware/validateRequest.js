@@ -16,7 +16,8 @@ export function validateRequest(route, request) {
   const params = route.params?.safeParse(request.params);
   // A malformed identifier names no record.
   if (params?.error) throw new ApiError('not_found');
-  if (route.body && request.body === undefined && request.headers['content-type']) {
+  const hasBody = request.headers['content-length'] > 0 || 'transfer-encoding' in request.headers;
+  if (route.body && request.body === undefined && hasBody) {
     throw new ApiError('unsupported_media_type', {
       message: `Content-Type must be ${route.bodyType ?? 'application/json'}`,
     });

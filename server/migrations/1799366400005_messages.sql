@@ -75,7 +75,7 @@ WHERE participant_id IS NOT NULL AND delivered_at IS NOT NULL
 UNION ALL
 SELECT enrolment.participant_id, message.id, sent_at, sequence_number, run_id
 FROM enrolment JOIN message USING (run_id)
-WHERE audience = 'run' AND delivered_at < active_until
+WHERE audience = 'run' AND delivered_at <= active_until
 UNION ALL
 SELECT participant.id, message.id, sent_at, sequence_number, run_id
 FROM participant JOIN message ON audience = 'all' AND delivered_at >= created_at

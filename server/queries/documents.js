@@ -44,7 +44,7 @@ export function claimUnannouncedCertificates(database) {
     `UPDATE document SET announced_hash = document.content_hash
      FROM visible_document due
      WHERE due.id = document.id AND due.kind = 'certificate' AND due.announced_hash IS DISTINCT FROM due.content_hash
-     RETURNING due.participant_id AS "participantId", due.run_id AS "runId", due.name,
+     RETURNING due.participant_id AS "participantId", due.run_id AS "runId",
                due.announced_hash IS NOT NULL AS "isReplacement"`,
   );
 }

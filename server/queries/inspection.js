@@ -51,7 +51,7 @@ const LIST_QUERIES = {
            EXISTS (SELECT FROM device_token WHERE auth_session_id = auth_session.id) AS "receivesPush"
     FROM auth_session WHERE participant_id = $1 ORDER BY created_at`,
   passwordLinks: 'SELECT expires_at AS "expiresAt" FROM password_token WHERE participant_id = $1 ORDER BY 1',
-  sentReminders: 'SELECT event_at AS "eventAt" FROM sent_push WHERE participant_id = $1 ORDER BY 1',
+  sentPushes: 'SELECT event_at AS "eventAt" FROM sent_push WHERE participant_id = $1 ORDER BY 1',
 };
 
 /** Returns everything stored about `participantId`, except password and token hashes. */

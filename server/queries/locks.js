@@ -2,7 +2,7 @@
 export const IMPORT_LOCK_NAME = 'import';
 
 /** Waits for the advisory lock `lockName` and holds it until the connection closes. */
-export async function acquireSessionLock(client, lockName) {
+export async function acquireConnectionLock(client, lockName) {
   await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
 }
 

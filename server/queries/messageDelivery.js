@@ -2,7 +2,11 @@
 export async function markDueMessagesDelivered(database) {
   const rows = await database.queryRows(
     `WITH delivered AS (
-       UPDATE message SET delivered_at = statement_timestamp()
+       UPDATE message SET delivered_at = CASE
+         -- A message imported together with its run's cancellation still reaches those who were enrolled.
+         WHEN audience = 'run' AND (SELECT cancelled FROM course_run WHERE id = run_id) THEN now()
+         ELSE statement_timestamp()
+       END
        WHERE delivered_at IS NULL AND sent_at <= statement_timestamp()
        RETURNING id, sent_at, sequence_number
      )

@@ -21,12 +21,12 @@ export function listEvaluationResults(database, runId) {
                UNION SELECT participant_id FROM evaluation_response WHERE evaluation_id = evaluation.id
              ) eligible) AS "eligibleCount",
             to_json(ARRAY(SELECT fields FROM (
-              SELECT external_id AS id, type, label, options, ARRAY(
+              SELECT external_id AS id, type, label, options, sort_order IS NULL AS "isRemoved", ARRAY(
                 SELECT answers -> question.external_id FROM evaluation_response
                 WHERE evaluation_id = evaluation.id AND answers ? question.external_id ORDER BY 1
               ) AS answers
               FROM question WHERE form_id = evaluation.form_id ORDER BY sort_order
-            ) fields)) AS questions
+            ) fields WHERE NOT "isRemoved" OR cardinality(answers) > 0)) AS questions
      FROM evaluation WHERE run_id = $1 ORDER BY opens_at`,
     [runId],
   );

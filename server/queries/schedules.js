@@ -17,7 +17,7 @@ export function listRunSchedules(database, runIds = null) {
 }
 
 /** Returns the enrolments in `runIds` that are active and already were before this transaction. */
-export function listStandingEnrolments(transaction, runIds) {
+export function listPreviouslyActiveEnrolments(transaction, runIds) {
   return transaction.queryRows(
     `SELECT participant_id AS "participantId", run_id AS "runId" FROM enrolment
      WHERE run_id = ANY($1) AND status = ANY($2) AND active_since <> now()`,
@@ -26,10 +26,10 @@ export function listStandingEnrolments(transaction, runIds) {
 }
 
 /**
- * Returns the enrolments that this transaction cancelled in runs that have not ended. `newRunId` is the
- * run of the same course that it enrolled the participant in instead, if any.
+ * Returns the enrolments that this transaction cancelled, and `deletedEnrolments`, in runs that have not
+ * ended. `newRunId` is the run of the same course that it enrolled the participant in instead, if any.
  */
-export function listNewCancellations(transaction) {
+export function listNewCancellations(transaction, deletedEnrolments) {
   return transaction.queryRows(
     `SELECT participant_id AS "participantId", run_id AS "runId", (
        SELECT new_run.id FROM enrolment replacement JOIN course_run new_run ON new_run.id = replacement.run_id
@@ -37,8 +37,22 @@ export function listNewCancellations(transaction) {
          AND replacement.status = ANY($1) AND replacement.active_since = now()
        ORDER BY new_run.starts_at LIMIT 1
      ) AS "newRunId"
-     FROM enrolment JOIN course_run ON course_run.id = run_id
-     WHERE status = 'cancelled' AND active_until = now() AND ends_at >= now()`,
-    [ACTIVE_ENROLMENT_STATUSES],
+     FROM (
+       SELECT participant_id, run_id FROM enrolment WHERE status = 'cancelled' AND active_until = now()
+       UNION SELECT * FROM json_to_recordset($2) AS deleted("participantId" uuid, "runId" uuid)
+     ) enrolment
+     JOIN course_run ON course_run.id = run_id
+     WHERE ends_at >= now()`,
+    [ACTIVE_ENROLMENT_STATUSES, JSON.stringify(deletedEnrolments)],
   );
+}
+
+/** Counts the future course sessions that lie outside their run, whose dates decide what is upcoming. */
+export async function countOutOfRangeCourseSessions(database) {
+  const { count } = await database.queryRow(
+    `SELECT count(*)::int FROM course_session JOIN course_run ON course_run.id = run_id
+     WHERE course_session.ends_at > now()
+       AND (course_session.starts_at < course_run.starts_at OR course_session.ends_at > course_run.ends_at)`,
+  );
+  return count;
 }

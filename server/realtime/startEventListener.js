@@ -25,15 +25,15 @@ export async function startEventListener({ databaseUrl, logger, onEvent, onInter
   }
 
   async function connectClient() {
-    const ownClient = new pg.Client({
+    const currentClient = new pg.Client({
       ...buildConnectionOptions(databaseUrl),
       application_name: 'courseday events',
       query_timeout: QUERY_TIMEOUT_MS,
     });
-    client = ownClient;
+    client = currentClient;
 
     function handleFailure(error) {
-      if (client !== ownClient) return;
+      if (client !== currentClient) return;
       logger.warn({ error }, 'event listener lost its connection');
       disconnectClient();
       onInterruption();
@@ -42,18 +42,18 @@ export async function startEventListener({ databaseUrl, logger, onEvent, onInter
 
     // A connection that only listens does not notice by itself that its peer has gone.
     function schedulePing() {
-      if (client !== ownClient) return;
+      if (client !== currentClient) return;
       isListening = true;
       timeoutId = setTimeout(
-        () => pingDatabase(ownClient).then(schedulePing, handleFailure),
+        () => pingDatabase(currentClient).then(schedulePing, handleFailure),
         PING_INTERVAL_MS,
       );
     }
 
-    ownClient.on('error', handleFailure).on('notification', ({ payload }) => onEvent(payload));
-    await ownClient
+    currentClient.on('error', handleFailure).on('notification', ({ payload }) => onEvent(payload));
+    await currentClient
       .connect()
-      .then(() => subscribeToEvents(ownClient))
+      .then(() => subscribeToEvents(currentClient))
       .then(schedulePing, handleFailure);
   }
 

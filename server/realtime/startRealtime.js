@@ -13,7 +13,7 @@ const HEARTBEAT_INTERVAL_MS = 30_000;
 export async function startRealtime(httpServer, { config, database, logger }) {
   const registry = createSocketRegistry();
   const eventHandlers = createEventHandlers(database, registry);
-  const runInOrder = pLimit(1);
+  const runSequentially = pLimit(1);
 
   async function authenticateRequest(request) {
     if (!listener.isListening()) throw new ApiError('service_unavailable');
@@ -59,7 +59,7 @@ export async function startRealtime(httpServer, { config, database, logger }) {
   const listener = await startEventListener({
     databaseUrl: config.databaseUrl,
     logger,
-    onEvent: (payload) => runInOrder(relayEvent, payload),
+    onEvent: (payload) => runSequentially(relayEvent, payload),
     onInterruption: dropAllSockets,
   });
   httpServer.on('upgrade', (request, socket, head) =>

@@ -23,10 +23,10 @@ export async function deliverDueMessages(transaction, { sendsPush }) {
 /** Returns one notice per certificate that has become visible or been replaced since the last call. */
 export async function claimCertificateNotices(transaction) {
   const certificates = await claimUnannouncedCertificates(transaction);
-  return certificates.map(({ participantId, runId, name, isReplacement }) => ({
+  return certificates.map(({ participantId, runId, isReplacement }) => ({
     participantId,
     runId,
     title: isReplacement ? 'Your certificate has been updated' : 'Your certificate is ready',
-    body: `You can open “${name}” under Profile, Certificates.`,
+    body: 'You can open it under Profile, Certificates.',
   }));
 }

@@ -28,7 +28,7 @@ function interruptWriteTo(table, startWork, interruptWork) {
 
 function waitForEmptyStorage() {
   return waitUntil(async () => {
-    await server.runPeriodicTask('settleAbandonedJournals');
+    await server.runPeriodicTask('reconcileOrphanedJournals');
     return (await server.listStoredPaths()).length === 0;
   });
 }
@@ -93,7 +93,7 @@ test('a killed import applies nothing and leaves no orphan file, while a running
     () => startScript('server/cli/index.js', ['import', directory], server.environment),
     async (importProcess) => {
       const storedPaths = await server.listStoredPaths();
-      await server.runPeriodicTask('settleAbandonedJournals');
+      await server.runPeriodicTask('reconcileOrphanedJournals');
       assert.deepEqual(await server.listStoredPaths(), storedPaths);
       await importProcess.stopProcess('SIGKILL');
     },

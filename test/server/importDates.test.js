@@ -33,6 +33,7 @@ const REFUSALS = [
   ['2031-03-27 09:00-12:00', /range of times/],
   ['2031-03-30 02:30', /does not exist in Europe\/Oslo/],
   ['2031-10-26 02:30', /occurs twice/],
+  ['27.03.2031 9am-11', /range of times/],
   ['47934', /not a date/],
 ];
 

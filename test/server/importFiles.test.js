@@ -13,6 +13,7 @@ const server = await startTestServer();
 after(server.stop);
 
 const run = await server.insertRun({ id: 'R' });
+const buildDateCell = (text, format = 'dd/mm/yyyy hh:mm') => ({ value: new Date(`${text}Z`), format });
 const PROPERTY_SEED = 20270108;
 const COURSE_HEADER = 'id,title,category,city,nextStart';
 const listMessages = async (files) =>
@@ -53,6 +54,16 @@ const MALFORMED_FILES = [
   ['a repeated column', { 'courses.csv': `${COURSE_HEADER},Title` }, /two columns for title/],
   ['an unclosed quote', { 'courses.csv': `${COURSE_HEADER}\nA,"B,C,D\nE,F,G,H` }, /double quote/],
   ['an unquoted separator', { 'venues.csv': 'id,name,address\nV,Mill,1 Weir Lane, York' }, /has 4 cells/],
+  [
+    'an unquoted separator before an empty cell',
+    { 'venues.csv': 'id,name,address,note\nV,Mill,1 Weir Lane, York,' },
+    /has 5 cells/,
+  ],
+  [
+    'a row that ends before participantId',
+    { 'documents.csv': 'id,runId,kind,name,file,participantId\nD,R,material,N,a.pdf', 'a.pdf': 'a' },
+    /has 5 cells/,
+  ],
   ['no content', { 'courses.csv': '' }, /no header row/],
   ['an unknown name', { 'export.csv': COURSE_HEADER }, /--type/],
   ['text under an xlsx name', { 'courses.xlsx': COURSE_HEADER }, /not a readable xlsx/],
@@ -64,7 +75,6 @@ for (const [defect, files, expectedMessage] of MALFORMED_FILES) {
 }
 
 test("a workbook is read per worksheet, with date cells and the worksheet's row numbers", async () => {
-  const buildDateCell = (text) => ({ value: new Date(`${text}Z`), format: 'dd/mm/yyyy hh:mm' });
   const buildWorkbook = (runId) =>
     writeExcelFile([
       { sheet: 'Notes', data: [['Not imported']] },
@@ -75,7 +85,13 @@ test("a workbook is read per worksheet, with date cells and the worksheet's row 
           ['Spring'],
           ['ID', 'Run ID', 'Starts at', 'Ends at', 'Room'],
           [null],
-          [12, runId, buildDateCell('2031-07-01T09:10'), buildDateCell('2031-07-01T00:00'), 2.14],
+          [
+            12,
+            runId,
+            buildDateCell('2031-07-01T09:10'),
+            buildDateCell('2031-07-01T00:00', 'dd/mm/yyyy'),
+            2.14,
+          ],
         ],
       },
     ]).toBuffer();
@@ -188,4 +204,52 @@ test('random bytes give an error message, never a crash', async () => {
     },
   );
   await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 500 });
+});
+
+test('a workbook keeps padded identifiers, an end at midnight, and separate date and time columns', async () => {
+  const cells = [
+    { value: 7, format: '000' },
+    run.id,
+    buildDateCell('2031-03-27T00:00', 'dd/mm/yyyy'),
+    { value: 0.75, format: 'hh:mm' },
+    buildDateCell('2031-03-28T00:00'),
+  ];
+  const workbook = await writeExcelFile([['id', 'runId', 'Date', 'From', 'endsAt'], cells]).toBuffer();
+  await server.importFiles(
+    { 'report2.xlsx': workbook },
+    {
+      mapping: {
+        runs: { file: 'report1' },
+        sessions: { file: 'report2.xlsx', columns: { startsAt: ['Date', 'From'] } },
+      },
+    },
+  );
+  const row = await server.findRow('course_session', '007');
+  assert.deepEqual(
+    [row.starts_at, row.ends_at],
+    [new Date('2031-03-27T18:00Z'), new Date('2031-03-28T00:00Z')],
+  );
+});
+
+test('a workbook that is course material is not read as import data', async () => {
+  const report = await server.importFiles({
+    'documents.csv': 'id,runId,participantId,kind,name,file\nX,R,,material,Exercises,Exercises.xlsx',
+    'Exercises.xlsx': await writeExcelFile([{ sheet: 'Questions', data: [['What is 2 + 2?']] }]).toBuffer(),
+  });
+  assert.equal(report.documents.createdCount, 1);
+});
+
+test('--encoding is refused for a file that is UTF-8, instead of garbling it', async () => {
+  const [error] = await getImportErrors(
+    server.importFiles({ 'venues.csv': 'id,name,address\nV,Åse,Oslo' }, { encoding: 'windows-1252' }),
+  );
+  assert.match(error.message, /is UTF-8, not windows-1252/);
+});
+
+test('mapped values keep their sign', async () => {
+  await server.importFiles(
+    { 'courses.csv': 'id,title,category,city,bookable\nSigned,T,C,C,1' },
+    { mapping: { courses: { values: { bookable: { 1: true, '-1': false } } } } },
+  );
+  assert.equal((await server.findRow('course', 'Signed')).bookable, true);
 });

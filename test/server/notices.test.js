@@ -4,6 +4,7 @@ import { listItems } from '../support/assertions.js';
 import { generateId } from '../support/fixtures.js';
 import { buildInterval, formatHoursFromNow } from '../support/instants.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -97,6 +98,7 @@ test('a certificate makes a notice when its publishedAt passes', async () => {
   const { uuid } = await server.insertCertificate(enrolment, { publishedAt: formatHoursFromNow(1) });
   await server.database.query('UPDATE document SET published_at = now() WHERE id = $1', [uuid]);
   await server.runPeriodicTask('deliverScheduledMessages');
+  await waitUntil(async () => (await listTitles(enrolment.participant)).length > 0);
   assert.deepEqual(await listTitles(enrolment.participant), ['Your certificate is ready']);
 });
 
@@ -112,4 +114,26 @@ test('an import without notify sends no notice, and its invitations wait for the
   await server.importRows({ enrolments });
   assert.equal((await server.listEmails(newcomer.email)).length, 1);
   assert.deepEqual(await listTitles(participant), []);
+});
+
+test('a restored booking and a deleted one each make a notice', async () => {
+  const { participant, run } = await server.insertEnrolment({ status: 'cancelled' });
+  await server.enrolParticipant(participant, run);
+  await server.importRows({ enrolments: [{ participantId: participant.id, runId: run.id, deleted: true }] });
+  assert.deepEqual(await listTitles(participant), ['Booking cancelled', 'Booking restored']);
+});
+
+test('postponing a run that has just ended makes a notice', async () => {
+  const { participant, run } = await server.insertEnrolment(buildInterval(-9));
+  await server.importRows({ runs: [{ ...run, ...buildInterval(96) }] });
+  assert.deepEqual(await listTitles(participant), ['Time changed']);
+});
+
+test("a message imported with its run's cancellation reaches those who were enrolled", async () => {
+  const { participant, run } = await server.insertEnrolment();
+  await server.importRows({
+    runs: [{ ...run, cancelled: true }],
+    messages: [{ id: 'refund', audience: 'run', runId: run.id, title: 'Refund', body: 'B' }],
+  });
+  assert.deepEqual(await listTitles(participant), ['Booking cancelled', 'Refund']);
 });

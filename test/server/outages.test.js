@@ -115,6 +115,6 @@ test('storage that cannot be written gives 503 and keeps the previous photo', as
   await rm(fileDirectory);
   await rename(`${fileDirectory}-moved`, fileDirectory);
 
-  await server.runPeriodicTask('settleAbandonedJournals');
+  await server.runPeriodicTask('reconcileOrphanedJournals');
   await participant.api.get(avatarUrl).expect(200);
 });

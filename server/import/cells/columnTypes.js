@@ -1,7 +1,7 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { isValidEmail, MAX_EMAIL_LENGTH, normaliseEmail } from '../../../utils/domain/credentials.js';
 import { createTextSchema } from '../../textSchema.js';
+import { isTimeZoneName } from '../../timeZones.js';
 import { normaliseName } from '../normaliseName.js';
 import { sanitiseRichText } from './sanitiseRichText.js';
 
@@ -44,12 +44,8 @@ function correctTimeZoneCase(timeZone) {
 }
 
 export const TIME_ZONE = {
-  // Abbreviations are refused: ICU reads BST as Bangladesh.
   schema: IDENTIFIER.schema
-    .refine(
-      (name) => /\/|^UTC$/i.test(name) && IANAZone.isValidZone(name),
-      'must be a time zone name such as Europe/London',
-    )
+    .refine(isTimeZoneName, 'must be a time zone name such as Europe/London')
     .transform(correctTimeZoneCase),
 };
 

@@ -19,6 +19,9 @@ const DATE_PATTERNS = [
   String.raw`(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)`,
 ].map((date) => new RegExp(`^${WEEKDAY}${date}(?:(?:t|,? (?:at )?)${CLOCK}${MERIDIEM}${OFFSET})?$`));
 
+// ISO 8601, SQL and RFC 2822, where a trailing "-12:00" or "-1200" is an offset and not the end of a range.
+const MACHINE_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d(T| \d\d:\d\d:)|:\d\d:\d\d -\d{4}$/i;
+
 function matchDate(text) {
   const normalisedText = text.toLowerCase().replace(/\s+/g, ' ');
   for (const pattern of DATE_PATTERNS) {
@@ -76,7 +79,7 @@ export function parseDateText(text, getDateOrder) {
   }
   const parts = matchDate(text);
   if (!parts) throw new CellError('is not a date. Write it like 2031-03-27 09:00 or 27 March 2031');
-  if (/\s\d{1,2}[:.]\d\d ?-\d\d:?\d\d$/.test(text)) {
+  if (parts.sign === '-' && !parts.utc && !MACHINE_TIMESTAMP_PATTERN.test(text)) {
     throw new CellError(
       'looks like a range of times. Give one time, or write an offset like 2031-03-27T09:00-05:00',
     );

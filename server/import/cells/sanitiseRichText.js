@@ -3,16 +3,16 @@ import sanitizeHtml from 'sanitize-html';
 import { splitTextLinks } from '../../../utils/domain/textLinks.js';
 
 const BLOCK_TAGS =
-  'p div br hr h1 h2 h3 h4 h5 h6 ul ol li dl dt dd blockquote pre table caption thead tbody tfoot tr th td'.split(
+  'p div hr h1 h2 h3 h4 h5 h6 ul ol li dl dt dd blockquote pre table caption thead tbody tfoot tr th td'.split(
     ' ',
   );
-const INLINE_TAGS = 'a b strong i em u s del sub sup small code span'.split(' ');
+const INLINE_TAGS = 'a br b strong i em u s del sub sup small code span'.split(' ');
 const REMOVED_TAGS =
   'html head body title meta link script style font img iframe object embed svg form input section article'.split(
     ' ',
   );
 
-const buildTagSource = (tagNames) => String.raw`/?(?:${tagNames.join('|')})(?:[\s/][^<>]*)?>`;
+const buildTagSource = (tagNames) => String.raw`/?(?:${tagNames.join('|')})(?:\s[^<>=]*=[^<>]*|\s*/?)>`;
 const BLOCK_TAG_PATTERN = new RegExp(`<${buildTagSource(BLOCK_TAGS)}`, 'i');
 const ANY_TAG_PATTERN = new RegExp(
   `<${buildTagSource([...BLOCK_TAGS, ...INLINE_TAGS, ...REMOVED_TAGS])}`,
@@ -42,7 +42,7 @@ export function sanitiseRichText(source) {
     ? source.replace(BRACKETED_ADDRESS_PATTERN, escapeHtml)
     : renderPlainText(source);
   return sanitizeHtml(
-    BLOCK_TAG_PATTERN.test(source) ? markup : markup.replaceAll('\n', '<br>'),
+    BLOCK_TAG_PATTERN.test(source) ? markup : markup.replace(/(<br ?\/?> ?)?\n/gi, '<br>'),
     SANITISER_OPTIONS,
   );
 }

@@ -1,6 +1,6 @@
 import { formatClock, formatDateRange } from '../../../utils/domain/dateText.js';
 import { listCourseSessions } from '../../../utils/domain/enrolments.js';
-import { getLocalInterval } from '../../../utils/domain/localTime.js';
+import { getDayIndex, getLocalInterval, getWallClock } from '../../../utils/domain/localTime.js';
 import { formatRoom } from '../../../utils/domain/venues.js';
 
 export function formatInterval(interval, { timeZone }) {
@@ -21,21 +21,25 @@ const PAIRING_RULES = [
 
 /** Returns `[previous, current]` pairs of course sessions; an added or removed one has no partner. */
 function pairCourseSessions(previousRun, currentRun) {
-  // Splitting a run into course sessions, or the reverse, is a change only if the run itself moves.
-  const hasSessions = previousRun.sessions.length > 0 && currentRun.sessions.length > 0;
-  const listComparable = (run) => listCourseSessions(hasSessions ? run : { ...run, sessions: [] });
+  // Splitting a run into course sessions, or the reverse, is no change while its first day stays the same.
+  const [previousDay, currentDay] = [previousRun, currentRun].map((run) =>
+    getDayIndex(getWallClock(listCourseSessions(run)[0].startsAt, run.venue.timeZone)),
+  );
+  const comparesRuns =
+    previousDay === currentDay && [previousRun, currentRun].some((run) => run.sessions.length === 0);
+  const listComparable = (run) => listCourseSessions(comparesRuns ? { ...run, sessions: [] } : run);
   const pairs = listComparable(previousRun).map((previous) => [previous, undefined]);
   const unpaired = new Set(listComparable(currentRun));
-  for (const isSameSession of PAIRING_RULES) {
+  for (const isSameCourseSession of PAIRING_RULES) {
     for (const pair of pairs) {
-      pair[1] ??= [...unpaired].find((current) => isSameSession(pair[0], current));
+      pair[1] ??= [...unpaired].find((current) => isSameCourseSession(pair[0], current));
       unpaired.delete(pair[1]);
     }
   }
   return [...pairs, ...[...unpaired].map((current) => [undefined, current])];
 }
 
-function describeSessionChanges([previous, current], previousVenue, currentVenue) {
+function describeCourseSessionChanges([previous, current], previousVenue, currentVenue) {
   const previousTime = previous && formatInterval(previous, previousVenue);
   const currentTime = current && formatInterval(current, currentVenue);
   if (!current) return [{ title: 'Session cancelled', line: `The session on ${previousTime} is cancelled.` }];
@@ -44,7 +48,7 @@ function describeSessionChanges([previous, current], previousVenue, currentVenue
   const currentRoom = current.room ? `is now in ${formatRoom(current.room)}` : 'has no room yet';
   const previousRoom = previous.room ? ` (was ${formatRoom(previous.room)})` : '';
   return [
-    !hasSameTimes(previous, current) && {
+    previousTime !== currentTime && {
       title: 'Time changed',
       line: `Your session is now on ${currentTime} (was ${previousTime}).`,
     },
@@ -61,7 +65,9 @@ export function describeScheduleChanges(previousRun, currentRun, nowMs) {
   const futurePairs = pairCourseSessions(previousRun, currentRun).filter((pair) =>
     pair.some((courseSession) => courseSession && Date.parse(courseSession.endsAt) > nowMs),
   );
-  const changes = futurePairs.flatMap((pair) => describeSessionChanges(pair, previousVenue, currentVenue));
+  const changes = futurePairs.flatMap((pair) =>
+    describeCourseSessionChanges(pair, previousVenue, currentVenue),
+  );
 
   // A venue that is only renamed has not moved.
   const isOtherVenue = previousVenue.id !== currentVenue.id && previousVenue.name !== currentVenue.name;

@@ -1,11 +1,15 @@
-import { listNewCancellations, listRunSchedules, listStandingEnrolments } from '../../queries/schedules.js';
+import {
+  listNewCancellations,
+  listPreviouslyActiveEnrolments,
+  listRunSchedules,
+} from '../../queries/schedules.js';
 import { describeScheduleChanges, formatInterval } from './describeScheduleChanges.js';
 
 async function mapRunsById(transaction, runIds) {
   return new Map((await listRunSchedules(transaction, runIds)).map((run) => [run.id, run]));
 }
 
-async function listScheduleNotices({ transaction, now }, previousRuns) {
+async function listScheduleNotices({ transaction, now, previousState: { runs: previousRuns } }) {
   const currentRuns = await mapRunsById(
     transaction,
     previousRuns.map((run) => run.id),
@@ -15,35 +19,56 @@ async function listScheduleNotices({ transaction, now }, previousRuns) {
       .map((run) => [run.id, describeScheduleChanges(run, currentRuns.get(run.id), now.getTime())])
       .filter(([, text]) => text),
   );
-  const enrolments = await listStandingEnrolments(transaction, [...textsByRunId.keys()]);
+  const enrolments = await listPreviouslyActiveEnrolments(transaction, [...textsByRunId.keys()]);
   return enrolments.map((enrolment) => ({ ...enrolment, ...textsByRunId.get(enrolment.runId) }));
 }
 
-async function listCancellationNotices({ transaction }) {
-  const cancellations = await listNewCancellations(transaction);
-  const runsById = await mapRunsById(
-    transaction,
-    cancellations.flatMap(({ runId, newRunId }) => [runId, newRunId]),
-  );
-  const formatRun = (run) => `${formatInterval(run, run.venue)} at ${run.venue.name}`;
+async function listBookingNotices({
+  transaction,
+  now,
+  previousState: { deletedEnrolments, restoredEnrolments },
+}) {
+  const cancellations = await listNewCancellations(transaction, deletedEnrolments);
+  const runIds = [...cancellations, ...restoredEnrolments].flatMap(({ runId, newRunId }) => [
+    runId,
+    newRunId,
+  ]);
+  const runsById = await mapRunsById(transaction, runIds);
 
-  return cancellations.map(({ participantId, runId, newRunId }) => {
+  function formatRun(runId) {
     const run = runsById.get(runId);
-    const booking = `Your booking for ${run.courseTitle}`;
-    if (!newRunId) {
-      return {
-        participantId,
-        runId,
-        title: 'Booking cancelled',
-        body: `${booking} on ${formatRun(run)} is cancelled.`,
-      };
-    }
-    const body = `${booking} is now on ${formatRun(runsById.get(newRunId))} (was ${formatRun(run)}).`;
-    return { participantId, runId: newRunId, title: 'Booking moved', body };
-  });
+    return `${formatInterval(run, run.venue)} at ${run.venue.name}`;
+  }
+  function buildNotice(participantId, runId, title, predicate) {
+    return {
+      participantId,
+      runId,
+      title,
+      body: `Your booking for ${runsById.get(runId).courseTitle} ${predicate}.`,
+    };
+  }
+
+  return [
+    ...restoredEnrolments
+      .filter(({ runId }) => Date.parse(runsById.get(runId).endsAt) >= now)
+      .map(({ participantId, runId }) =>
+        buildNotice(participantId, runId, 'Booking restored', `on ${formatRun(runId)} is confirmed again`),
+      ),
+    ...cancellations.map(({ participantId, runId, newRunId }) =>
+      newRunId
+        ? buildNotice(
+            participantId,
+            newRunId,
+            'Booking moved',
+            `is now on ${formatRun(newRunId)} (was ${formatRun(runId)})`,
+          )
+        : buildNotice(participantId, runId, 'Booking cancelled', `on ${formatRun(runId)} is cancelled`),
+    ),
+  ];
 }
 
-/** Returns at most one notice per participant and run for what the import has changed since `previousRuns`. */
-export async function listChangeNotices(context, previousRuns) {
-  return [...(await listScheduleNotices(context, previousRuns)), ...(await listCancellationNotices(context))];
+/** Returns one notice per participant and run that the import has changed. A move replaces a restoration. */
+export async function listChangeNotices(context) {
+  const notices = [...(await listScheduleNotices(context)), ...(await listBookingNotices(context))];
+  return [...new Map(notices.map((notice) => [`${notice.participantId} ${notice.runId}`, notice])).values()];
 }

@@ -5,11 +5,8 @@ import { enqueueDueInvitations } from '../../services/invitations.js';
 import { claimCertificateNotices, deliverDueMessages } from '../../services/messageDelivery.js';
 import { listChangeNotices } from './listChangeNotices.js';
 
-/**
- * Stores the invitations, notices and messages that follow from an import, and returns their part of its
- * report. `previousRuns` are the run schedules from before the import.
- */
-export async function notifyParticipants(context, previousRuns) {
+/** Stores the invitations, notices and messages that follow from an import, and returns their report. */
+export async function notifyParticipants(context) {
   const { transaction, options } = context;
   const dueCertificateNotices = await claimCertificateNotices(transaction);
 
@@ -23,7 +20,7 @@ export async function notifyParticipants(context, previousRuns) {
   const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
   const invitations = await enqueueDueInvitations(transaction);
   const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
-  const changeNotices = await insertNotices(transaction, await listChangeNotices(context, previousRuns));
+  const changeNotices = await insertNotices(transaction, await listChangeNotices(context));
   await enqueueJobs(
     transaction,
     'sendChangeNotice',

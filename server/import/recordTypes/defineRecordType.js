@@ -21,7 +21,7 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  * Optional hooks, in the order they run. A `change` is `{ action, record, stored, source, rowIndex }`.
  *
  * - `completeRecord({ record, stored, references, source }, context)` edits `record`; it may be async.
- * - `validateRecord({ record, stored })` returns `{ column, message }` for an invalid record.
+ * - `validateRecord({ record, stored }, context)` returns `{ column, message }` for an invalid record.
  * - `reviewChanges(changes, context, plan)` checks across rows and calls `plan.rejectChange`.
  * - `beforeWrite(changes, context)` and `afterWrite(changes, context)` can run several times in one import.
  */

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { lookup as lookUpMimeType } from 'mime-types';
+import { extension as lookUpExtension, lookup as lookUpMimeType } from 'mime-types';
 import {
   createEnumerationType,
   END_INSTANT,
@@ -16,7 +16,7 @@ import { runs } from './runs.js';
 export const MAX_DOCUMENT_MEGABYTES = 200;
 
 async function inspectFile(source, fileCell) {
-  const { sizeBytes, readChunks } = await source.openFile(fileCell);
+  const { sizeBytes, readChunks, declaredType } = await source.openFile(fileCell);
   if (sizeBytes === 0) throw new CellError('is an empty file');
   if (sizeBytes > MAX_DOCUMENT_MEGABYTES * 2 ** 20) {
     throw new CellError(`is larger than ${MAX_DOCUMENT_MEGABYTES} MB`);
@@ -24,11 +24,17 @@ async function inspectFile(source, fileCell) {
 
   const hash = createHash('sha256');
   for await (const chunk of readChunks()) hash.update(chunk);
-  return { sizeBytes, readChunks, contentHash: hash.digest('hex') };
+  return { sizeBytes, readChunks, declaredType, contentHash: hash.digest('hex') };
 }
 
 const findExtension = (fileName) => fileName.match(/\.[a-z0-9]{1,10}$/i)?.[0].toLowerCase();
 const hasNewContent = ({ record, stored }) => record.contentHash !== stored?.contentHash;
+
+function chooseExtension({ file, name, declaredType }) {
+  // A name such as "Module 1.2" ends in something that is no extension.
+  const candidates = [findExtension(name), `.${lookUpExtension(declaredType)}`];
+  return findExtension(file) ?? candidates.find((extension) => lookUpMimeType(extension)) ?? '';
+}
 
 export const documents = defineRecordType({
   name: 'documents',
@@ -53,7 +59,7 @@ export const documents = defineRecordType({
     } catch (error) {
       record.fileError = error instanceof CellError ? error.message : describeFileSystemError(error);
     }
-    record.fileExtension = findExtension(record.file) ?? findExtension(record.name) ?? '';
+    record.fileExtension = chooseExtension(record);
     record.mimeType = lookUpMimeType(record.fileExtension) || 'application/octet-stream';
     if (record.participantId !== stored?.participantId) record.announcedHash = null;
   },

@@ -1,4 +1,4 @@
-import { ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
+import { ACTIVE_ENROLMENT_STATUSES, ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
 import { listOpenEnrolmentKeys } from '../../queries/snapshots.js';
 import { createEnumerationType, IDENTIFIER, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
@@ -22,5 +22,14 @@ export const enrolments = defineRecordType({
   },
   completeRecord({ record, references }) {
     if (references.runId.cancelled) record.status = 'cancelled';
+  },
+  afterWrite(changes, { previousState }) {
+    const isActive = ({ status }) => ACTIVE_ENROLMENT_STATUSES.includes(status);
+    for (const { action, record, stored } of changes) {
+      if (action === 'delete' && isActive(stored)) previousState.deletedEnrolments.push(stored);
+      if (action === 'update' && stored.status === 'cancelled' && isActive(record)) {
+        previousState.restoredEnrolments.push(stored);
+      }
+    }
   },
 });

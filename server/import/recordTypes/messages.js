@@ -28,6 +28,11 @@ function validateRecipient({ record, stored }) {
   );
 }
 
+function validateSentAt({ record, stored }, { now }) {
+  const isPostponed = stored?.deliveredAt && record.sentAt > stored.sentAt && record.sentAt > now;
+  return isPostponed && { column: 'sentAt', message: 'is in the future, but the message has been sent' };
+}
+
 export const messages = defineRecordType({
   name: 'messages',
   table: 'message',
@@ -42,7 +47,7 @@ export const messages = defineRecordType({
     deleted: DELETED_COLUMN,
   },
   derivedFields: ['deliveredAt'],
-  validateRecord: validateRecipient,
+  validateRecord: (row, context) => validateRecipient(row) ?? validateSentAt(row, context),
   async afterWrite(changes, { transaction, now }) {
     const scheduledRecords = changes.map(({ record }) => record).filter(({ sentAt }) => sentAt > now);
     for (const runAt of new Set(scheduledRecords.map(({ sentAt }) => sentAt.toISOString()))) {

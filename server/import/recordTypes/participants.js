@@ -6,27 +6,27 @@ const hasNewEmail = ({ record, stored }) => record.email !== stored?.email;
 
 /** Rejects the rows that would give one e-mail address to a second participant. */
 async function rejectSharedEmails(changes, { transaction }, plan) {
-  let claims = changes.filter(hasNewEmail);
+  let emailChanges = changes.filter(hasNewEmail);
   const storedOwners = await listEmailOwners(
     transaction,
-    claims.map(({ record }) => record.email),
+    emailChanges.map(({ record }) => record.email),
   );
 
-  // A rejected participant keeps the stored address, which can invalidate another claim.
-  for (let previousCount; previousCount !== claims.length;) {
-    previousCount = claims.length;
-    const claimantIds = new Set(claims.map(({ record }) => record.externalId));
+  // A rejected participant keeps the stored address, which can invalidate another change.
+  for (let previousCount; previousCount !== emailChanges.length;) {
+    previousCount = emailChanges.length;
+    const changingIds = new Set(emailChanges.map(({ record }) => record.externalId));
     const ownersByEmail = new Map(
       storedOwners
-        .filter((owner) => !claimantIds.has(owner.externalId))
+        .filter((owner) => !changingIds.has(owner.externalId))
         .map((record) => [record.email, { record }]),
     );
-    claims = claims.filter((claim) => {
-      const owner = ownersByEmail.get(claim.record.email);
-      if (!owner) return ownersByEmail.set(claim.record.email, claim);
+    emailChanges = emailChanges.filter((change) => {
+      const owner = ownersByEmail.get(change.record.email);
+      if (!owner) return ownersByEmail.set(change.record.email, change);
       const location = owner.source ? ` (row ${owner.source.getRowNumber(owner.rowIndex)})` : '';
       const message = `is already the address of participant ${owner.record.externalId}${location}. Each participant needs their own`;
-      plan.rejectChange(claim, { column: 'email', message });
+      plan.rejectChange(change, { column: 'email', message });
       return false;
     });
   }

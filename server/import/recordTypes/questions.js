@@ -27,7 +27,8 @@ const OPTION_LIST = {
 /** A form's rows replace it whole. An absent question is deleted, or only hidden when it has answers. */
 async function replaceForms(changes, { transaction, questionCountsByForm = new Map() }, plan) {
   const absentQuestions = (await listFormQuestions(transaction, [...questionCountsByForm.keys()])).filter(
-    ({ formId, externalId }) => !plan.hasRow({ formId, id: externalId }),
+    ({ formId, externalId }) =>
+      ![plan.hasRow, plan.matchesRejectedRow].some((matchesKey) => matchesKey({ formId, id: externalId })),
   );
   const updates = changes.filter((change) => change.stored);
   const affectedIds = [...absentQuestions, ...updates.map((change) => change.stored)].map(({ id }) => id);

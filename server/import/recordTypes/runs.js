@@ -1,4 +1,5 @@
 import { cancelEnrolmentsOfRuns } from '../../queries/enrolments.js';
+import { listRunSchedules } from '../../queries/schedules.js';
 import { END_INSTANT, FLAG, IDENTIFIER, RICH_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
 import { courses } from './courses.js';
 import { defineRecordType, validateInterval } from './defineRecordType.js';
@@ -22,6 +23,18 @@ export const runs = defineRecordType({
     cancelled: { type: FLAG, isOptional: true, defaultValue: false },
   },
   validateRecord: ({ record }) => validateInterval(record, 'startsAt', 'endsAt'),
+  async beforeWrite(changes, { transaction, now, previousState }) {
+    // A run that had ended and is now postponed is not among the runs read before the import.
+    const postponedRuns = changes.filter(
+      ({ record, stored }) => stored?.endsAt < now && record.endsAt >= now,
+    );
+    previousState.runs.push(
+      ...(await listRunSchedules(
+        transaction,
+        postponedRuns.map(({ stored }) => stored.id),
+      )),
+    );
+  },
   async afterWrite(changes, { transaction }) {
     const runIds = changes
       .filter(({ record, stored }) => stored && record.cancelled)

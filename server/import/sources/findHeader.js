@@ -13,7 +13,7 @@ function matchColumns(row, recordType, mapping) {
       name: column.name,
       indexes,
       isRequired: !column.isOptional || mappedHeaders !== undefined,
-      missingHeaders: expectedHeaders.filter((_, position) => indexes[position] === -1),
+      missingHeaders: expectedHeaders.filter((_, headerIndex) => indexes[headerIndex] === -1),
       isRepeated: indexes.some(
         (index) => index !== -1 && headerNames.lastIndexOf(headerNames[index]) !== index,
       ),

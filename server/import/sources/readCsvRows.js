@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import { SourceError } from '../importErrors.js';
 import { findHeader, MAX_HEADER_ROW_NUMBER } from './findHeader.js';
@@ -19,19 +20,25 @@ const PARSER_OPTIONS = {
 };
 
 function decodeText(bytes, encoding) {
-  let defect = 'it contains invalid bytes';
+  // Any bytes decode as windows-1252, so naming it for a UTF-8 file would silently garble every accent.
+  if (encoding !== 'utf-8' && isUtf8(bytes) && !isAscii(bytes)) {
+    throw new SourceError(
+      `is UTF-8, not ${encoding}. --encoding applies to every file; use "encoding" in --mapping for a single one`,
+    );
+  }
+  let failureReason = 'it contains invalid bytes';
   try {
     // Without `stream`, Node 20 decodes windows-1252 as ISO 8859-1 and loses characters such as € and ’.
     const text = new TextDecoder(encoding, { fatal: true }).decode(bytes, {
       stream: encoding === 'windows-1252',
     });
     if (!text.includes('\0')) return text;
-    defect = 'it contains NUL characters';
+    failureReason = 'it contains NUL characters';
   } catch (error) {
     if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
   }
   throw new SourceError(
-    `is not ${encoding.toUpperCase()} text: ${defect}. Save it as "CSV UTF-8", or name its encoding with --encoding ` +
+    `is not ${encoding.toUpperCase()} text: ${failureReason}. Save it as "CSV UTF-8", or name its encoding with --encoding ` +
       '(windows-1252 for Excel\'s plain "CSV", utf-16le for "Unicode Text")',
   );
 }
@@ -53,7 +60,7 @@ function detectDelimiter(text, recordType, mapping) {
 
 /** Parses `bytes` into packed rows whose index + 1 is the row number that a spreadsheet shows. */
 export function readCsvRows(bytes, { recordType, mapping, encoding = 'utf-8' }) {
-  const fileText = decodeText(bytes, encoding);
+  const fileText = decodeText(bytes, mapping?.encoding ?? encoding);
   const [separatorLine = '', declaredDelimiter] = fileText.match(SEPARATOR_LINE_PATTERN) ?? [];
   const text = fileText.slice(separatorLine.length);
   try {

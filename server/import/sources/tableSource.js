@@ -1,11 +1,10 @@
 import { normaliseCell } from '../cells/normaliseCell.js';
 import { SourceError } from '../importErrors.js';
-import { normaliseName } from '../normaliseName.js';
 import { createSource } from './createSource.js';
 import { findHeader } from './findHeader.js';
 import { hasContent, unpackRow } from './packedRows.js';
 
-export const MAX_ROW_COUNT = 1_000_000;
+const MAX_ROW_COUNT = 1_000_000;
 export const ROW_LIMIT_MESSAGE = `has more than ${MAX_ROW_COUNT.toLocaleString('en')} rows. Split it into several files`;
 
 function assertCompleteHeader({ rowIndex, columns, missingHeaders }) {
@@ -24,14 +23,17 @@ function assertCompleteHeader({ rowIndex, columns, missingHeaders }) {
   }
 }
 
-// A value of only punctuation, such as "-", must not be mistaken for an empty cell.
-const buildValueKey = (value) => normaliseName(value) || value.trim();
+// Punctuation is significant, except between words: "-1" is not "1", but "No-show" is "no show".
+const buildValueKey = (value) =>
+  normaliseCell(value)
+    .toLowerCase()
+    .replace(/(?<=\p{L})[\s_-]+(?=\p{L})/gu, '');
 
 function createCellReader({ name, indexes }, mapping) {
   const mappedValues = new Map(
-    Object.entries(mapping?.values?.[name] ?? {}).map(([value, meaning]) => [
+    Object.entries(mapping?.values?.[name] ?? {}).map(([value, mappedValue]) => [
       buildValueKey(value),
-      String(meaning),
+      String(mappedValue),
     ]),
   );
   return (row) => {
@@ -51,7 +53,6 @@ export function createTableSource({ rows, recordType, mapping, ...description })
   const header = findHeader(rows, recordType, mapping);
   assertCompleteHeader(header);
   const headerRow = unpackRow(rows[header.rowIndex]);
-  const headerWidth = headerRow.findLastIndex(hasContent) + 1;
   const usedIndexes = header.columns.flatMap((column) => column.indexes);
   const cellReaders = header.columns.map((column) => [column.name, createCellReader(column, mapping)]);
 
@@ -61,6 +62,14 @@ export function createTableSource({ rows, recordType, mapping, ...description })
     (index) => index > header.rowIndex && isDataRow(rows[index]),
   );
   if (dataRowIndexes.length > MAX_ROW_COUNT) throw new SourceError(ROW_LIMIT_MESSAGE);
+
+  // Some exports end every row with a separator. In only some rows, a surplus cell means that cells have shifted.
+  const hasTrailingSeparators =
+    dataRowIndexes.length > 1 &&
+    dataRowIndexes.every((index) => unpackRow(rows[index])[headerRow.length] === '');
+  const maxCellCount = headerRow.length + Number(hasTrailingSeparators);
+  const minCellCount =
+    Math.max(...header.columns.filter((column) => column.isRequired).flatMap((column) => column.indexes)) + 1;
 
   return createSource({
     ...description,
@@ -82,9 +91,13 @@ export function createTableSource({ rows, recordType, mapping, ...description })
     },
     findRowError(rowIndex) {
       const row = unpackRow(rows[dataRowIndexes[rowIndex]]);
-      if (row.length <= headerRow.length || !row.slice(headerWidth).some(hasContent)) return undefined;
+      if (row.length >= minCellCount && row.length <= maxCellCount) return undefined;
+      const advice =
+        row.length < minCellCount
+          ? 'Complete or remove the row'
+          : 'Put text that contains the separator in double quotes';
       return {
-        message: `has ${row.length} cells but the header has ${headerRow.length}. Put text that contains the separator in double quotes`,
+        message: `has ${row.length} ${row.length === 1 ? 'cell' : 'cells'} but the header has ${headerRow.length}. ${advice}`,
       };
     },
   });

@@ -51,6 +51,8 @@ const reportSchema = z.object({
   certificateNoticeCount: z.int(),
   deliveredMessageCount: z.int(),
   hiddenCertificateCount: z.int().optional(),
+  outOfRangeSessionCount: z.int().optional(),
+  retainedRecordCount: z.int(),
   erasedRowCount: z.int(),
   skippedRowCount: z.int(),
   errors: z.array(z.looseObject({ file: z.string(), row: z.int(), message: z.string() })),
@@ -89,7 +91,7 @@ export function createAdminImportRoutes(dependencies) {
       middleware: [parseDocumentUpload],
       bodyType: 'multipart/form-data',
       params: z.object({ id: IDENTIFIER.schema }),
-      query: optionsSchema,
+      query: optionsSchema.pick({ dryRun: true, notify: true, dateOrder: true }),
       body: z.looseObject({}),
       documentedBody: createRowSchema(documents)
         .omit({ id: true, deleted: true })
@@ -100,7 +102,11 @@ export function createAdminImportRoutes(dependencies) {
           { documents: [{ ...body, id: params.id, file: file.originalname }] },
           {
             dateOrder: query.dateOrder,
-            openFile: () => ({ sizeBytes: file.size, readChunks: file.readChunks }),
+            openFile: () => ({
+              sizeBytes: file.size,
+              declaredType: file.mimetype,
+              readChunks: file.readChunks,
+            }),
           },
         );
         response.json(await importRecords(dependencies, sources, query));

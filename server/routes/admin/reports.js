@@ -8,6 +8,7 @@ const questionResultSchema = z.object({
   id: z.string(),
   type: z.string(),
   label: z.string(),
+  isRemoved: z.boolean(),
   counts: z.array(z.object({ answer: z.union([z.int(), z.string()]), count: z.int() })).optional(),
   average: z.number().optional(),
   answers: z.array(z.string()).optional(),
