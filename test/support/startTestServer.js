@@ -14,10 +14,14 @@ import { startScript } from './processes.js';
 import { createTemporaryDirectory } from './temporaryFiles.js';
 import { waitUntil } from './waitUntil.js';
 
-/** Starts the real server with a database, a storage directory and an SMTP server of its own. */
-export async function startTestServer({ pushSender, settings } = {}) {
+/**
+ * Starts the real server with a database, a storage directory and an SMTP server of its own.
+ * `prepareDatabase(databaseUrl)` runs before the migrations.
+ */
+export async function startTestServer({ pushSender, settings, prepareDatabase } = {}) {
   const databaseName = `courseday_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await ensureDatabase(databaseName);
+  await prepareDatabase?.(databaseUrl);
   const mailbox = await startSmtpServer();
   const environment = {
     ...SAMPLE_PROVIDER_SETTINGS,

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { cp, readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import { connectClient } from '../../server/migrate.js';
+import { listItems } from '../support/assertions.js';
+import { PROJECT_DIRECTORY } from '../support/processes.js';
+import { startTestServer } from '../support/startTestServer.js';
+import { createTemporaryDirectory } from '../support/temporaryFiles.js';
+
+const STORED_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'test/storedData');
+
+async function startServerOnStoredData(directory) {
+  const storageDirectory = createTemporaryDirectory();
+  await cp(path.join(directory, 'storage'), storageDirectory, { recursive: true });
+  return startTestServer({
+    settings: { STORAGE_DIRECTORY: storageDirectory },
+    async prepareDatabase(databaseUrl) {
+      const client = await connectClient(databaseUrl);
+      await client.query(await readFile(path.join(directory, 'database.sql'), 'utf8'));
+      await client.end();
+    },
+  });
+}
+
+for (const version of await readdir(STORED_DATA_DIRECTORY)) {
+  test(`the database and storage directory of ${version} open whole`, async (context) => {
+    const directory = path.join(STORED_DATA_DIRECTORY, version);
+    const server = await startServerOnStoredData(directory);
+    context.after(server.stop);
+
+    const { secureItems } = JSON.parse(await readFile(path.join(directory, 'device.json')));
+    await server.api
+      .post('/auth/refresh')
+      .send(JSON.parse(secureItems['courseday.credentials']).tokens)
+      .expect(200);
+
+    const participant = await server.signIn({ email: 'stored@example.com' });
+    const { fullName, marketingOptIn, avatarUrl } = (await participant.api.get('/me')).body;
+    assert.deepEqual([fullName, marketingOptIn], ['Åse Stored', true]);
+    await participant.api.get(avatarUrl).expect(200);
+    assert.equal((await participant.api.get('/me/prefs')).body.pushReminders, true);
+
+    const [completed, confirmed] = await listItems(participant, '/me/enrolments');
+    const certificate = await participant.api
+      .get(`/documents/${completed.certificateId}/file`)
+      .responseType('blob');
+    assert.deepEqual(
+      [certificate.body.toString(), confirmed.run.sessions[0].room],
+      ['stored certificate', '2.10'],
+    );
+    assert.deepEqual((await listItems(participant, '/evaluations', 'response'))[0].answers, { useful: 5 });
+    assert.deepEqual((await listItems(participant, '/messages', 'readAt')).map(Boolean), [
+      false,
+      true,
+      false,
+    ]);
+    assert.equal((await listItems(participant, '/wishlist', 'course'))[0].title, 'First Aid');
+    assert.deepEqual(await listItems(participant, '/courses?query=cafe', 'title'), ['Café Hygiene']);
+    assert.equal((await server.importRows({ participants: [{ id: 'erased' }] })).erasedRowCount, 1);
+  });
+}
