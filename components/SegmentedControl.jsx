@@ -36,7 +36,7 @@ export default function SegmentedControl({ label, options, value, onChange, role
               </AppText>
             </Touchable>
           );
-        })}{' '}
+        })}
       </View>
     </View>
   );

@@ -15,6 +15,12 @@ export async function runAndSettle(action, durationMs = 400) {
   await act(async () => void action?.());
   // Each round commits the renders that the previous one caused.
   for (const stepMs of [durationMs, 10, 10]) await act(() => jest.advanceTimersByTimeAsync(stepMs));
+  // The test renderer accepts a string outside <Text>, which is an error on a phone.
+  expect(
+    screen.root.findAll(
+      ({ type, children }) => type === 'View' && children.some((child) => typeof child === 'string'),
+    ).length,
+  ).toBe(0);
 }
 
 export const advanceTime = (durationMs) => runAndSettle(undefined, durationMs);
