@@ -27,7 +27,7 @@ export class RefusalError extends Error {
 }
 
 /** Writing to the device's storage failed. */
-export class StorageError extends Error {}
+class StorageError extends Error {}
 
 export function rethrowAsStorageError(cause) {
   throw new StorageError('writing to device storage failed', { cause });
