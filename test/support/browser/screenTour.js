@@ -71,7 +71,12 @@ export async function visitEveryScreen({ app, server, titleSuffix = '' }, inspec
 
   async function followTour(tour) {
     for (const [screenName, ...controls] of tour) {
-      for (const control of controls) await app.pressControl(...[control].flat());
+      for (const control of controls) {
+        const closesDialog = await app.getControl('Cancel').isVisible();
+        await app.pressControl(...[control].flat());
+        // A dialog that has faded out restores the focus, which can scroll the next control away mid-click.
+        if (closesDialog) await app.page.getByLabel('Cancel', { exact: true }).waitFor({ state: 'detached' });
+      }
       await app.getControl('Loading', 'progressbar').waitFor({ state: 'hidden' });
       await inspectScreen(screenName);
     }
