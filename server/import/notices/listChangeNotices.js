@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   listNewCancellations,
   listPreviouslyActiveEnrolments,
@@ -16,6 +17,7 @@ async function listScheduleNotices({ transaction, now, previousState: { runs: pr
   );
   const textsByRunId = new Map(
     previousRuns
+      .filter((run) => !isDeepStrictEqual(run, currentRuns.get(run.id)))
       .map((run) => [run.id, describeScheduleChanges(run, currentRuns.get(run.id), now.getTime())])
       .filter(([, text]) => text),
   );
