@@ -1,4 +1,4 @@
-// A table keeps each row as one string, which takes a third of the memory of an array of cells.
+// A table keeps each row as one string, which takes less memory than an array of cells.
 
 const CELL_SEPARATOR = '\0';
 
