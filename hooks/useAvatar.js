@@ -7,9 +7,7 @@ import { useStore } from './useStore';
 export function useAvatar() {
   const { store, changePhoto, removePhoto } = useAccount().avatar;
   const { toasts } = useServices();
-  const updateWithRetry = (updatePhoto) =>
-    updatePhoto().catch((error) => toasts.showError(error, () => updateWithRetry(updatePhoto)));
-  const { runAction, isPending } = useAction(updateWithRetry);
+  const { runAction, isPending } = useAction(toasts.runWithRetry);
   return {
     fileUri: useStore(store, (state) => state.fileUri),
     isUpdating: isPending,

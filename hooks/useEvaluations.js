@@ -24,9 +24,7 @@ export function useEvaluation(evaluationId) {
 export function useEvaluationDraft(evaluation) {
   const { store, saveDraftAnswer, submitDraft } = useAccount().evaluations;
   const { toasts } = useServices();
-  const submitWithRetry = () =>
-    submitDraft(evaluation).catch((error) => toasts.showError(error, submitWithRetry));
-  const { runAction, isPending } = useAction(submitWithRetry);
+  const { runAction, isPending } = useAction(() => toasts.runWithRetry(() => submitDraft(evaluation)));
 
   return {
     draftAnswers: useStore(store, (state) => state.draftsById[evaluation.id]) ?? {},

@@ -53,9 +53,7 @@ export function useMarkAllRead() {
   const { inbox } = useAccount();
   const { toasts } = useServices();
   const newestMessageId = useResource('messages', ({ items }) => items[0]?.id).data;
-  const markAllRead = () =>
-    inbox.markAllRead(newestMessageId).catch((error) => toasts.showError(error, markAllRead));
-  return markAllRead;
+  return () => toasts.runWithRetry(() => inbox.markAllRead(newestMessageId));
 }
 
 /** Returns the query of `messageId`, and marks the message read once it is shown. */

@@ -1,20 +1,19 @@
+import { queryJsonList } from './jsonLists.js';
+
 const LIST_DOCUMENTS = {
   name: 'list_documents',
   text: `
-    SELECT coalesce(json_agg(item), '[]')::text AS items
-    FROM (
-      SELECT id, run_id AS "runId", participant_id AS "participantId", kind, name, mime_type AS "mimeType",
-             file_extension AS "fileExtension", size_bytes AS "sizeBytes", storage_key AS "storageKey",
-             format_instant(published_at) AS "publishedAt", format_instant(expires_at) AS "expiresAt"
-      FROM visible_document
-      WHERE viewer_id = $1 AND run_id = coalesce($2, run_id)
-      ORDER BY published_at, name, id
-    ) item`,
+    SELECT id, run_id AS "runId", participant_id AS "participantId", kind, name, mime_type AS "mimeType",
+           file_extension AS "fileExtension", size_bytes AS "sizeBytes", storage_key AS "storageKey",
+           format_instant(published_at) AS "publishedAt", format_instant(expires_at) AS "expiresAt"
+    FROM visible_document
+    WHERE viewer_id = $1 AND run_id = coalesce($2, run_id)
+    ORDER BY published_at, name, id`,
 };
 
 /** Returns the documents that `participantId` may open, in `runId` or in all runs, as JSON text. */
-export async function listDocumentsAsJson(database, participantId, runId) {
-  return (await database.queryRow(LIST_DOCUMENTS, [participantId, runId])).items;
+export function listDocumentsAsJson(database, participantId, runId) {
+  return queryJsonList(database, LIST_DOCUMENTS, [participantId, runId]);
 }
 
 export function findVisibleDocument(database, participantId, documentId) {

@@ -1,3 +1,5 @@
+import { queryJsonList } from './jsonLists.js';
+
 /** The condition on a join of enrolment and course_run under which the participant is asked to evaluate. */
 export const IS_ELIGIBLE_FOR_EVALUATION = "status IN ('attending', 'completed') AND evaluation_enabled";
 
@@ -23,12 +25,11 @@ const VISIBLE_EVALUATIONS = `
 
 const LIST_EVALUATIONS = {
   name: 'list_evaluations',
-  text: `SELECT coalesce(json_agg(item), '[]')::text AS items
-         FROM (${VISIBLE_EVALUATIONS} ORDER BY closes_at, evaluation.id) item`,
+  text: `${VISIBLE_EVALUATIONS} ORDER BY closes_at, evaluation.id`,
 };
 
-export async function listEvaluationsAsJson(database, participantId) {
-  return (await database.queryRow(LIST_EVALUATIONS, [participantId])).items;
+export function listEvaluationsAsJson(database, participantId) {
+  return queryJsonList(database, LIST_EVALUATIONS, [participantId]);
 }
 
 export function findVisibleEvaluation(database, participantId, evaluationId) {

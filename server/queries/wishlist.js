@@ -1,18 +1,16 @@
 import { COURSE_FIELDS } from './courses.js';
+import { queryJsonList } from './jsonLists.js';
 
 const LIST_WISHLIST = {
   name: 'list_wishlist',
   text: `
-    SELECT coalesce(json_agg(item), '[]')::text AS items
-    FROM (
-      SELECT course_id AS "courseId", format_instant(added_at) AS "addedAt",
-             (SELECT fields FROM (SELECT ${COURSE_FIELDS} FROM course WHERE id = course_id) fields) AS course
-      FROM wishlist_item WHERE participant_id = $1 ORDER BY added_at DESC
-    ) item`,
+    SELECT course_id AS "courseId", format_instant(added_at) AS "addedAt",
+           (SELECT fields FROM (SELECT ${COURSE_FIELDS} FROM course WHERE id = course_id) fields) AS course
+    FROM wishlist_item WHERE participant_id = $1 ORDER BY added_at DESC`,
 };
 
-export async function listWishlistAsJson(database, participantId) {
-  return (await database.queryRow(LIST_WISHLIST, [participantId])).items;
+export function listWishlistAsJson(database, participantId) {
+  return queryJsonList(database, LIST_WISHLIST, [participantId]);
 }
 
 export async function insertWishlistItem(database, participantId, courseId) {

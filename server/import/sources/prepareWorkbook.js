@@ -30,14 +30,14 @@ function listNumberFormats(stylesXml) {
 
 function rewriteCell(cellXml, attributes, numberFormats) {
   const buildTextCell = (text) => `<c${attributes.replace(/\st=["']\w+["']/, '')} t="str"><v>${text}</v></c>`;
-  const type = attributes.match(/\st=["'](\w+)/)?.[1] ?? 'n';
+  const type = readAttribute(attributes, 't') ?? 'n';
   const value = cellXml.match(/<v>([^<]*)/)?.[1];
   if (type === 'e' || (type === 'n' && !value && cellXml.includes('<f'))) {
     return buildTextCell(value || '#N/A');
   }
   if (type !== 'n' || !/^\d+$/.test(value)) return cellXml;
 
-  const numberFormat = numberFormats[attributes.match(/\ss=["'](\d+)/)?.[1]] ?? '';
+  const numberFormat = numberFormats[readAttribute(attributes, 's')] ?? '';
   if (/^0+$/.test(numberFormat)) return buildTextCell(value.padStart(numberFormat.length, '0'));
   return /h\\?[:.]m/i.test(numberFormat)
     ? `<c${attributes}><v>${Number(value) + MIDNIGHT_MARKER}</v></c>`
