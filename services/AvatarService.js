@@ -9,10 +9,9 @@ const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/hei
 const JPEG_QUALITIES = [0.85, 0.6, 0.35];
 
 /** Changes the profile photo and keeps a copy on the device, at `fileUri`, so that it shows offline. */
-export function createAvatarService(services) {
-  const { api, cache, signal, toasts } = services;
-  const { files, photos } = services.device;
-  const fileCache = createFileCache(services, 'avatar');
+export function createAvatarService({ api, apiUrl, cache, device, signal, toasts }) {
+  const { files, photos } = device;
+  const fileCache = createFileCache({ api, apiUrl, device }, 'avatar');
   const store = createStore({ avatarKey: undefined, fileUri: null });
 
   const syncAvatar = coalesceCalls(async () => {

@@ -18,9 +18,8 @@ export function getDownloadFraction(state, document) {
 }
 
 /** Downloads documents. Whether one is available offline is read from the file system, never remembered. */
-export function createDocumentService(services) {
-  const { cache, connectivity, device, signal, sync } = services;
-  const fileCache = createFileCache(services, 'documents');
+export function createDocumentService({ api, apiUrl, cache, connectivity, device, signal, sync }) {
+  const fileCache = createFileCache({ api, apiUrl, device }, 'documents');
   const store = createStore({ pathsByKey: {}, transfersByKey: {} });
   const activeDownloads = new Map();
   const cancelledKeys = new Set();
@@ -86,7 +85,7 @@ export function createDocumentService(services) {
     if (fileKeys.length > 0) await readStoredFiles();
   }
 
-  const syncDocuments = coalesceCalls(async () => {
+  const reconcileFiles = coalesceCalls(async () => {
     await readStoredFiles();
     const documents = cache.getResource('documents')?.items;
     if (!documents) return;
@@ -111,12 +110,13 @@ export function createDocumentService(services) {
 
   function startService() {
     readStoredFiles().catch(ignoreError);
-    return [sync.subscribeToSyncs(() => syncDocuments().catch(ignoreError))];
+    return sync?.subscribeToSyncs ? [sync.subscribeToSyncs(() => reconcileFiles().catch(ignoreError))] : [];
   }
 
   return {
     store,
     startService,
+    reconcileFiles,
     downloadDocument,
     downloadDocuments,
     hasAnyVersion: (document) => Boolean(getFilePath(document)),
