@@ -18,6 +18,10 @@ const settingsSchema = z.object({
   PROVIDER_PHONE: z.string().optional(),
   IOS_APP_URL: httpUrlSchema.optional(),
   ANDROID_APP_URL: httpUrlSchema.optional(),
+  PRIVACY_POLICY_URL: httpUrlSchema.optional(),
+  SMTP_MAX_PER_MINUTE: z.coerce.number('must be a whole number from 1').int().min(1).default(30),
+  INVITATIONS: z.enum(['automatic', 'manual'], 'must be automatic or manual').default('automatic'),
+  ASSUME_ATTENDANCE: z.stringbool({ error: 'must be true or false' }).default(false),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(3000),
   TRUST_PROXY: z.string().default('loopback'),
@@ -41,10 +45,15 @@ export function parseConfig(environment) {
     throw new OperatorError(['Invalid settings (see .env.example):', ...lines].join('\n'));
   }
 
+  const publicUrl = settings.PUBLIC_URL.replace(/\/+$/, '');
   return {
     databaseUrl: settings.DATABASE_URL,
-    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    publicUrl,
+    privacyPolicyUrl: settings.PRIVACY_POLICY_URL ?? `${publicUrl}/privacy`,
     smtpUrl: settings.SMTP_URL,
+    smtpMaxPerMinute: settings.SMTP_MAX_PER_MINUTE,
+    invitationMode: settings.INVITATIONS,
+    assumesAttendance: settings.ASSUME_ATTENDANCE,
     mailFrom: settings.MAIL_FROM,
     storageDirectory: path.resolve(settings.STORAGE_DIRECTORY),
     provider: {

@@ -53,8 +53,10 @@ export function createPool(databaseUrl, logger, poolOptions) {
  * have the same query methods, so every function in queries/ accepts either. A `statement` is SQL text, or
  * `{ name, text }` for a prepared statement.
  */
-export function createDatabase(databaseUrl, logger) {
-  const pool = createPool(databaseUrl, logger);
+export function createDatabase({ databaseUrl, assumesAttendance }, logger) {
+  const pool = createPool(databaseUrl, logger, {
+    options: `${CONNECTION_SETTINGS} -c courseday.assume_attendance=${assumesAttendance}`,
+  });
 
   // A server that has stopped answering closes no connection, so without a timeout a request would wait for TCP.
   const addTimeout = (statement) => ({

@@ -1,7 +1,8 @@
 import { queryJsonList } from './jsonLists.js';
 
 /** The condition on a join of enrolment and course_run under which the participant is asked to evaluate. */
-export const IS_ELIGIBLE_FOR_EVALUATION = "status IN ('attending', 'completed') AND evaluation_enabled";
+export const IS_ELIGIBLE_FOR_EVALUATION =
+  "get_served_status(enrolment.status, enrolment.run_id) IN ('attending', 'completed') AND evaluation_enabled";
 
 // The evaluations that participant $1 may see. Those that have not opened are included, so that the app can
 // open them on time while it is offline.
