@@ -5,8 +5,11 @@ export const MAX_EMAIL_LENGTH = 254;
 // Excludes the characters that separate or quote addresses in a mail header, so one value is one recipient.
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]"\\]+@(?:[^\s@,;:<>()[\]"\\.]+\.)+[^\s@,;:<>()[\]"\\.]+$/;
 
+// Phone keyboards and word processors replace an apostrophe with a typographic one.
+const APOSTROPHE_PATTERN = /[‘’ʼ´]/g;
+
 export function normaliseEmail(email) {
-  return email.trim().toLowerCase();
+  return email.trim().toLowerCase().normalize('NFC').replace(APOSTROPHE_PATTERN, "'");
 }
 
 export function isValidEmail(email) {
