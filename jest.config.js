@@ -6,6 +6,7 @@ process.env.TZ = 'Europe/London';
 export default {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{unit,screens,device}/*.test.{js,jsx}'],
     modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
