@@ -32,7 +32,7 @@ export async function importRecordType(recordType, sources, context) {
     context.advanceProgress(rows.length);
   }
   await recordType.reviewChanges?.(plan.changes, context, plan);
-  if (snapshotKeys) planSnapshot(recordType, snapshotKeys, plan, context);
+  if (snapshotKeys) await planSnapshot(recordType, snapshotKeys, plan, context);
   await writeChanges(recordType, plan, context);
 
   // Autovacuum cannot see uncommitted rows, and the rest of the import needs current statistics.

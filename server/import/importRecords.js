@@ -74,6 +74,7 @@ export async function importRecords({ config, storage }, sources, options = {}) 
       now: await getTransactionTime(transaction),
       isErased: await loadErasureCheck(transaction),
       references: createReferenceCache(transaction),
+      changeSet: Object.fromEntries(RECORD_TYPES.map(({ name }) => [name, []])),
       rejectedIdsByType: new Map(),
       advanceProgress(rowCount) {
         processedRowCount += rowCount;

@@ -1,10 +1,12 @@
+import { listRecordsByField } from '../queries/importRecords.js';
 import { ImportRejectedError } from './importErrors.js';
 
 const MAX_ABSENT_COUNT = 10;
 const MAX_ABSENT_FRACTION = 0.1;
 
 /** Adds to `plan` the removal of each record in `storedKeys` that no imported row lists. */
-export function planSnapshot({ name, snapshot }, storedKeys, plan, { options, report }) {
+export async function planSnapshot(recordType, storedKeys, plan, { transaction, options, report }) {
+  const { name, snapshot } = recordType;
   const unlistedKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
   const absentKeys = unlistedKeys.filter((keyCells) => !plan.matchesRejectedRow(keyCells));
   report.retainedRecordCount += unlistedKeys.length - absentKeys.length;
@@ -19,5 +21,8 @@ export function planSnapshot({ name, snapshot }, storedKeys, plan, { options, re
     throw new ImportRejectedError([...plan.errors, { file: name, message }]);
   }
 
-  for (const { recordId } of absentKeys) plan.changes.push({ ...snapshot.removal, stored: { id: recordId } });
+  const absentIds = absentKeys.map(({ recordId }) => recordId);
+  for (const stored of await listRecordsByField(transaction, recordType, 'id', absentIds)) {
+    plan.changes.push({ ...snapshot.removal, stored, record: { ...stored, ...snapshot.removal.record } });
+  }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { deleteRecords, insertRecords, updateRecords } from '../queries/importRecords.js';
 import { listChangedFields } from './planBatch.js';
 
@@ -30,6 +31,15 @@ export async function writeChanges(recordType, plan, context) {
   if (changes.length === 0) return;
 
   await recordType.beforeWrite?.(changes, context);
+  for (const { action, record, stored } of changes) {
+    if (action === 'create') record.id = randomUUID();
+    context.changeSet[recordType.name].push({
+      action,
+      id: (stored ?? record).id,
+      before: stored ?? null,
+      after: action === 'delete' ? null : { ...stored, ...record },
+    });
+  }
   for (const { action, countName, writeBatch, getValue } of ACTION_WRITERS) {
     const values = changes
       .filter((change) => change.action === action)

@@ -44,11 +44,21 @@ export async function listStoredRecords(database, { table, keyFields, storedFiel
   return storedRecords;
 }
 
+/** Returns the stored records whose `field` is one of `values`. */
+export function listRecordsByField(database, { table, storedFields }, field, values) {
+  const selectList = storedFields.map((name) => `${convertToColumnName(name)} AS "${name}"`);
+  return database.queryRows(
+    `SELECT id, ${selectList.join(', ')} FROM ${table} WHERE ${convertToColumnName(field)} = ANY($1)`,
+    [values],
+  );
+}
+
 export async function insertRecords(database, { table, storedFields }, records) {
-  const columnList = formatColumnList(storedFields);
+  const fields = ['id', ...storedFields];
+  const columnList = formatColumnList(fields);
   await database.query(
     `INSERT INTO ${table} (${columnList}) SELECT ${columnList} FROM json_populate_recordset(NULL::${table}, $1)`,
-    [JSON.stringify(convertToRows(records, storedFields))],
+    [JSON.stringify(convertToRows(records, fields))],
   );
 }
 

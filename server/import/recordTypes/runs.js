@@ -1,4 +1,4 @@
-import { cancelEnrolmentsOfRuns } from '../../queries/enrolments.js';
+import { cancelEnrolmentsOfRuns } from '../../queries/importEnrolments.js';
 import { listRunSchedules } from '../../queries/schedules.js';
 import { END_INSTANT, FLAG, IDENTIFIER, RICH_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
 import { courses } from './courses.js';
@@ -35,10 +35,13 @@ export const runs = defineRecordType({
       )),
     );
   },
-  async afterWrite(changes, { transaction }) {
+  async afterWrite(changes, { transaction, changeSet }) {
     const runIds = changes
       .filter(({ record, stored }) => stored && record.cancelled)
       .map(({ stored }) => stored.id);
-    await cancelEnrolmentsOfRuns(transaction, runIds);
+    for (const before of await cancelEnrolmentsOfRuns(transaction, runIds)) {
+      const after = { ...before, status: 'cancelled' };
+      changeSet.enrolments.push({ action: 'update', id: before.id, before, after });
+    }
   },
 });
