@@ -28,3 +28,18 @@ export function foldText(text) {
     .replace(REPLACED_CHARACTER_PATTERN, (character) => CHARACTER_REPLACEMENTS[character])
     .normalize('NFC');
 }
+
+// A separator between two digits counts, since rooms 1.12 and 11.2 differ.
+function removePunctuation(text) {
+  return text.replace(/[\p{P}\p{Cf}\s]+/gu, ' ').replace(/(?<!\d) | (?!\d)/g, '');
+}
+
+/** Returns whether two texts differ at most in case, accents, spacing and punctuation. Null counts as empty. */
+export function isSameText(leftText, rightText) {
+  if (leftText === rightText) return true;
+  const [left, right] = [leftText, rightText].map((text) => foldText(text ?? ''));
+  return (
+    removePunctuation(left) === removePunctuation(right) ||
+    removePunctuation(left.replace(/\s/g, '')) === removePunctuation(right.replace(/\s/g, ''))
+  );
+}

@@ -1,8 +1,13 @@
 import { foldText } from '../foldText.js';
 
-export const COURSE_FIELDS = `
+const COURSE_FIELDS = `
   id, title, description, category, bookable, city,
   format_instant(next_start) AS "nextStart", next_start_time_zone AS "nextStartTimeZone"`;
+
+/** Returns the query for the API's representation of the course whose id is the SQL expression `courseId`. */
+export function buildCourseQuery(courseId) {
+  return `SELECT ${COURSE_FIELDS} FROM course WHERE id = ${courseId}`;
+}
 
 const SORT_KEY = "coalesce(next_start, 'infinity'), title, id";
 

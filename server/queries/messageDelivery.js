@@ -1,3 +1,6 @@
+import { renderMessage } from '../notices/renderMessage.js';
+import { MESSAGE_TEXT_FIELDS } from './messages.js';
+
 /** Delivers the messages whose sent_at has come, and returns their ids in sending order. */
 export async function markDueMessagesDelivered(database) {
   const rows = await database.queryRows(
@@ -16,32 +19,39 @@ export async function markDueMessagesDelivered(database) {
 }
 
 /**
- * Stores `notices` (`{ participantId, runId, title, body }`) as undelivered messages. Returns
- * `{ messageId, participantId, email, title }` for those whose participant has access.
+ * Stores `notices` (`{ participantId, runId or courseId, kind, parameters }`) as undelivered messages, with
+ * `courseTitle` added to the parameters. Returns `{ messageId, participantId, email, kind }` for
+ * those whose participant has access.
  */
 export function insertNotices(database, notices) {
   return database.queryRows(
     `WITH inserted AS (
-       INSERT INTO message (audience, participant_id, run_id, title, body)
-       SELECT 'participant', * FROM json_to_recordset($1)
-         AS notice("participantId" uuid, "runId" uuid, title text, body text)
-       RETURNING id, participant_id, title
+       INSERT INTO message (audience, participant_id, run_id, course_id, notice_kind, notice_parameters, title, body)
+       SELECT 'participant', "participantId", "runId", "courseId", kind,
+              jsonb_build_object('courseTitle', (
+                SELECT course.title FROM course
+                WHERE id = coalesce("courseId", (SELECT course_id FROM course_run WHERE id = "runId"))
+              )) || coalesce(parameters, '{}'), title, body
+       FROM json_to_recordset($1)
+         AS notice("participantId" uuid, "runId" uuid, "courseId" uuid, kind text, parameters jsonb, title text, body text)
+       RETURNING id, participant_id, notice_kind, title
      )
-     SELECT inserted.id AS "messageId", participant_id AS "participantId", email, title
+     SELECT inserted.id AS "messageId", participant_id AS "participantId", email, notice_kind AS kind, title
      FROM inserted JOIN participant ON participant.id = participant_id
      WHERE access_status = 'active' ORDER BY email, title`,
     [JSON.stringify(notices)],
   );
 }
 
-export function findNoticeWithRecipient(database, messageId) {
-  return database.queryRow(
-    `SELECT email, full_name AS "fullName", message.title, body, course.title AS "courseTitle"
+export async function findNoticeWithRecipient(database, messageId) {
+  const row = await database.queryRow(
+    `SELECT email, full_name AS "fullName", ${MESSAGE_TEXT_FIELDS}, course.title AS "courseTitle"
      FROM message
      JOIN participant ON participant.id = participant_id
      JOIN course_run ON course_run.id = run_id
-     JOIN course ON course.id = course_id
+     JOIN course ON course.id = course_run.course_id
      WHERE message.id = $1 AND access_status = 'active'`,
     [messageId],
   );
+  return row && renderMessage(row);
 }

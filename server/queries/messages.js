@@ -1,10 +1,24 @@
+import { renderMessage } from '../notices/renderMessage.js';
+
+/** The select list, over the table `message`, from which renderMessage makes a title and a body. */
+export const MESSAGE_TEXT_FIELDS = `
+  message.title, message.body,
+  CASE WHEN message.external_id IS NULL THEN json_build_object(
+    'kind', message.notice_kind,
+    'parameters', message.notice_parameters,
+    'hidesLinks', message.audience = 'participant' AND message.run_id IS NOT NULL AND (
+      SELECT status = 'cancelled' FROM enrolment
+      WHERE enrolment.participant_id = message.participant_id AND enrolment.run_id = message.run_id
+    ) IS NOT false
+  ) END AS notice`;
+
 const MESSAGE_FIELDS = `
-  message.id, message.participant_id AS "participantId", message.run_id AS "runId", title, body,
-  format_instant(message.sent_at) AS "sentAt",
+  message.id, message.participant_id AS "participantId", message.run_id AS "runId", ${MESSAGE_TEXT_FIELDS},
+  format_instant(message.sent_at) AS "sentAt", format_instant(edited_at) AS "editedAt",
   CASE WHEN audience <> 'run' AND message.run_id IS NOT NULL THEN (
-    SELECT course_id FROM course_run JOIN course ON course.id = course_id
+    SELECT course.id FROM course_run JOIN course ON course.id = course_run.course_id
     WHERE course_run.id = message.run_id AND course.bookable
-  ) END AS "catalogueCourseId"`;
+  ) ELSE message.course_id END AS "catalogueCourseId"`;
 
 const READ_AT_FIELD = `(
   SELECT format_instant(read_at) FROM message_read WHERE participant_id = $1 AND message_id = message.id
@@ -13,7 +27,7 @@ const READ_AT_FIELD = `(
 const IS_UNREAD = 'id NOT IN (SELECT message_id FROM message_read WHERE participant_id = $1)';
 
 // The unread count reads the keys of the whole inbox, so the page is taken from the same scan.
-const LIST_MESSAGES = {
+export const LIST_MESSAGES = {
   name: 'list_messages',
   text: `
     WITH inbox AS MATERIALIZED (SELECT * FROM visible_message WHERE viewer_id = $1),
@@ -27,19 +41,20 @@ const LIST_MESSAGES = {
                SELECT ${MESSAGE_FIELDS}, ${READ_AT_FIELD} FROM message WHERE id = page.id
              ) item)
              FROM page LIMIT $5
-           ))::text AS items,
+           )) AS items,
            (SELECT json_build_array(format_instant(sent_at), sequence_number) FROM page
             WHERE (SELECT count(*) FROM page) > $5 OFFSET $5 - 1 LIMIT 1) AS "lastSortKey",
            (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount"`,
 };
 
-/** Returns `{ items, lastSortKey, unreadCount }`: `items` is JSON text, `lastSortKey` null on the last page. */
-export function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
-  return database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
+/** Returns `{ items, lastSortKey, unreadCount }`; `lastSortKey` is null on the last page. */
+export async function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
+  const page = await database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
+  return { ...page, items: page.items.map(renderMessage) };
 }
 
-export function findVisibleMessage(database, participantId, messageId) {
-  return database.queryRow(
+export async function findVisibleMessage(database, participantId, messageId) {
+  const row = await database.queryRow(
     {
       name: 'find_visible_message',
       text: `
@@ -48,6 +63,7 @@ export function findVisibleMessage(database, participantId, messageId) {
     },
     [participantId, messageId],
   );
+  return row && renderMessage(row);
 }
 
 export async function countUnreadMessages(database, participantId) {
@@ -88,8 +104,8 @@ export function markMessagesRead(database, participantId, { messageId, includesO
 }
 
 /** Returns `messageIds` in sending order. `recipientIds` is null for a broadcast. */
-export function listMessagesWithRecipients(database, messageIds) {
-  return database.queryRows(
+export async function listMessagesWithRecipients(database, messageIds) {
+  const rows = await database.queryRows(
     {
       name: 'list_messages_with_recipients',
       text: `
@@ -101,6 +117,7 @@ export function listMessagesWithRecipients(database, messageIds) {
     },
     [messageIds],
   );
+  return rows.map(renderMessage);
 }
 
 /** Returns those of `participantIds` whose inbox has `messageId`. */

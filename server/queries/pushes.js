@@ -1,10 +1,11 @@
 import { ACTIVE_ENROLMENT_STATUSES } from '../../utils/domain/enrolments.js';
 import { REMINDER_LEAD_MS } from '../../utils/domain/notifications.js';
 import { IS_ELIGIBLE_FOR_EVALUATION } from './evaluations.js';
+import { MESSAGE_TEXT_FIELDS } from './messages.js';
 
 export function listMessagePushes(database, messageIds) {
   return database.queryRows(
-    `SELECT token, message.id AS "messageId", title, left(body, 200) AS body
+    `SELECT token, message.id AS "messageId", ${MESSAGE_TEXT_FIELDS}
      FROM visible_message JOIN message USING (id) JOIN push_target ON push_target.participant_id = viewer_id
      WHERE visible_message.id = ANY($1) AND push_messages
        AND NOT EXISTS (SELECT FROM message_read WHERE participant_id = viewer_id AND message_id = message.id)`,
@@ -40,7 +41,7 @@ export function claimDueReminders(transaction) {
       FROM (
         SELECT id AS run_id,
                coalesce((SELECT min(starts_at) FROM course_session WHERE run_id = course_run.id), starts_at) AS event_at
-        FROM course_run WHERE ends_at >= now()
+        FROM course_run WHERE served_ends_at >= now()
       ) run
       JOIN enrolment USING (run_id)
       WHERE status = ANY($1) AND event_at > now() AND event_at <= now() + $2 * interval '1 millisecond'`,

@@ -1,12 +1,12 @@
-import { COURSE_FIELDS } from './courses.js';
+import { buildCourseQuery } from './courses.js';
 import { queryJsonList } from './jsonLists.js';
 
-const LIST_WISHLIST = {
+export const LIST_WISHLIST = {
   name: 'list_wishlist',
   text: `
     SELECT course_id AS "courseId", format_instant(added_at) AS "addedAt",
-           (SELECT fields FROM (SELECT ${COURSE_FIELDS} FROM course WHERE id = course_id) fields) AS course
-    FROM wishlist_item WHERE participant_id = $1 ORDER BY added_at DESC`,
+           (SELECT fields FROM (${buildCourseQuery('wishlist_item.course_id')}) fields) AS course
+    FROM wishlist_item WHERE participant_id = $1 ORDER BY added_at DESC, course_id`,
 };
 
 export function listWishlistAsJson(database, participantId) {

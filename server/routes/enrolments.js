@@ -7,7 +7,9 @@ import { sendJsonList } from './sendJsonList.js';
 const venueSchema = z.object({
   id: idSchema,
   name: z.string(),
-  address: z.string(),
+  address: z.string().describe('May be empty for an online venue'),
+  city: z.string().nullable(),
+  online: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   timeZone: z.string(),
@@ -18,7 +20,11 @@ const courseSessionSchema = z.object({
   runId: idSchema,
   startsAt: instantSchema,
   endsAt: instantSchema,
+  title: z.string().nullable(),
   room: z.string().nullable(),
+  joinUrl: z.string().nullable().describe("Its own link; otherwise the run's applies"),
+  venueId: idSchema.nullable().describe("Its own venue; otherwise the run's applies, unless it has joinUrl"),
+  venue: venueSchema.nullable().describe("Set when it differs from the run's"),
 });
 
 const runSchema = z.object({
@@ -28,6 +34,8 @@ const runSchema = z.object({
   instructor: z.string().nullable(),
   startsAt: instantSchema,
   endsAt: instantSchema,
+  room: z.string().nullable(),
+  joinUrl: z.string().nullable(),
   practicalInfo: z.string().nullable().describe('Sanitised HTML'),
   documentsEnabled: z.boolean(),
   evaluationEnabled: z.boolean(),

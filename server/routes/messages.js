@@ -3,7 +3,6 @@ import { requireRecord } from '../errors.js';
 import { findVisibleMessage, listMessagePage, markMessagesRead } from '../queries/messages.js';
 import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
 import { idParamsSchema, idSchema, instantSchema, runFilterSchema } from './schemas.js';
-import { sendJsonList } from './sendJsonList.js';
 
 const messageSchema = z.object({
   id: idSchema,
@@ -14,7 +13,9 @@ const messageSchema = z.object({
     .describe('The course to show to a recipient who is not enrolled in runId'),
   title: z.string(),
   body: z.string().describe('Plain text'),
+  sessionIds: z.array(idSchema).describe('The course sessions whose change this notice announces'),
   sentAt: instantSchema,
+  editedAt: instantSchema.nullable(),
   readAt: instantSchema.nullable(),
 });
 
@@ -33,7 +34,7 @@ export function createMessageRoutes({ database }) {
           auth.participantId,
           query,
         );
-        sendJsonList(response, items, { nextCursor: encodeCursor(lastSortKey), unreadCount });
+        response.json({ items, nextCursor: encodeCursor(lastSortKey), unreadCount });
       },
     },
     {

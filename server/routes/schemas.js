@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MAX_EMAIL_LENGTH, normaliseEmail } from '../../utils/domain/credentials.js';
+import { MAX_EMAIL_LENGTH } from '../../utils/domain/credentials.js';
+import { canonicaliseEmail } from '../emailAddresses.js';
 import { createTextSchema } from '../textSchema.js';
 
 export const idSchema = z.guid();
@@ -8,7 +9,7 @@ export const runFilterSchema = idSchema.optional();
 // PostgreSQL has no year 0.
 export const instantSchema = z.iso.datetime().refine((instant) => !instant.startsWith('0000'));
 export const tokenSchema = createTextSchema(200).min(1);
-export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).overwrite(normaliseEmail).min(1);
+export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).overwrite(canonicaliseEmail).min(1);
 
 export const participantSchema = z.object({
   id: idSchema,

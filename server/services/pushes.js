@@ -1,10 +1,18 @@
 import { buildEvaluationNotification, buildReminderNotification } from '../../utils/domain/notifications.js';
+import { renderMessage } from '../notices/renderMessage.js';
 import { claimDueEvaluationPushes, claimDueReminders, listMessagePushes } from '../queries/pushes.js';
-import { listRunSchedules } from '../queries/schedules.js';
+import { listRuns } from '../queries/runs.js';
+
+const MAX_PUSH_BODY_LENGTH = 200;
 
 export async function sendMessagePushes({ database, pushSender }, messageIds) {
   const rows = await listMessagePushes(database, messageIds);
-  const pushes = rows.map(({ messageId, ...push }) => ({ ...push, data: { type: 'message', messageId } }));
+  const pushes = rows.map(renderMessage).map(({ token, messageId, title, body }) => ({
+    token,
+    title,
+    body: [...body].slice(0, MAX_PUSH_BODY_LENGTH).join(''),
+    data: { type: 'message', messageId },
+  }));
   if (pushes.length > 0) await pushSender.sendPushes(pushes);
 }
 
@@ -13,7 +21,7 @@ function sendClaimedPushes({ database, pushSender }, claimPushes, buildNotificat
   return database.runTransaction(async (transaction) => {
     const claims = await claimPushes(transaction);
     if (claims.length === 0) return;
-    const runs = await listRunSchedules(
+    const runs = await listRuns(
       transaction,
       claims.map((claim) => claim.runId),
     );
@@ -28,13 +36,11 @@ function sendClaimedPushes({ database, pushSender }, claimPushes, buildNotificat
 }
 
 export function sendDueReminders(dependencies) {
-  return sendClaimedPushes(dependencies, claimDueReminders, (run) =>
-    buildReminderNotification(run, run.courseTitle),
-  );
+  return sendClaimedPushes(dependencies, claimDueReminders, buildReminderNotification);
 }
 
 export function sendDueEvaluationPushes(dependencies) {
   return sendClaimedPushes(dependencies, claimDueEvaluationPushes, (run, evaluationId) =>
-    buildEvaluationNotification(evaluationId, run.courseTitle),
+    buildEvaluationNotification(evaluationId, run.course.title),
   );
 }

@@ -8,6 +8,11 @@ export function formatClock(wallClock) {
   return wallClock.toISOString().slice(11, 16);
 }
 
+/** Formats the IANA zone "America/New_York" as "New York time". */
+export function formatZoneName(timeZone) {
+  return `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+}
+
 export function formatShortMonth(wallClock) {
   return MONTH_NAMES[wallClock.getUTCMonth()].slice(0, 3);
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from './durations.js';
+import { buildSchedule, hasEnded } from './schedule.js';
 
 export const ENROLMENT_STATUSES = ['confirmed', 'attending', 'completed', 'cancelled', 'no_show'];
 
@@ -6,27 +7,34 @@ export const ENROLMENT_STATUSES = ['confirmed', 'attending', 'completed', 'cance
 export const ACTIVE_ENROLMENT_STATUSES = ['confirmed', 'attending'];
 
 export function isEnrolmentUpcoming(enrolment, nowMs) {
-  return ACTIVE_ENROLMENT_STATUSES.includes(enrolment.status) && Date.parse(enrolment.run.endsAt) >= nowMs;
+  return ACTIVE_ENROLMENT_STATUSES.includes(enrolment.status) && !hasEnded(enrolment.run, nowMs);
 }
 
-function compareRunStarts(left, right) {
-  return Date.parse(left.run.startsAt) - Date.parse(right.run.startsAt);
+function sortByFirstCourseSession(enrolments) {
+  return enrolments
+    .map((enrolment) => ({ enrolment, startMs: Date.parse(buildSchedule(enrolment.run)[0].startsAt) }))
+    .sort((left, right) => left.startMs - right.startMs)
+    .map(({ enrolment }) => enrolment);
 }
 
 /** Splits `enrolments` at `nowMs` into `upcoming` (earliest first) and `history` (latest first). */
 export function partitionEnrolments(enrolments, nowMs) {
-  const sortedEnrolments = [...enrolments].sort(compareRunStarts);
+  const sortedEnrolments = sortByFirstCourseSession(enrolments);
   return {
     upcoming: sortedEnrolments.filter((enrolment) => isEnrolmentUpcoming(enrolment, nowMs)),
     history: sortedEnrolments.filter((enrolment) => !isEnrolmentUpcoming(enrolment, nowMs)).reverse(),
   };
 }
 
-/** Returns the course sessions of `run`. A run without any counts as one course session. */
-export function listCourseSessions(run) {
-  return run.sessions.length > 0
-    ? run.sessions
-    : [{ id: run.id, runId: run.id, startsAt: run.startsAt, endsAt: run.endsAt, room: null }];
+export const listCourseSessions = buildSchedule;
+
+/** Returns `{ enrolment, courseSession }` for each course session of `enrolments` that has not ended at `nowMs`. */
+export function listRemainingCourseSessions(enrolments, nowMs) {
+  return enrolments
+    .flatMap((enrolment) =>
+      buildSchedule(enrolment.run).map((courseSession) => ({ enrolment, courseSession })),
+    )
+    .filter(({ courseSession }) => !hasEnded(courseSession, nowMs));
 }
 
 /**
@@ -36,11 +44,6 @@ export function listCourseSessions(run) {
 export function findNextCourseSession(upcomingEnrolments, nowMs) {
   const getSortKey = ({ courseSession: { startsAt, endsAt } }) =>
     Date.parse(Date.parse(startsAt) < nowMs - DAY_MS ? endsAt : startsAt);
-  const candidates = upcomingEnrolments
-    .flatMap((enrolment) =>
-      listCourseSessions(enrolment.run).map((courseSession) => ({ enrolment, courseSession })),
-    )
-    .filter(({ courseSession }) => Date.parse(courseSession.endsAt) >= nowMs)
-    .sort((left, right) => getSortKey(left) - getSortKey(right));
-  return candidates[0] ?? null;
+  const candidates = listRemainingCourseSessions(upcomingEnrolments, nowMs);
+  return candidates.sort((left, right) => getSortKey(left) - getSortKey(right))[0] ?? null;
 }

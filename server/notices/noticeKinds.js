@@ -1,0 +1,25 @@
+const formatCertificateBody = (courseTitle) =>
+  `You can open your certificate for ${courseTitle} under Profile, Certificates.`;
+
+/**
+ * Every kind of automatic notice, by its stored name.
+ *
+ * - `render(parameters)` returns `{ title, body }`. It must accept the parameters of every released version.
+ * - `emailPolicy`: `always`; `ifUnread`, like a provider's message; or `never`.
+ */
+export const NOTICE_KINDS = {
+  certificateReady: {
+    emailPolicy: 'ifUnread',
+    render: ({ courseTitle }) => ({
+      title: 'Your certificate is ready',
+      body: formatCertificateBody(courseTitle),
+    }),
+  },
+  certificateUpdated: {
+    emailPolicy: 'ifUnread',
+    render: ({ courseTitle }) => ({
+      title: 'Your certificate has been updated',
+      body: formatCertificateBody(courseTitle),
+    }),
+  },
+};
