@@ -1,6 +1,10 @@
 import { ScrollView } from 'react-native';
 import { useScrollProps } from '@/hooks/useScrollProps';
 
-export default function ScrollContent({ refresh, children }) {
-  return <ScrollView {...useScrollProps(refresh)}>{children}</ScrollView>;
+export default function ScrollContent({ ref, refresh, children }) {
+  return (
+    <ScrollView ref={ref} {...useScrollProps(refresh)}>
+      {children}
+    </ScrollView>
+  );
 }

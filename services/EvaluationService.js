@@ -2,6 +2,7 @@ import { coalesceCalls } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
 import { selectGivenAnswers } from '@/utils/domain/evaluations';
 import { isRejection } from '@/utils/errors';
+import { listUnsentAnswers } from '@/utils/evaluationDrafts';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 
 /** Submits evaluations and keeps their drafts, which are stored apart from the cache. */
@@ -10,6 +11,10 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
   const storeDrafts = coalesceCalls(() =>
     storage.writeValue('evaluationDrafts', store.getState().draftsById).catch(toasts.showError),
   );
+  const getDraft = (evaluationId) => store.getState().draftsById[evaluationId] ?? {};
+  const findEvaluation = (evaluationId) =>
+    cache.getResource('evaluations').items.find(({ id }) => id === evaluationId);
+  const showWarning = (message) => toasts.showToast({ message, tone: 'warning' });
 
   function setDraft(evaluationId, draft) {
     store.setState({ draftsById: { ...store.getState().draftsById, [evaluationId]: draft } });
@@ -17,37 +22,62 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
   }
 
   function saveDraftAnswer(evaluationId, questionId, answer) {
-    setDraft(evaluationId, { ...store.getState().draftsById[evaluationId], [questionId]: answer });
+    setDraft(evaluationId, { ...getDraft(evaluationId), [questionId]: answer });
   }
 
-  async function submitDraft({ id, questions }) {
-    const answers = selectGivenAnswers(questions, store.getState().draftsById[id] ?? {});
+  function filterDraft(evaluationId, keepsQuestion) {
+    const entries = Object.entries(getDraft(evaluationId)).filter(([questionId]) =>
+      keepsQuestion(questionId),
+    );
+    setDraft(evaluationId, entries.length > 0 ? Object.fromEntries(entries) : undefined);
+  }
+
+  function discardDraftAnswers(evaluationId, questionIds) {
+    filterDraft(evaluationId, (questionId) => !questionIds.includes(questionId));
+  }
+
+  async function postAnswers(evaluationId, answers) {
     try {
-      const response = await api.sendRequest(`/evaluations/${id}/response`, {
+      const response = await api.sendRequest(`/evaluations/${evaluationId}/response`, {
         method: 'POST',
         body: { answers },
       });
       cache.updateResource('evaluations', ({ items }) => ({
-        items: items.map((evaluation) => (evaluation.id === id ? { ...evaluation, response } : evaluation)),
+        items: items.map((item) => (item.id === evaluationId ? { ...item, response } : item)),
       }));
     } catch (error) {
       // A rejection means that the cached evaluation is out of date: answered, closed or changed.
       if (isRejection(error)) await cache.fetchResource('evaluations');
+      throw error;
+    }
+  }
+
+  async function submitDraft(evaluationId) {
+    const questions = findEvaluation(evaluationId)?.questions ?? [];
+    const answers = selectGivenAnswers(questions, getDraft(evaluationId));
+    try {
+      await postAnswers(evaluationId, answers);
+    } catch (error) {
+      if (error.code === 'validation_failed') {
+        showWarning('The questions have changed. Check your answers and submit again.');
+        return;
+      }
       if (error.code !== 'already_submitted') throw error;
-      const { response } = cache.getResource('evaluations').items.find((evaluation) => evaluation.id === id);
-      if (!hasEqualJson(selectGivenAnswers(questions, response.answers), answers)) {
-        toasts.showToast({
-          message: 'You had already answered. Those answers are the ones that count.',
-          tone: 'warning',
-        });
+      if (
+        !hasEqualJson(selectGivenAnswers(questions, findEvaluation(evaluationId).response.answers), answers)
+      ) {
+        showWarning('You had already answered. Your later changes were not sent.');
       }
     }
-    setDraft(id, undefined);
+    const unsentAnswers = listUnsentAnswers(findEvaluation(evaluationId), getDraft(evaluationId), Date.now());
+    filterDraft(evaluationId, (questionId) =>
+      unsentAnswers.some((answer) => answer.questionId === questionId),
+    );
   }
 
   async function restoreState() {
     store.setState({ draftsById: (await storage.readValue('evaluationDrafts')) ?? {} });
   }
 
-  return { store, restoreState, saveDraftAnswer, submitDraft };
+  return { store, restoreState, saveDraftAnswer, discardDraftAnswers, submitDraft };
 }

@@ -2,33 +2,54 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '@/components/ListRow';
 import RowGroup from '@/components/RowGroup';
 import { useEnrolment } from '@/hooks/useEnrolments';
-import { useEvaluations } from '@/hooks/useEvaluations';
+import { useDistinctName, useEvaluations, useUnsentEvaluationIds } from '@/hooks/useEvaluations';
 import { useTodayMs } from '@/hooks/useNow';
-import { formatDeadline } from '@/utils/scheduleText';
+import { formatAnswerDeadline } from '@/utils/evaluationText';
 
 // Those that close first are shown; the others follow as these are answered.
 const MAX_PROMPT_COUNT = 2;
 
-function EvaluationPrompt({ evaluation }) {
-  const navigation = useNavigation();
+function PromptRow({ evaluationId, ...rowProps }) {
+  const { navigate } = useNavigation();
+  return (
+    <RowGroup edgeColor="warning">
+      <ListRow {...rowProps} onPress={() => navigate('Evaluation', { evaluationId })} />
+    </RowGroup>
+  );
+}
+
+function OpenEvaluationPrompt({ evaluation }) {
   const run = useEnrolment(evaluation.runId).data?.run;
+  const name = useDistinctName(evaluation);
   const todayMs = useTodayMs();
   if (!run) return null;
   return (
-    <RowGroup edgeColor="warning">
-      <ListRow
-        icon="star-outline"
-        title={`How was ${run.course.title}?`}
-        details={[`Answer by ${formatDeadline(evaluation.closesAt, todayMs, run.venue.timeZone)}`]}
-        onPress={() => navigation.navigate('Evaluation', { evaluationId: evaluation.id })}
-      />
-    </RowGroup>
+    <PromptRow
+      evaluationId={evaluation.id}
+      icon="star-outline"
+      title={`How was ${run.course.title}?`}
+      details={[name, formatAnswerDeadline(evaluation, run, todayMs)].filter(Boolean)}
+    />
   );
 }
 
 export default function EvaluationPrompts() {
   const { openEvaluations } = useEvaluations();
-  return openEvaluations
-    .slice(0, MAX_PROMPT_COUNT)
-    .map((evaluation) => <EvaluationPrompt key={evaluation.id} evaluation={evaluation} />);
+  const unsentEvaluationIds = useUnsentEvaluationIds();
+  return (
+    <>
+      {openEvaluations.slice(0, MAX_PROMPT_COUNT).map((evaluation) => (
+        <OpenEvaluationPrompt key={evaluation.id} evaluation={evaluation} />
+      ))}
+      {unsentEvaluationIds.map((evaluationId) => (
+        <PromptRow
+          key={evaluationId}
+          evaluationId={evaluationId}
+          icon="create-outline"
+          title="Your feedback was not sent"
+          details={['You can still send it by e-mail.']}
+        />
+      ))}
+    </>
+  );
 }

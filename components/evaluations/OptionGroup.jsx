@@ -23,27 +23,47 @@ function RatingOption({ label, isChecked, ...touchableProps }) {
   );
 }
 
+function ScaleLabels({ question }) {
+  const lowLabel = question.lowLabel ?? 'Lowest';
+  const highLabel = question.highLabel ?? 'Highest';
+  return (
+    <View style={styles.ratingRow}>
+      <AppText variant="caption" color="textSecondary" style={styles.lowLabel}>
+        {`${RATING_VALUES[0]} = ${lowLabel}`}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.highLabel}>
+        {`${RATING_VALUES.at(-1)} = ${highLabel}`}
+      </AppText>
+    </View>
+  );
+}
+
 /** The options of a rating or choice `question`. Pressing the answer of an optional question clears it. */
 export default function OptionGroup({ question, label, answer, isReadOnly, onChange }) {
   const isRating = question.type === 'rating';
   const Option = isRating ? RatingOption : RadioOption;
   return (
-    <View role="radiogroup" aria-label={label} style={isRating && styles.ratingRow}>
-      {(isRating ? RATING_VALUES : question.options).map((value) => (
-        <Option
-          key={value}
-          label={value}
-          isChecked={value === answer}
-          disabled={isReadOnly}
-          onPress={() => onChange(value === answer && !question.required ? undefined : value)}
-        />
-      ))}
-    </View>
+    <>
+      <View role="radiogroup" aria-label={label} style={isRating && styles.ratingRow}>
+        {(isRating ? RATING_VALUES : question.options).map((value) => (
+          <Option
+            key={value}
+            label={value}
+            isChecked={value === answer}
+            disabled={isReadOnly}
+            onPress={() => onChange(value === answer && !question.required ? undefined : value)}
+          />
+        ))}
+      </View>
+      {isRating && <ScaleLabels question={question} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   ratingRow: { flexDirection: 'row', gap: SPACING.sm },
+  lowLabel: { flex: 1 },
+  highLabel: { flex: 1, textAlign: 'right' },
   rating: {
     flex: 1,
     alignItems: 'center',

@@ -26,11 +26,16 @@ function TextAnswer({ label, answer, isReadOnly, onChange }) {
   );
 }
 
-export default function QuestionCard({ question, ...answerProps }) {
+export default function QuestionCard({ ref, caption, question, ...answerProps }) {
   const Answer = question.type === 'text' ? TextAnswer : OptionGroup;
   const label = question.required ? `${question.label} (required)` : undefined;
   return (
-    <Card style={styles.card}>
+    <Card ref={ref} style={styles.card}>
+      {caption && (
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      )}
       <AppText role="heading" aria-level={2} aria-label={label} variant="heading">
         {question.label}
         {question.required && ' *'}

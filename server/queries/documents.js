@@ -1,6 +1,6 @@
 import { queryJsonList } from './jsonLists.js';
 
-const LIST_DOCUMENTS = {
+export const LIST_DOCUMENTS = {
   name: 'list_documents',
   text: `
     SELECT id, run_id AS "runId", participant_id AS "participantId", kind, name, mime_type AS "mimeType",
@@ -8,7 +8,7 @@ const LIST_DOCUMENTS = {
            format_instant(published_at) AS "publishedAt", format_instant(expires_at) AS "expiresAt"
     FROM visible_document
     WHERE viewer_id = $1 AND run_id = coalesce($2, run_id)
-    ORDER BY published_at, name, id`,
+    ORDER BY published_at, name, id, run_id`,
 };
 
 /** Returns the documents that `participantId` may open, in `runId` or in all runs, as JSON text. */

@@ -4,15 +4,24 @@ import { queryJsonList } from './jsonLists.js';
 export const IS_ELIGIBLE_FOR_EVALUATION =
   "get_served_status(enrolment.status, enrolment.run_id) IN ('attending', 'completed') AND evaluation_enabled";
 
+// In a smaller group, a report without names can still reveal who gave an answer.
+const MIN_ANONYMOUS_GROUP_SIZE = 5;
+
 // The evaluations that participant $1 may see. Those that have not opened are included, so that the app can
 // open them on time while it is offline.
 const VISIBLE_EVALUATIONS = `
-  SELECT evaluation.id, evaluation.run_id AS "runId",
+  SELECT evaluation.id, evaluation.run_id AS "runId", title,
          format_instant(opens_at) AS "opensAt", format_instant(closes_at) AS "closesAt",
+         CASE WHEN response.id IS NULL AND closes_at > now() THEN NOT EXISTS (
+           SELECT FROM enrolment JOIN participant ON participant.id = enrolment.participant_id
+           WHERE enrolment.run_id = evaluation.run_id AND ${IS_ELIGIBLE_FOR_EVALUATION} AND password_hash IS NOT NULL
+           OFFSET ${MIN_ANONYMOUS_GROUP_SIZE - 1}
+         ) END AS "isSmallGroup",
          to_json(ARRAY(SELECT fields FROM (
-           SELECT external_id AS id, type, label, required, options FROM question
+           SELECT external_id AS id, type, label, required, options, low_label AS "lowLabel", high_label AS "highLabel"
+           FROM question
            WHERE form_id = evaluation.form_id AND (sort_order IS NOT NULL OR response.answers ? external_id)
-           ORDER BY sort_order
+           ORDER BY sort_order, external_id
          ) fields)) AS questions,
          CASE WHEN response.id IS NOT NULL THEN json_build_object(
            'id', response.id, 'evaluationId', evaluation_id, 'participantId', response.participant_id,
@@ -24,7 +33,7 @@ const VISIBLE_EVALUATIONS = `
   LEFT JOIN evaluation_response response ON evaluation_id = evaluation.id AND response.participant_id = $1
   WHERE enrolment.participant_id = $1 AND ${IS_ELIGIBLE_FOR_EVALUATION}`;
 
-const LIST_EVALUATIONS = {
+export const LIST_EVALUATIONS = {
   name: 'list_evaluations',
   text: `${VISIBLE_EVALUATIONS} ORDER BY closes_at, evaluation.id`,
 };

@@ -16,7 +16,8 @@ const LIST_QUERIES = {
     SELECT document.external_id AS id, course_run.external_id AS "runId", kind, name,
            'files/' || storage_key AS file, published_at AS "publishedAt", expires_at AS "expiresAt",
            CASE
-             WHEN document.id IN (SELECT id FROM visible_document WHERE viewer_id = $1) THEN 'visible'
+             WHEN (document.id, course_run.id) IN (SELECT id, run_id FROM visible_document WHERE viewer_id = $1)
+               THEN 'visible'
              WHEN status IS NULL THEN 'hidden: the participant has no enrolment in this run'
              WHEN kind = 'certificate' AND status <> 'completed'
                THEN 'hidden: the enrolment is ' || status || ', not completed'
@@ -24,9 +25,15 @@ const LIST_QUERIES = {
              WHEN published_at > now() THEN 'hidden: publishedAt is in the future'
              ELSE 'hidden: documentsEnabled is false for this run'
            END AS visibility
-    FROM document
-    JOIN course_run ON course_run.id = document.run_id
-    LEFT JOIN enrolment ON enrolment.run_id = document.run_id AND enrolment.participant_id = $1
+    FROM (
+      SELECT * FROM document WHERE participant_id = $1
+      UNION SELECT document.* FROM enrolment JOIN document USING (run_id)
+      WHERE enrolment.participant_id = $1 AND document.participant_id IS NULL
+      UNION SELECT document.* FROM enrolment JOIN course_run ON course_run.id = run_id JOIN document USING (course_id)
+      WHERE enrolment.participant_id = $1
+    ) document
+    JOIN course_run ON course_run.id = document.run_id OR course_run.course_id = document.course_id
+    LEFT JOIN enrolment ON enrolment.run_id = course_run.id AND enrolment.participant_id = $1
     WHERE coalesce(document.participant_id, enrolment.participant_id) = $1 ORDER BY published_at`,
   messages: `
     SELECT external_id AS id, audience, title, body, sent_at AS "sentAt", read_at AS "readAt"
@@ -37,7 +44,7 @@ const LIST_QUERIES = {
       UNION SELECT message_id FROM message_read WHERE participant_id = $1
     ) ORDER BY sent_at, sequence_number`,
   evaluationResponses: `
-    SELECT external_id AS "evaluationId", answers, submitted_at AS "submittedAt"
+    SELECT coalesce(external_id, form_id) AS "evaluationId", answers, submitted_at AS "submittedAt"
     FROM evaluation_response JOIN evaluation ON evaluation.id = evaluation_id
     WHERE participant_id = $1 ORDER BY submitted_at`,
   wishlist: `

@@ -13,7 +13,7 @@ export function findRunByExternalId(database, externalId) {
 /** Each question's `answers` are sorted by value, so that they cannot be matched across questions. */
 export function listEvaluationResults(database, runId) {
   return database.queryRows(
-    `SELECT external_id AS id,
+    `SELECT coalesce(external_id, form_id) AS id, title,
             (SELECT count(*)::int FROM evaluation_response WHERE evaluation_id = evaluation.id) AS "responseCount",
             (SELECT count(*)::int FROM (
                SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id

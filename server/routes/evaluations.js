@@ -22,13 +22,20 @@ const questionSchema = z.object({
   label: z.string(),
   required: z.boolean(),
   options: z.array(z.string()),
+  lowLabel: z.string().nullable().describe('The meaning of rating 1; null reads "Lowest"'),
+  highLabel: z.string().nullable().describe('The meaning of rating 5; null reads "Highest"'),
 });
 
 const evaluationSchema = z.object({
   id: idSchema,
   runId: idSchema,
+  title: z.string().nullable(),
   opensAt: instantSchema,
   closesAt: instantSchema,
+  isSmallGroup: z
+    .boolean()
+    .nullable()
+    .describe('Whether too few people can answer to hide who did; null once answered or closed'),
   questions: z.array(questionSchema),
   response: responseSchema.nullable(),
 });

@@ -128,3 +128,13 @@ test('skipInvalid leaves a form whole when one of its rows is invalid', async ()
   assert.equal(report.skippedRowCount, 2);
   assert.deepEqual(await listQuestionIds(participant), ['useful', 'pace', 'comment']);
 });
+
+test('a group is small until five people can answer', async () => {
+  const { participant, run } = await setUpEvaluation();
+  for (const status of ['attending', 'completed', 'completed', 'cancelled', 'no_show']) {
+    await server.enrolParticipant(await server.insertParticipant(), run, status);
+  }
+  assert.deepEqual(await listItems(participant, '/evaluations', 'isSmallGroup'), [true]);
+  await server.enrolParticipant(await server.insertParticipant(), run, 'attending');
+  assert.deepEqual(await listItems(participant, '/evaluations', 'isSmallGroup'), [false]);
+});

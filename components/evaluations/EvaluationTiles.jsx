@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import ActionTile from '@/components/enrolments/ActionTile';
+import { useDistinctName, useEvaluations } from '@/hooks/useEvaluations';
+
+function EvaluationTile({ evaluation }) {
+  const { navigate } = useNavigation();
+  const name = useDistinctName(evaluation);
+  const tileProps = evaluation.response
+    ? { icon: 'checkmark-done-outline', label: name ? `Your answers: ${name}` : 'Your answers' }
+    : { icon: 'star-outline', label: name ?? 'Evaluation' };
+  return (
+    <ActionTile {...tileProps} onPress={() => navigate('Evaluation', { evaluationId: evaluation.id })} />
+  );
+}
+
+export default function EvaluationTiles({ runId }) {
+  const { openEvaluations, answeredEvaluations } = useEvaluations(runId);
+  return [...openEvaluations, ...answeredEvaluations].map((evaluation) => (
+    <EvaluationTile key={evaluation.id} evaluation={evaluation} />
+  ));
+}
