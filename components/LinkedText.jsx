@@ -4,7 +4,7 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { splitTextLinks } from '@/utils/domain/textLinks';
 import AppText from './AppText';
 
-/** Selectable plain text whose web and e-mail addresses can be tapped. */
+/** Selectable plain text whose addresses and telephone numbers can be tapped. */
 export default function LinkedText({ plainText }) {
   const openUrl = useOpenUrl();
   const segments = useMemo(() => splitTextLinks(plainText), [plainText]);

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -14,6 +15,7 @@ export default function ThemeProvider({ children }) {
   const [themePreference] = useSetting('themePreference');
   const systemColorScheme = useColorScheme();
   const isDark = (themePreference === 'system' ? systemColorScheme : themePreference) === 'dark';
+  const barStyle = isDark ? 'light' : 'dark';
 
   useEffect(() => {
     system.setColorScheme(themePreference);
@@ -21,7 +23,8 @@ export default function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {children}
     </ThemeContext>
   );
