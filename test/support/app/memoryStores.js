@@ -41,3 +41,13 @@ export function createMemoryFiles(network) {
     deleteTemporaryFile: jest.fn(),
   };
 }
+
+/** A Photos adapter whose user picks a JPEG. */
+export function createMemoryPhotos() {
+  return {
+    requestCameraPermission: jest.fn(async () => true),
+    pickPhoto: jest.fn(async () => ({ uri: 'file:///picked', mimeType: 'image/jpeg' })),
+    getPendingPhoto: jest.fn(async () => null),
+    saveAsJpeg: jest.fn(async () => 'file:///compressed'),
+  };
+}
