@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
-import { recomputeNextStarts } from '../queries/courses.js';
 import { countHiddenCertificates } from '../queries/documents.js';
 import { getTransactionTime } from '../queries/importRecords.js';
 import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
 import { countOutOfRangeCourseSessions, listRunSchedules } from '../queries/schedules.js';
+import { refreshCatalogue } from '../services/catalogue.js';
 import { loadErasureCheck } from '../services/erasure.js';
 import { ImportRejectedError } from './importErrors.js';
 import { importRecordType } from './importRecordType.js';
@@ -36,14 +36,14 @@ async function applyImport(sources, context) {
   }
   if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
 
-  if (hasAnyType('courses', 'runs')) await recomputeNextStarts(transaction, context.config.providerTimeZone);
+  await refreshCatalogue(transaction, context.config.providerTimeZone);
   if (hasAnyType('documents', 'enrolments')) {
     report.hiddenCertificateCount = await countHiddenCertificates(transaction);
   }
   if (hasAnyType('runs', 'sessions')) {
     report.outOfRangeSessionCount = await countOutOfRangeCourseSessions(transaction);
   }
-  Object.assign(report, await notifyParticipants(context));
+  Object.assign(report, await notifyParticipants(context.changeSet, context));
 }
 
 /**

@@ -6,7 +6,7 @@ import { claimCertificateNotices, deliverDueMessages } from '../../services/mess
 import { listChangeNotices } from './listChangeNotices.js';
 
 /** Stores the invitations, notices and messages that follow from an import, and returns their report. */
-export async function notifyParticipants(context) {
+export async function notifyParticipants(changeSet, context) {
   const { transaction, options } = context;
   const dueCertificateNotices = await claimCertificateNotices(transaction);
 

@@ -1,0 +1,1 @@
+export { recomputeNextStarts as refreshCatalogue } from '../queries/courses.js';
