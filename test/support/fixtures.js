@@ -80,8 +80,8 @@ export function createFixtures(dependencies, url) {
     return { ...run, uuid: await findUuid('course_run', run.id), course, venue, sessions: sessionRows };
   }
 
-  function enrolParticipant(participant, run, status = 'confirmed') {
-    return importRows({ enrolments: [{ participantId: participant.id, runId: run.id, status }] });
+  function enrolParticipant(participant, run, status = 'confirmed', options) {
+    return importRows({ enrolments: [{ participantId: participant.id, runId: run.id, status }] }, options);
   }
 
   /** Inserts a run, and a participant unless one is given, with an enrolment of `status`. */
@@ -90,7 +90,7 @@ export function createFixtures(dependencies, url) {
       participant: participant ?? (await insertParticipant()),
       run: await insertRun(runFields),
     };
-    await enrolParticipant(enrolment.participant, enrolment.run, status);
+    await enrolParticipant(enrolment.participant, enrolment.run, status, { notify: false });
     return enrolment;
   }
 
