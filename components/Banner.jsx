@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TINT_ALPHA } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import Notice from './Notice';
+import StatusMessage from './StatusMessage';
 
-/** An inline Notice on a background tinted with `color`. */
-export default function Banner({ icon = 'alert-circle', color = 'error', action, ...noticeProps }) {
+/** An inline StatusMessage on a background tinted with `color`. */
+export default function Banner({ icon = 'alert-circle', color = 'error', action, ...messageProps }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.banner, { backgroundColor: colors[color] + TINT_ALPHA }]}>
-      <Notice
+      <StatusMessage
         icon={icon}
         iconColor={color}
         textColor={color}
-        {...noticeProps}
+        {...messageProps}
         action={action && { ...action, color, isUnderlined: true }}
       />
     </View>

@@ -1,15 +1,13 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createElement, useContext } from 'react';
+import { createElement } from 'react';
 import { RefreshControl } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useBottomInset } from './useBottomInset';
 import { useTheme } from './useTheme';
 
 /** Returns the props that every ScrollView and FlatList shares. `refresh` is the result of useRefresh. */
 export function useScrollProps(refresh) {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   return {
     automaticallyAdjustKeyboardInsets: true,
     keyboardShouldPersistTaps: 'handled',
@@ -18,7 +16,7 @@ export function useScrollProps(refresh) {
       flexGrow: 1,
       gap: SPACING.md,
       paddingTop: SPACING.xs,
-      paddingBottom: SPACING.lg + (isAboveTabBar ? 0 : bottom),
+      paddingBottom: SPACING.lg + bottomInset,
     },
     refreshControl:
       refresh &&

@@ -7,12 +7,13 @@ import { useServices } from './useServices';
 export function useSignIn() {
   const auth = useAuth();
   const { toasts } = useServices();
-  const { runAction, isPending, error } = useAction((credentials, retrySignIn) =>
-    auth.signIn(credentials).catch((signInError) => {
+  const { runAction, isPending, error } = useAction((credentials, retrySignIn) => {
+    toasts.dismissToast(auth.signIn);
+    return auth.signIn(credentials).catch((signInError) => {
       if (signInError.status < 500) throw signInError;
-      toasts.showError(signInError, retrySignIn);
-    }),
-  );
+      toasts.showError(signInError, retrySignIn, undefined, auth.signIn);
+    });
+  });
 
   return {
     signIn: runAction,

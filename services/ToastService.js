@@ -1,30 +1,61 @@
-import { createEmitter } from '@/utils/createEmitter';
+import { createStore } from '@/utils/createStore';
 import { CancelledError, describeError, isRejection } from '@/utils/errors';
 
+const VISIBILITY_MS = 4000;
+const VISIBILITY_WITH_ACTION_MS = 8000;
+
+const PERMISSION_DENIAL_MESSAGES = {
+  Calendar: 'Calendar access is off.',
+  Camera: 'Camera access is off.',
+  Notification: 'Notification access is off.',
+};
+
+/**
+ * The store's `toast` is null or `{ message, tone, action, cause }`. `tone` is a colour name, `action` is
+ * `{ label, onPress }`, and `cause` is any value by which dismissToast identifies the toast.
+ */
 export function createToastService(system) {
-  const { subscribe, emit } = createEmitter();
+  const store = createStore({ toast: null });
+  let timeoutId;
+
+  /** Removes `toast`, unless another has replaced it. */
+  function removeToast(toast) {
+    if (store.getState().toast !== toast) return;
+    clearTimeout(timeoutId);
+    store.setState({ toast: null });
+  }
+
+  function showToast(toast) {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(removeToast, toast.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS, toast);
+    store.setState({ toast });
+  }
+
+  /** Removes the current toast if it was shown for `cause`. */
+  function dismissToast(cause) {
+    const { toast } = store.getState();
+    if (toast?.cause === cause) removeToast(toast);
+  }
 
   /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
-  function showError(error, onRetry, message = describeError(error)) {
+  function showError(error, onRetry, message = describeError(error), cause = onRetry) {
     if (error instanceof CancelledError) return;
     const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
-    emit({ message, tone: 'error', action });
+    showToast({ message, tone: 'error', action, cause });
   }
 
-  /** Runs `operation` and shows its failure with a Retry action that runs it again. */
+  /** Runs `operation` and shows its failure, until the next attempt, with a Retry action. */
   function runWithRetry(operation) {
-    return operation().catch((error) => showError(error, () => runWithRetry(operation)));
+    dismissToast(runWithRetry);
+    return operation().catch((error) =>
+      showError(error, () => runWithRetry(operation), undefined, runWithRetry),
+    );
   }
 
-  return {
-    subscribe,
-    showError,
-    runWithRetry,
-    /** Shows `{ message, tone, action }`: `tone` is a colour name, `action` is `{ label, onPress }`. */
-    showToast: emit,
-    showPermissionDenial(permissionName) {
-      const action = { label: 'Open settings', onPress: system.openSettings };
-      emit({ message: `${permissionName} access is off.`, tone: 'warning', action });
-    },
-  };
+  function showPermissionDenial(permissionName) {
+    const action = { label: 'Open settings', onPress: system.openSettings };
+    showToast({ message: PERMISSION_DENIAL_MESSAGES[permissionName], tone: 'warning', action });
+  }
+
+  return { store, showToast, showError, showPermissionDenial, runWithRetry, dismissToast, removeToast };
 }

@@ -6,10 +6,10 @@ import Icon from './Icon';
 import TextButton from './TextButton';
 
 /** A `message` that screen readers announce, with the props of a TextButton as its optional `action`. */
-export default function Notice({ icon, iconColor, textColor, message, action, isAnnounced = true }) {
+export default function StatusMessage({ icon, iconColor, textColor, message, action, isAnnounced = true }) {
   useAnnouncement(isAnnounced && message);
   return (
-    <View role={isAnnounced ? 'alert' : 'status'} style={styles.notice}>
+    <View role={isAnnounced ? 'alert' : 'status'} style={styles.row}>
       <Icon name={icon} color={iconColor} size={18} />
       <View style={styles.content}>
         <AppText variant="label" color={textColor} style={styles.message}>
@@ -22,7 +22,7 @@ export default function Notice({ icon, iconColor, textColor, message, action, is
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm, fontWeight: '600' },
 });
