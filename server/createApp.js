@@ -16,8 +16,9 @@ function disableCaching(request, response, next) {
   next();
 }
 
-export function createApp(dependencies) {
-  const { config, database, logger } = dependencies;
+/** Takes the dependencies of the provider's workload and of the participants', whose database checks all tokens. */
+export function createApp(dependencies, participantDependencies) {
+  const { config, database, logger } = participantDependencies;
   const app = express();
   app.set('etag', false);
   try {
@@ -34,10 +35,12 @@ export function createApp(dependencies) {
       },
     }),
   );
-  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, maxAge: 7200 }));
+  if (config.corsOrigins.length > 0) {
+    app.use(cors({ origin: config.corsOrigins, maxAge: 7200, exposedHeaders: ['ETag'] }));
+  }
   app.use(disableCaching);
 
-  for (const route of listRoutes(dependencies)) {
+  for (const route of listRoutes(dependencies, participantDependencies)) {
     app[route.method](
       route.path,
       createAuthenticator(database, route.access),

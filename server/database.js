@@ -2,36 +2,70 @@ import pg from 'pg';
 import { ApiError } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-// Applies outside transactions only: imports and exports have statements that take longer.
-export const QUERY_TIMEOUT_MS = 8000;
+const KEEP_ALIVE_SECONDS = 30;
+// statement_timeout cancels first. The client's own timeout is for a server that has stopped answering.
+const CLIENT_TIMEOUT_MARGIN_MS = 3000;
 
-// Starting parallel workers or the JIT compiler takes longer than any of the participant queries.
-const CONNECTION_SETTINGS = '-c timezone=UTC -c max_parallel_workers_per_gather=0 -c jit=off';
+const CONNECTION_SETTINGS = {
+  timezone: 'UTC',
+  // Starting parallel workers or the JIT compiler takes longer than any of the participant queries.
+  max_parallel_workers_per_gather: 0,
+  jit: 'off',
+  // Releases the locks of a process whose machine or network has gone.
+  tcp_keepalives_idle: KEEP_ALIVE_SECONDS,
+  tcp_keepalives_interval: 5,
+};
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
-export function buildConnectionOptions(databaseUrl) {
+const failedClients = new WeakSet();
+
+export function buildConnectionOptions(databaseUrl, extraSettings) {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    options: CONNECTION_SETTINGS,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_SECONDS * 1000,
+    options: Object.entries({ ...CONNECTION_SETTINGS, ...extraSettings })
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
   };
 }
 
-/** Rethrows `error`, as `service_unavailable` unless PostgreSQL rejected the statement itself. */
-function rethrowDatabaseError(error) {
-  const isStatementError =
-    error instanceof pg.DatabaseError &&
-    error.severity !== 'FATAL' &&
-    !TRANSIENT_SQLSTATE_PATTERN.test(error.code);
-  if (isStatementError) throw error;
-  throw new ApiError('service_unavailable', { message: 'the database is unavailable', cause: error });
+/** Creates a pg.Pool. `poolOptions` are pg's own, and include `statement_timeout`. */
+export function createPool({ config, logger }, poolOptions) {
+  const pool = new pg.Pool({
+    ...buildConnectionOptions(config.databaseUrl, {
+      'courseday.assume_attendance': config.assumesAttendance,
+    }),
+    ...poolOptions,
+    query_timeout: poolOptions.statement_timeout + CLIENT_TIMEOUT_MARGIN_MS,
+  });
+  // Without these listeners a lost connection, idle or checked out, is an uncaught exception.
+  pool.on('error', (error) => logger.warn({ error }, 'idle database connection lost'));
+  pool.on('connect', (client) => client.on('error', () => failedClients.add(client)));
+  return pool;
 }
 
-function createExecutor(sendQuery) {
-  const query = (statement, values) => sendQuery(statement, values).catch(rethrowDatabaseError);
+function throwUnavailableError(cause) {
+  throw new ApiError('service_unavailable', { message: 'the database is unavailable', cause });
+}
+
+/** Rethrows `error`, as `service_unavailable` if a retry can succeed. Any other error is a defect of the statement. */
+function rethrowQueryError(client, error) {
+  if (failedClients.has(client) || error.severity === 'FATAL' || error.message === 'Query read timeout') {
+    failedClients.add(client);
+    throwUnavailableError(error);
+  }
+  if (error.code === LOCK_TIMEOUT_SQLSTATE || TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
+    throw new ApiError('service_unavailable', { message: 'the database is busy', cause: error });
+  }
+  throw error;
+}
+
+function createExecutor(query) {
   return {
     query,
     queryRows: async (statement, values) => (await query(statement, values)).rows,
@@ -39,51 +73,60 @@ function createExecutor(sendQuery) {
   };
 }
 
-export function createPool(databaseUrl, logger, poolOptions) {
-  const pool = new pg.Pool({ ...buildConnectionOptions(databaseUrl), ...poolOptions });
-  const logConnectionError = (error) => logger.warn({ error }, 'database connection lost');
-  // Without these listeners a lost connection, idle or checked out, is an uncaught exception.
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  return pool;
+const sendQuery = (client, statement, values) =>
+  client.query(statement, values).catch((error) => rethrowQueryError(client, error));
+
+async function runWithClient(pool, operation) {
+  const client = await pool.connect().catch(throwUnavailableError);
+  try {
+    return await operation(client);
+  } finally {
+    client.release(failedClients.has(client));
+  }
+}
+
+async function executeTransaction(client, callback) {
+  const commitHooks = [];
+  const transaction = {
+    ...createExecutor((statement, values) => sendQuery(client, statement, values)),
+    /** Defers `hook` until `callback` has succeeded, so that the locks it takes are held only briefly. */
+    runBeforeCommit: (hook) => commitHooks.push(hook),
+  };
+  try {
+    await transaction.query('BEGIN');
+    const result = await callback(transaction);
+    for (const hook of commitHooks) await hook();
+    await transaction.query('COMMIT');
+    return result;
+  } catch (error) {
+    // Closing the connection of a failed client also rolls back.
+    if (!failedClients.has(client)) await client.query('ROLLBACK').catch(() => failedClients.add(client));
+    throw error;
+  }
 }
 
 /**
- * Opens the database. The result and the `transaction` that `runTransaction` passes to its callback
- * have the same query methods, so every function in queries/ accepts either. A `statement` is SQL text, or
- * `{ name, text }` for a prepared statement.
+ * Creates a database on the given pools. The result and the `transaction` that `runTransaction` passes to its
+ * callback have the same query methods, so every function in queries/ accepts either. A `statement` is SQL text,
+ * or `{ name, text }` for a prepared statement. With a `lockWaitPool`, a statement or a whole transaction callback
+ * that reaches lock_timeout runs a second time there.
  */
-export function createDatabase({ databaseUrl, assumesAttendance }, logger) {
-  const pool = createPool(databaseUrl, logger, {
-    options: `${CONNECTION_SETTINGS} -c courseday.assume_attendance=${assumesAttendance}`,
-  });
+export function createDatabase({ statementPool, transactionPool = statementPool, lockWaitPool }) {
+  const pools = [...new Set([statementPool, transactionPool, lockWaitPool])].filter(Boolean);
 
-  // A server that has stopped answering closes no connection, so without a timeout a request would wait for TCP.
-  const addTimeout = (statement) => ({
-    ...(typeof statement === 'string' ? { text: statement } : statement),
-    query_timeout: QUERY_TIMEOUT_MS,
-  });
-
-  async function runTransaction(callback) {
-    const client = await pool.connect().catch(rethrowDatabaseError);
-    const transaction = createExecutor((statement, values) => client.query(statement, values));
-    let connectionError;
-    try {
-      await transaction.query(addTimeout('BEGIN'));
-      const result = await callback(transaction);
-      await transaction.query('COMMIT');
-      return result;
-    } catch (error) {
-      await client.query(addTimeout('ROLLBACK')).catch((rollbackError) => (connectionError = rollbackError));
-      throw error;
-    } finally {
-      client.release(connectionError);
-    }
-  }
+  const runOperation = (pool, operation) =>
+    runWithClient(pool, operation).catch((error) => {
+      if (!lockWaitPool || error.cause?.code !== LOCK_TIMEOUT_SQLSTATE) throw error;
+      return runWithClient(lockWaitPool, operation);
+    });
 
   return {
-    ...createExecutor((statement, values) => pool.query(addTimeout(statement), values)),
-    runTransaction,
-    close: () => pool.end(),
+    ...createExecutor((statement, values) =>
+      runOperation(statementPool, (client) => sendQuery(client, statement, values)),
+    ),
+    runTransaction: (callback) =>
+      runOperation(transactionPool, (client) => executeTransaction(client, callback)),
+    pools,
+    close: () => Promise.all(pools.map((pool) => pool.end())),
   };
 }

@@ -6,6 +6,7 @@ import { startWorker } from './jobs/startWorker.js';
 import { createMailer } from './mailer.js';
 import { openDependencies } from './openDependencies.js';
 import { startRealtime } from './realtime/startRealtime.js';
+import { openWorkload } from './workloads.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than a reverse proxy's idle timeout, so the proxy never reuses a connection that is being closed.
@@ -39,10 +40,15 @@ export async function startServer({ config, logger, pushSender }) {
     mailer: createMailer(config),
     pushSender,
   };
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  const participantDependencies = await openWorkload(dependencies, 'participants');
+  const jobDependencies = await openWorkload(dependencies, 'jobs');
+  const databases = [dependencies, participantDependencies, jobDependencies].map(({ database }) => database);
+
+  const app = createApp(dependencies, participantDependencies);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await bindPort(httpServer, config);
-  const realtime = await startRealtime(httpServer, dependencies);
-  const worker = startWorker(dependencies);
+  const realtime = await startRealtime(httpServer, participantDependencies);
+  const worker = startWorker(jobDependencies);
 
   return {
     port: httpServer.address().port,
@@ -50,7 +56,7 @@ export async function startServer({ config, logger, pushSender }) {
     async stop() {
       await Promise.all([drainConnections(httpServer), realtime.stop(), worker.stop()]);
       dependencies.mailer.close();
-      await dependencies.database.close();
+      await Promise.all(databases.map((database) => database.close()));
     },
   };
 }

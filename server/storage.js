@@ -46,12 +46,15 @@ export async function openStorage({ directory, database, logger }) {
 
   /** Like `database.runTransaction`, and also passes `{ addFile, releaseFile }` to `callback`. */
   async function runTransaction(callback) {
-    let journalId;
+    // database.runTransaction can make a second attempt, which needs a journal and a lock of its own.
+    const journalIds = [];
     try {
       return await database.runTransaction((transaction) => {
+        let journalId;
         async function recordKey(storageKey) {
           if (!journalId) {
             journalId = randomUUID();
+            journalIds.push(journalId);
             await acquireTransactionLock(transaction, journalId);
             await mkdir(path.join(journalDirectory, journalId)).catch(rethrowStorageError);
           }
@@ -71,7 +74,7 @@ export async function openStorage({ directory, database, logger }) {
         return callback(transaction, { addFile, releaseFile: recordKey });
       });
     } finally {
-      if (journalId) {
+      for (const journalId of journalIds) {
         await reconcileJournal(journalId).catch((error) => logger.warn({ error }, 'journal not reconciled'));
       }
     }

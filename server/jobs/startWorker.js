@@ -1,7 +1,8 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run } from 'graphile-worker';
-import { createPool, QUERY_TIMEOUT_MS } from '../database.js';
+import { createPool } from '../database.js';
+import { unlockWorkerPoolJobs } from '../queries/jobs.js';
 import { createQueueLogger } from './queueLogger.js';
 import { createTasks } from './tasks.js';
 
@@ -13,6 +14,8 @@ function buildRunnerOptions(dependencies) {
   return {
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // With batching, a failure to store a job's outcome stops the runner. Without, it is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createQueueLogger(dependencies.logger),
     taskList: { ...queuedTasks, ...periodicTasks },
     parsedCronItems: parseCronItems(
@@ -26,10 +29,11 @@ function buildRunnerOptions(dependencies) {
  * exits on some and, when the error hits its first fetch, repeats that failure for ever.
  */
 export function startWorker(dependencies) {
-  const { config, logger } = dependencies;
-  const pgPool = createPool(config.databaseUrl, logger, {
-    max: JOB_CONCURRENCY + 1,
-    query_timeout: QUERY_TIMEOUT_MS,
+  const { database, logger } = dependencies;
+  const pgPool = createPool(dependencies, {
+    application_name: 'courseday job queue',
+    max: JOB_CONCURRENCY,
+    statement_timeout: 5000,
   });
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
@@ -37,10 +41,16 @@ export function startWorker(dependencies) {
     Promise.race([sleep(RESTART_DELAY_MS, undefined, { ref: false }), stopRequested]);
 
   async function runUntilStopped() {
+    let workerPoolId;
     while (!stopController.signal.aborted) {
       try {
-        const runner = await run({ ...buildRunnerOptions(dependencies), pgPool });
-        await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), stopRequested]);
+        if (workerPoolId) await unlockWorkerPoolJobs(database, workerPoolId);
+        const events = new EventEmitter().on(
+          'pool:create',
+          ({ workerPool }) => (workerPoolId = workerPool.id),
+        );
+        const runner = await run({ ...buildRunnerOptions(dependencies), pgPool, events });
+        await Promise.race([runner.promise, once(events, 'worker:getJob:error'), stopRequested]);
         // Stopping a runner while its connections are failing makes it release one twice, which ends the process.
         await waitBeforeRestart();
         await runner.stop();

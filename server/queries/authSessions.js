@@ -1,3 +1,10 @@
+const RETAINED_SUCCESSOR_COUNT = 10;
+
+/** Excludes deleteAuthSessions until `transaction` ends. It does not wait for an update of the participant. */
+export async function lockParticipantForSignIn(transaction, participantId) {
+  await transaction.query('SELECT FROM participant WHERE id = $1 FOR KEY SHARE', [participantId]);
+}
+
 export async function insertAuthSession(database, participantId) {
   const { id } = await database.queryRow(
     'INSERT INTO auth_session (participant_id) VALUES ($1) RETURNING id',
@@ -49,11 +56,23 @@ export async function hasRefreshHash(database, refreshHash) {
   return rowCount > 0;
 }
 
-/** Deletes the token pairs of `authSessionId`, except `refreshHash` and those issued from it. */
+/**
+ * Deletes the token pairs of `authSessionId`, except `refreshHash` and those issued from it. Of these, which
+ * accumulate while a device cannot store its tokens, it keeps the latest and all whose access token is valid.
+ */
 export async function deleteSupersededTokenPairs(database, authSessionId, refreshHash) {
   await database.query(
-    `DELETE FROM auth_token
-     WHERE auth_session_id = $1 AND refresh_hash <> $2 AND parent_hash IS DISTINCT FROM $2`,
+    {
+      name: 'delete_superseded_token_pairs',
+      text: `
+        DELETE FROM auth_token
+        WHERE auth_session_id = $1 AND refresh_hash <> $2
+          AND (parent_hash IS DISTINCT FROM $2 OR refresh_hash IN (
+            SELECT refresh_hash FROM auth_token
+            WHERE auth_session_id = $1 AND parent_hash = $2 AND access_expires_at <= now()
+            ORDER BY access_expires_at DESC OFFSET ${RETAINED_SUCCESSOR_COUNT}
+          ))`,
+    },
     [authSessionId, refreshHash],
   );
 }
@@ -65,6 +84,8 @@ export async function deleteAuthSessionByRefreshHash(database, refreshHash) {
   );
 }
 
-export async function deleteAuthSessions(database, participantId) {
-  await database.query('DELETE FROM auth_session WHERE participant_id = $1', [participantId]);
+/** Deletes every authSession of `participantIds`, including one that a concurrent sign-in is inserting. */
+export async function deleteAuthSessions(transaction, participantIds) {
+  await transaction.query('SELECT FROM participant WHERE id = ANY($1) FOR UPDATE', [participantIds]);
+  await transaction.query('DELETE FROM auth_session WHERE participant_id = ANY($1)', [participantIds]);
 }

@@ -9,7 +9,7 @@ const EXPORT_QUERIES = {
   evaluations: `
     SELECT course_run.external_id AS "runId", title AS course,
            to_char(starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS "runDate", instructor,
-           evaluation.external_id AS "evaluationId",
+           coalesce(evaluation.external_id, evaluation.form_id) AS "evaluationId",
            dense_rank() OVER (PARTITION BY evaluation.id ORDER BY response.id)::int AS "responseNumber",
            question.external_id AS "questionId", type, label AS question, answers ->> question.external_id AS answer
     FROM evaluation_response response
@@ -19,7 +19,7 @@ const EXPORT_QUERIES = {
     JOIN course ON course.id = course_id
     JOIN venue ON venue.id = venue_id
     WHERE $1::uuid IS NULL OR run_id = $1
-    ORDER BY starts_at, evaluation.external_id, response.id, sort_order`,
+    ORDER BY starts_at, evaluation.external_id, evaluation.id, response.id, sort_order`,
   consents: `
     SELECT external_id AS "participantId", email, full_name AS "fullName", opted_in AS "marketingOptIn",
            changed_at AS "changedAt", source,
@@ -33,8 +33,9 @@ const EXPORT_QUERIES = {
     WHERE ${IS_IN_RUN} ORDER BY title, added_at`,
   participants: `
     SELECT external_id AS id, email, full_name AS "fullName", access_status AS "accessStatus",
-           marketing_opt_in AS "marketingOptIn", invited_at AS "invitedAt", last_sign_in_at AS "lastSignInAt"
-    FROM participant WHERE ${IS_IN_RUN} ORDER BY external_id`,
+           marketing_opt_in AS "marketingOptIn", invited_at AS "invitedAt", signed_in_at AS "lastSignInAt"
+    FROM participant LEFT JOIN last_sign_in ON participant_id = id
+    WHERE ${IS_IN_RUN} ORDER BY external_id`,
 };
 
 export const EXPORT_NAMES = Object.keys(EXPORT_QUERIES);

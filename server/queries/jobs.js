@@ -28,6 +28,11 @@ export async function unlockAbandonedJobs(database) {
   );
 }
 
+/** Releases the jobs that the stopped worker pool `workerPoolId` could not mark as completed or failed. */
+export async function unlockWorkerPoolJobs(database, workerPoolId) {
+  await database.query('SELECT graphile_worker.force_unlock_workers($1)', [[workerPoolId]]);
+}
+
 export async function deleteParticipantJobs(database, participantId) {
   await database.query(
     'SELECT count(*) FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE flags ? $1))',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createDisconnectSignal } from '../middleware/disconnectSignal.js';
 import { endAuthSession, refreshAuthSession } from '../services/authSessions.js';
 import { createSignInService } from '../services/signIn.js';
 import { createTextSchema } from '../textSchema.js';
@@ -18,7 +19,7 @@ export function createAuthRoutes({ database }) {
       body: z.object({ email: emailSchema, password: createTextSchema(1000).min(1) }),
       responses: { 200: tokenPairSchema.extend({ participant: participantSchema }) },
       async handle({ body, request }, response) {
-        response.json(await signIn({ ...body, ipAddress: request.ip }));
+        response.json(await signIn({ ...body, ipAddress: request.ip }, createDisconnectSignal(response)));
       },
     },
     {

@@ -14,7 +14,7 @@ import { createProfileRoutes } from './profile.js';
 import { createStatusRoutes } from './status.js';
 import { createWishlistRoutes } from './wishlist.js';
 
-const ROUTE_FACTORIES = [
+const PARTICIPANT_ROUTE_FACTORIES = [
   createEnrolmentRoutes,
   createProfileRoutes,
   createDocumentRoutes,
@@ -23,16 +23,19 @@ const ROUTE_FACTORIES = [
   createNotificationPrefsRoutes,
   createCourseRoutes,
   createWishlistRoutes,
-  createAdminImportRoutes,
-  createAdminParticipantRoutes,
-  createAdminReportRoutes,
   createAuthRoutes,
   createPasswordResetRoutes,
   createStatusRoutes,
 ];
 
+const PROVIDER_ROUTE_FACTORIES = [
+  createAdminImportRoutes,
+  createAdminParticipantRoutes,
+  createAdminReportRoutes,
+];
+
 /**
- * Returns the definition of every route:
+ * Returns the definition of every route, each on the dependencies of its workload (see workloads.js):
  *
  * - `method`, `path`, `summary`.
  * - `access`: a key of AUTHENTICATORS in middleware/authenticate.js.
@@ -42,7 +45,10 @@ const ROUTE_FACTORIES = [
  * - `responses`: per success status, a zod schema, a media type, or null for no body.
  * - `handle({ auth, params, query, body, request }, response)`.
  */
-export function listRoutes(dependencies) {
-  const routes = ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(dependencies));
+export function listRoutes(dependencies, participantDependencies = dependencies) {
+  const routes = [
+    ...PARTICIPANT_ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(participantDependencies)),
+    ...PROVIDER_ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(dependencies)),
+  ];
   return [...routes, createOpenApiRoute(routes, dependencies.config)];
 }

@@ -24,11 +24,16 @@ export function createStatusRoutes({ config, database, pushSender }) {
           name: z.string(),
           email: z.string(),
           phone: z.string().nullable(),
+          privacyPolicyUrl: z.string(),
           remotePushEnabled: z.boolean(),
         }),
       },
       handle(input, response) {
-        response.json({ ...config.provider, remotePushEnabled: Boolean(pushSender) });
+        response.json({
+          ...config.provider,
+          privacyPolicyUrl: config.privacyPolicyUrl,
+          remotePushEnabled: Boolean(pushSender),
+        });
       },
     },
   ];

@@ -66,6 +66,6 @@ export function endAuthSession(database, refreshToken) {
 export function setAccessStatus(database, participantId, accessStatus) {
   return database.runTransaction(async (transaction) => {
     const hasChanged = await updateAccessStatus(transaction, participantId, accessStatus);
-    if (hasChanged && accessStatus === 'active') await deleteAuthSessions(transaction, participantId);
+    if (hasChanged && accessStatus === 'active') await deleteAuthSessions(transaction, [participantId]);
   });
 }

@@ -2,8 +2,13 @@ import sharp from 'sharp';
 import { MAX_AVATAR_SIDE_PIXELS } from '../../utils/domain/limits.js';
 import { ApiError, requireRecord } from '../errors.js';
 import { lockAvatarKey, updateAvatarKey } from '../queries/avatars.js';
+import { createWorkQueue } from '../workQueue.js';
 
 const MAX_MEGAPIXELS = 25;
+
+// An interlaced PNG is decoded whole, which takes up to 200 MB, and the cache would keep it.
+const runQueued = createWorkQueue({ name: 'photo', concurrency: 1, maxPendingCount: 50 });
+sharp.cache(false);
 
 // Uploads reach no decoder except those of JPEG and PNG.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -14,7 +19,7 @@ function rejectUndecodableImage() {
 }
 
 /** Converts `uploadedBytes` to an upright JPEG within MAX_AVATAR_SIDE_PIXELS that has no metadata. */
-export async function normaliseAvatar(uploadedBytes) {
+export async function normaliseAvatar(uploadedBytes, signal) {
   const image = sharp(uploadedBytes, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata().catch(rejectUndecodableImage);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
@@ -22,13 +27,12 @@ export async function normaliseAvatar(uploadedBytes) {
       message: `avatar must not exceed ${MAX_MEGAPIXELS} megapixels`,
     });
   }
-  return image
+  const conversion = image
     .autoOrient()
     .resize(MAX_AVATAR_SIDE_PIXELS, MAX_AVATAR_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(rejectUndecodableImage);
+    .jpeg();
+  return runQueued(() => conversion.toBuffer().catch(rejectUndecodableImage), signal);
 }
 
 /** Stores `jpegBytes` as the avatar, or removes the avatar when it is null. Returns the participant. */

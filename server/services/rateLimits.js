@@ -25,17 +25,22 @@ export function createRateLimit(database, { name, maxCount, windowSeconds }) {
   // Keys contain e-mail and IP addresses, which the table must not hold.
   const hashKey = (key) => hash('sha256', key, 'base64url');
 
+  const addEvents = async (key, eventCount) =>
+    (await limiter.penalty(hashKey(key), eventCount)).consumedPoints;
+
   return {
+    /** Returns the number of events of `key`, or throws `rate_limited` when it has reached `maxCount`. */
     async assertBelowLimit(key) {
       const state = await limiter.get(hashKey(key));
       if (state?.remainingPoints === 0) {
         throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(state.msBeforeNext / 1000) });
       }
+      return state?.consumedPoints ?? 0;
     },
+    /** Adds `eventCount`, which may be negative, to the events of `key` and returns their number. */
+    addEvents,
     clearEvents: (key) => limiter.delete(hashKey(key)),
     /** Counts one event for `key` and returns whether it is within the limit. */
-    async recordEvent(key) {
-      return (await limiter.penalty(hashKey(key))).consumedPoints <= maxCount;
-    },
+    recordEvent: async (key) => (await addEvents(key, 1)) <= maxCount,
   };
 }

@@ -4,6 +4,10 @@ import { RATING_VALUES } from '../../utils/domain/evaluations.js';
 import { requireRecord } from '../errors.js';
 import { readExportRows } from '../queries/exports.js';
 import { findRunByExternalId, listEvaluationResults, listMessageReadCounts } from '../queries/reports.js';
+import { createWorkQueue } from '../workQueue.js';
+
+// An export occupies a connection until its reader has received the last row.
+const runQueued = createWorkQueue({ name: 'export', concurrency: 2, maxPendingCount: 20 });
 
 const CSV_OPTIONS = {
   // Excel reads a file as UTF-8 only when it starts with a byte order mark.
@@ -23,11 +27,11 @@ async function requireRun(database, externalRunId) {
 }
 
 /** Streams `exportName` as CSV to the stream that `openOutput` returns. `runId` is the provider's, or undefined. */
-export async function writeExport(database, { exportName, runId }, openOutput) {
+export async function writeExport(database, { exportName, runId, signal }, openOutput) {
   const run = runId === undefined ? undefined : await requireRun(database, runId);
-  await database.runTransaction((transaction) =>
-    pipeline(readExportRows(transaction, exportName, run?.id), stringify(CSV_OPTIONS), openOutput()),
-  );
+  const streamRows = (transaction) =>
+    pipeline(readExportRows(transaction, exportName, run?.id), stringify(CSV_OPTIONS), openOutput());
+  await runQueued(() => database.runTransaction(streamRows), signal);
 }
 
 function summariseQuestion({ answers, options, ...question }) {

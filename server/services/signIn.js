@@ -1,43 +1,47 @@
 import { ApiError } from '../errors.js';
-import { findAccountByEmail, recordSignIn } from '../queries/participants.js';
+import { lockParticipantForSignIn } from '../queries/authSessions.js';
+import { findSignInAccount, recordSignIn } from '../queries/signIns.js';
 import { startAuthSession } from './authSessions.js';
 import { verifyPassword } from './passwordHashing.js';
-import { createRateLimit, getNetworkKey } from './rateLimits.js';
-
-const WINDOW_SECONDS = 15 * 60;
-const ACCOUNT_FAILURE_LIMIT = { name: 'sign_in_account', maxCount: 10, windowSeconds: WINDOW_SECONDS };
-const NETWORK_FAILURE_LIMIT = { name: 'sign_in_network', maxCount: 500, windowSeconds: WINDOW_SECONDS };
+import { createSignInLimits, WINDOW_SECONDS } from './signInLimits.js';
 
 export function createSignInService({ database }) {
-  const accountLimit = createRateLimit(database, ACCOUNT_FAILURE_LIMIT);
-  const networkLimit = createRateLimit(database, NETWORK_FAILURE_LIMIT);
+  const getAttemptLimits = createSignInLimits(database);
 
-  async function verifyCredentials({ email, password, ipAddress }) {
-    const account = await findAccountByEmail(database, email);
-    const networkKey = getNetworkKey(ipAddress);
-    // The network is in the key so that failures elsewhere cannot lock the account, and the password hash
-    // so that choosing a new password ends a lockout.
-    const accountKey = `${networkKey} ${email} ${account?.passwordHash}`;
+  async function verifyCredentials({ email, password, ipAddress }, signal) {
+    const account = await findSignInAccount(database, email, WINDOW_SECONDS);
+    const limits = getAttemptLimits({ email, ipAddress, passwordHash: account?.passwordHash });
+    // Someone who has just chosen a password gets in, whatever else comes from their network.
     const assertBelowLimits = () =>
-      Promise.all([accountLimit.assertBelowLimit(accountKey), networkLimit.assertBelowLimit(networkKey)]);
+      Promise.all([
+        limits.assertAccountBelowLimit(),
+        account?.hasNewPassword || limits.assertNetworkBelowLimits(),
+      ]);
 
     await assertBelowLimits();
-    const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
+    const isPasswordCorrect = await verifyPassword(account?.passwordHash, password, signal);
     // Concurrent guesses all pass the first check, so the limits are checked again before answering.
-    await assertBelowLimits();
-    if (isPasswordCorrect) return account;
-
-    await Promise.all([accountLimit.recordEvent(accountKey), networkLimit.recordEvent(networkKey)]);
-    throw new ApiError('invalid_credentials');
+    const [failureCount] = await assertBelowLimits();
+    if (!isPasswordCorrect) {
+      await limits.recordFailure();
+      // The exemption must not reveal to a blocked network that the account exists.
+      if (account?.hasNewPassword) await limits.assertNetworkBelowLimits();
+      throw new ApiError('invalid_credentials');
+    }
+    await limits.clearFailures(failureCount);
+    return account;
   }
 
-  async function signIn(credentials) {
-    const account = await verifyCredentials(credentials);
+  /** Starts an authSession, unless `signal` has aborted by then. */
+  async function signIn(credentials, signal) {
+    const account = await verifyCredentials(credentials, signal);
     if (account.accessStatus === 'revoked') throw new ApiError('access_revoked');
 
     return database.runTransaction(async (transaction) => {
+      await lockParticipantForSignIn(transaction, account.id);
       const participant = await recordSignIn(transaction, account.id, account.passwordHash);
       if (!participant) throw new ApiError('invalid_credentials');
+      signal.throwIfAborted();
       return { ...(await startAuthSession(transaction, account.id)), participant };
     });
   }

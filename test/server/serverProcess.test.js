@@ -19,6 +19,7 @@ test('GET /health and GET /provider need no token', async () => {
     name: 'Northgate Training',
     email: 'courses@example.com',
     phone: '+44 117 496 0123',
+    privacyPolicyUrl: 'https://courses.example.com/privacy',
     remotePushEnabled: false,
   });
 });

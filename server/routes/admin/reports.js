@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { IDENTIFIER } from '../../import/cells/columnTypes.js';
+import { createDisconnectSignal } from '../../middleware/disconnectSignal.js';
 import { EXPORT_NAMES } from '../../queries/exports.js';
 import { buildRunReport, writeExport } from '../../services/reports.js';
 import { instantSchema } from '../schemas.js';
+
+// A reader that accepts no data for this long is disconnected.
+const EXPORT_IDLE_TIMEOUT_MS = 30_000;
 
 const questionResultSchema = z.object({
   id: z.string(),
@@ -50,8 +54,14 @@ export function createAdminReportRoutes({ database }) {
       query: z.object({ runId: IDENTIFIER.schema.optional() }),
       responses: { 200: 'text/csv' },
       async handle({ params, query }, response) {
-        const selection = { exportName: params.name, runId: query.runId };
-        await writeExport(database, selection, () => response.attachment(`${params.name}.csv`));
+        const selection = {
+          exportName: params.name,
+          runId: query.runId,
+          signal: createDisconnectSignal(response),
+        };
+        await writeExport(database, selection, () =>
+          response.setTimeout(EXPORT_IDLE_TIMEOUT_MS).attachment(`${params.name}.csv`),
+        );
       },
     },
     {
