@@ -4,7 +4,7 @@ import { z } from 'zod';
 export function createTextSchema(maxLength) {
   return z
     .string('must be text')
-    .max(maxLength, `must have at most ${maxLength} characters`)
+    .max(maxLength, { error: `must have at most ${maxLength} characters`, abort: true })
     .refine(
       (text) => text.isWellFormed() && !text.includes('\0'),
       'must not contain NUL characters or unpaired surrogates',

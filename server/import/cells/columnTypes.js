@@ -1,12 +1,19 @@
+import { decodeHTMLStrict } from 'entities';
 import { z } from 'zod';
-import { isValidEmail, MAX_EMAIL_LENGTH, normaliseEmail } from '../../../utils/domain/credentials.js';
+import { isValidEmail, MAX_EMAIL_LENGTH } from '../../../utils/domain/credentials.js';
+import { canonicaliseEmail } from '../../emailAddresses.js';
 import { createTextSchema } from '../../textSchema.js';
 import { isTimeZoneName } from '../../timeZones.js';
 import { normaliseName } from '../normaliseName.js';
+import { convertToPlainText } from './convertToPlainText.js';
+import { appendTarget, completeUrl, isWebUrl, prependTarget, replaceWithTarget } from './hyperlinks.js';
+import { normaliseCell } from './normaliseCell.js';
 import { sanitiseRichText } from './sanitiseRichText.js';
+import { canonicaliseSessionDays, listWeekdayNumbers } from './sessionDays.js';
 
 // A column type has the zod `schema` that parses a trimmed, non-empty cell. The text of an `isInstant` type
-// is then converted by parseInstant, which needs the row's time zone.
+// is then converted by parseInstant, which needs the row's time zone. A source applies the optional
+// `applyHyperlink(text, target)` and `normaliseText(text)` as it reads the cell, so they also affect row keys.
 
 const FLAG_VALUES = new Map([
   ...['true', 'yes', 'y', 't', '1'].map((spelling) => [spelling, true]),
@@ -18,16 +25,65 @@ export const IDENTIFIER = {
     (text) => !/^\d[.,]\d+E\+\d+$/.test(text),
     'is a number that a spreadsheet has shortened. Format the column as text and export it again',
   ),
+  // Exports write '007 to stop a spreadsheet from reading a number or a formula.
+  normaliseText: (text) => (/^'[\d=+@-]/.test(text) ? text.slice(1) : text),
 };
 export const SHORT_TEXT = { schema: createTextSchema(300) };
 export const MEDIUM_TEXT = { schema: createTextSchema(2000) };
 export const LONG_TEXT = { schema: createTextSchema(50_000) };
-export const RICH_TEXT = { schema: LONG_TEXT.schema.transform((text) => sanitiseRichText(text) || null) };
+
+const decodeEntities = (text) => (text.includes('&') ? normaliseCell(decodeHTMLStrict(text)) : text);
+const createConvertedSchema = ({ schema }, convertText) =>
+  schema.overwrite(convertText).min(1, 'must contain text besides its HTML markup');
+
+export const NAME = { schema: createConvertedSchema(SHORT_TEXT, decodeEntities) };
+export const ADDRESS = {
+  schema: createConvertedSchema(MEDIUM_TEXT, decodeEntities),
+  applyHyperlink: prependTarget,
+};
+export const MESSAGE_BODY = {
+  schema: createConvertedSchema(LONG_TEXT, convertToPlainText),
+  applyHyperlink: appendTarget,
+};
+export const RICH_TEXT = {
+  schema: LONG_TEXT.schema.transform((source) => sanitiseRichText(source) || null),
+  applyHyperlink: appendTarget,
+};
+export const DESCRIPTION = {
+  schema: LONG_TEXT.schema.transform((source) => {
+    const text = convertToPlainText(source) || null;
+    return { text, html: text && sanitiseRichText(source) };
+  }),
+  applyHyperlink: appendTarget,
+};
+
+export const LINK = {
+  schema: MEDIUM_TEXT.schema
+    .overwrite((text) => completeUrl(decodeEntities(text)))
+    .refine(isWebUrl, 'must be one web address, such as https://meet.example.com/123'),
+  applyHyperlink: replaceWithTarget,
+};
 
 export const EMAIL = {
   schema: createTextSchema(MAX_EMAIL_LENGTH)
-    .overwrite(normaliseEmail)
+    .overwrite(canonicaliseEmail)
     .refine(isValidEmail, 'must be one e-mail address, such as name@example.com'),
+};
+
+export const LANGUAGE_TAG = {
+  // Intl alone would accept "German", as a language subtag of six letters.
+  schema: SHORT_TEXT.schema
+    .regex(
+      /^[A-Za-z]{2,3}([-_][A-Za-z]{4})?([-_]([A-Za-z]{2}|\d{3}))?$/,
+      'must be a language tag, such as de or de-AT',
+    )
+    .transform((tag) => Intl.getCanonicalLocales(tag.replaceAll('_', '-'))[0]),
+};
+
+export const SESSION_DAYS = {
+  schema: SHORT_TEXT.schema
+    .refine((text) => listWeekdayNumbers(text).length > 0, 'must be daily, weekdays or days such as Mon|Wed')
+    .transform(canonicaliseSessionDays),
 };
 
 export const FLAG = {

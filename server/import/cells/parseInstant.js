@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 import { DAY_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
 import { CellError } from '../importErrors.js';
 import { parseDateText } from './dateSpellings.js';
@@ -45,4 +45,9 @@ export function parseInstant(text, { timeZone, isEndOfDay, getDateOrder }) {
     );
   }
   return new Date(instants[0]);
+}
+
+/** Formats `date` for an error message, as the provider would write it in `timeZone`. */
+export function formatLocalInstant(date, timeZone) {
+  return DateTime.fromJSDate(date, { zone: timeZone, locale: 'en' }).toFormat('yyyy-MM-dd HH:mm');
 }
