@@ -54,11 +54,7 @@ const CONVERSIONS = [
     '<a href="https://www.example.com">see <b>www.example.org</b></a>',
   ],
   ['RICH_TEXT', '<a href="desk@example.com">Desk</a>', '<a href="mailto:desk@example.com">Desk</a>'],
-  [
-    'RICH_TEXT',
-    '<a href="/parking">Map</a><a href="javascript:run()">Go</a>',
-    '<span>Map</span><span>Go</span>',
-  ],
+  ['RICH_TEXT', '<a href="/parking">Map</a><a href="javascript:run()">Go</a>', 'MapGo'],
 ];
 
 for (const [typeName, cell, expectedValue] of CONVERSIONS) {

@@ -42,7 +42,7 @@ test('03/04/2031 is refused unless another date in the file or --date-order sett
 });
 
 const MALFORMED_FILES = [
-  ['a missing column', { 'courses.csv': 'id,title,city\nA,B,C' }, /no column named category/],
+  ['no key column', { 'courses.csv': 'title,category,city\nA,B,C' }, /no column named id/],
   ['a repeated column', { 'courses.csv': `${COURSE_HEADER},Title` }, /two columns for title/],
   ['an unclosed quote', { 'courses.csv': `${COURSE_HEADER}\nA,"B,C,D\nE,F,G,H` }, /double quote/],
   ['an unquoted separator', { 'venues.csv': 'id,name,address\nV,Mill,1 Weir Lane, York' }, /has 4 cells/],

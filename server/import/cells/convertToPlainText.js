@@ -1,6 +1,8 @@
 import { decodeHTMLStrict } from 'entities';
 import { compile } from 'html-to-text';
-import { containsHtml, sanitiseRichText } from './sanitiseRichText.js';
+import { isExternalUrl } from '../../../utils/domain/textLinks.js';
+import { completeUrl } from './hyperlinks.js';
+import { containsHtml, convertToSafeHtml } from './sanitiseRichText.js';
 
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const SINGLE_LINE_BREAKS = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
@@ -10,8 +12,8 @@ const removeLinkSyntax = (text) => text.replace(/^\s*(https?:\/\/|mailto:|tel:)|
 
 function formatLink(element, walk, builder) {
   walk(element.children, builder);
-  const { href } = element.attribs;
-  if (href && removeLinkSyntax(href) !== removeLinkSyntax(readText(element))) {
+  const href = completeUrl(element.attribs.href ?? '');
+  if (isExternalUrl(href) && removeLinkSyntax(href) !== removeLinkSyntax(readText(element))) {
     builder.addInline(` (${href.replace(/^(mailto|tel):/i, '')})`);
   }
 }
@@ -36,5 +38,5 @@ const convertHtml = compile({
 
 /** Converts `source`, which is HTML or plain text, to plain text that keeps its lines and link targets. */
 export function convertToPlainText(source) {
-  return (containsHtml(source) ? convertHtml(sanitiseRichText(source)) : decodeHTMLStrict(source)).trim();
+  return (containsHtml(source) ? convertHtml(convertToSafeHtml(source)) : decodeHTMLStrict(source)).trim();
 }

@@ -1,4 +1,5 @@
 import { Info } from 'luxon';
+import { DAY_MS } from '../../../utils/domain/durations.js';
 import { CellError } from '../importErrors.js';
 
 const MONTH_NAMES = Info.months('long', { locale: 'en' }).map((name) => name.toLowerCase());
@@ -10,6 +11,8 @@ const MONTH_NAME = String.raw`(?<monthName>[a-z]{3,9})\.?`;
 const CLOCK = String.raw`(?<hour>\d{1,2})(?=[:.h]\d| ?[ap])(?:[:.h](?<minute>\d\d)(?:[:.](?<seconds>\d\d(?:\.\d+)?))?)?`;
 const MERIDIEM = String.raw`(?: ?(?<meridiem>[ap])\.?m\.?)?`;
 const OFFSET = String.raw`(?: ?(?<utc>z|utc|gmt))?(?: ?(?<sign>[+-])(?<offsetHour>0\d|1[0-4])(?::?(?<offsetMinute>[0-5]\d))?)?`;
+const NEXT_DAY = String.raw`(?<nextDay> \(next day\))?`;
+export const NEXT_DAY_SUFFIX = ' (next day)';
 
 const DATE_PATTERNS = [
   String.raw`(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})`,
@@ -17,7 +20,10 @@ const DATE_PATTERNS = [
   String.raw`${DAY}[-/ ]?${MONTH_NAME}(?:[-/ ]|, )?${YEAR}`,
   String.raw`${MONTH_NAME} ${DAY},? ${YEAR}`,
   String.raw`(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)`,
-].map((date) => new RegExp(`^${WEEKDAY}${date}(?:(?:t|,? (?:at )?)${CLOCK}${MERIDIEM}${OFFSET})?$`));
+].map(
+  (date) =>
+    new RegExp(`^${WEEKDAY}(?<date>${date})(?:(?:t|,? (?:at )?)${CLOCK}${MERIDIEM}${OFFSET}${NEXT_DAY})?$`),
+);
 
 // ISO 8601, SQL and RFC 2822, where a trailing "-12:00" or "-1200" is an offset and not the end of a range.
 const MACHINE_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d(T| \d\d:\d\d:)|:\d\d:\d\d -\d{4}$/i;
@@ -31,15 +37,20 @@ function matchDate(text) {
   return undefined;
 }
 
-/** Returns 'dmy' or 'mdy' when the dates in the iterable `texts` allow only that order, else undefined. */
-export function inferDateOrder(texts) {
-  const dateOrders = new Set();
+/**
+ * Returns a Map from a separator to 'dmy' or 'mdy', when the dates in the iterable `texts` that use it allow
+ * only that order. Dates with another separator were written by another program or person, and prove nothing.
+ */
+export function inferDateOrders(texts) {
+  const dateOrders = new Map();
   for (const text of texts) {
-    const { first, second } = matchDate(text) ?? {};
-    if (first > 12 && second <= 12) dateOrders.add('dmy');
-    if (second > 12 && first <= 12) dateOrders.add('mdy');
+    const { first, second, separator } = matchDate(text) ?? {};
+    if (first > 12 === second > 12) continue;
+    const dateOrder = first > 12 ? 'dmy' : 'mdy';
+    const isConsistent = !dateOrders.has(separator) || dateOrders.get(separator) === dateOrder;
+    dateOrders.set(separator, isConsistent ? dateOrder : undefined);
   }
-  return dateOrders.size === 1 ? [...dateOrders][0] : undefined;
+  return dateOrders;
 }
 
 function readMonthAndDay({ month, monthName, day, first, second, separator }, getDateOrder) {
@@ -48,7 +59,7 @@ function readMonthAndDay({ month, monthName, day, first, second, separator }, ge
 
   // No locale writes the month first in a date with full stops.
   const isDayFirst = separator === '.' || first > 12 || Number(first) === Number(second);
-  const dateOrder = getDateOrder() ?? (isDayFirst ? 'dmy' : second > 12 && 'mdy');
+  const dateOrder = getDateOrder(separator) ?? (isDayFirst ? 'dmy' : second > 12 && 'mdy');
   if (!dateOrder) {
     throw new CellError(
       'could have the day or the month first, and the other dates in the file do not settle it. ' +
@@ -59,9 +70,18 @@ function readMonthAndDay({ month, monthName, day, first, second, separator }, ge
 }
 
 function readHour({ hour = 0, meridiem }) {
-  if (!meridiem) return Number(hour);
-  if (hour < 1 || hour > 12) throw new CellError('has an hour outside 1 to 12 before AM or PM');
-  return (hour % 12) + (meridiem === 'p' ? 12 : 0);
+  return meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : Number(hour);
+}
+
+/** Splits `text` into its `dateText` and, if it has a time, its `minuteOfDay`. Neither is validated. */
+export function splitDateText(text) {
+  const parts = matchDate(text);
+  return (
+    parts && {
+      dateText: parts.date,
+      minuteOfDay: parts.hour && readHour(parts) * 60 + Number(parts.minute ?? 0),
+    }
+  );
 }
 
 function readOffsetMinutes({ utc, sign, offsetHour, offsetMinute = 0 }) {
@@ -71,7 +91,7 @@ function readOffsetMinutes({ utc, sign, offsetHour, offsetMinute = 0 }) {
 
 /**
  * Parses `text` into `{ wallClockMs, hasTime, offsetMinutes }`, where `wallClockMs` is the written date and
- * time read as UTC. `getDateOrder` is called only for a numeric date that ends with its year.
+ * time read as UTC. `getDateOrder(separator)` is called only for a numeric date that ends with its year.
  */
 export function parseDateText(text, getDateOrder) {
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
@@ -93,15 +113,18 @@ export function parseDateText(text, getDateOrder) {
     throw new CellError(`is not a date: there is no day ${day} in month ${parts.monthName ?? month}`);
   }
 
-  const { minute = 0, seconds = 0 } = parts;
+  const { hour, minute = 0, seconds = 0 } = parts;
+  if (parts.meridiem && (hour < 1 || hour > 12)) {
+    throw new CellError('has an hour outside 1 to 12 before AM or PM');
+  }
   const secondOfDay = readHour(parts) * 3600 + minute * 60 + Number(seconds);
   if (minute > 59 || seconds >= 60 || secondOfDay > 24 * 3600) {
     throw new CellError('has an invalid time of day');
   }
 
   return {
-    wallClockMs: date.getTime() + Math.round(secondOfDay * 1000),
-    hasTime: parts.hour !== undefined,
+    wallClockMs: date.getTime() + Math.round(secondOfDay * 1000) + (parts.nextDay ? DAY_MS : 0),
+    hasTime: hour !== undefined,
     offsetMinutes: readOffsetMinutes(parts),
   };
 }

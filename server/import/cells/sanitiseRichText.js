@@ -1,8 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import escapeHtml from 'escape-html';
 import sanitizeHtml from 'sanitize-html';
-import { isExternalUrl, splitTextLinks } from '../../../utils/domain/textLinks.js';
-import { completeUrl } from './hyperlinks.js';
+import { linkRichText } from '../../../utils/domain/richTextLinks.js';
 
 const BLOCK_TAGS =
   'p div hr h1 h2 h3 h4 h5 h6 ul ol li dl dt dd blockquote pre table caption thead tbody tfoot tr th td'.split(
@@ -23,12 +22,6 @@ const ANY_TAG_PATTERN = new RegExp(
 // An HTML parser would drop "<office@example.com>" and "<https://example.com>" as unknown tags.
 const BRACKETED_ADDRESS_PATTERN = /<(?:https?:\/\/|[\w.+-]+@)[^\s<>]*>/g;
 
-/** Completes a link such as href="www.example.com". One that leads nowhere outside its website becomes text. */
-function transformLink(tagName, { href = '' }) {
-  const url = completeUrl(href.trim().replace(/^\/\//, 'https://'));
-  return isExternalUrl(url) ? { tagName, attribs: { href: url } } : { tagName: 'span', attribs: {} };
-}
-
 // No style attribute is allowed: the app's theme decides the colours. Images would not load offline.
 const SANITISER_OPTIONS = {
   allowedTags: [...BLOCK_TAGS, ...INLINE_TAGS],
@@ -37,31 +30,20 @@ const SANITISER_OPTIONS = {
   allowProtocolRelative: false,
   nonTextTags: ['script', 'style', 'textarea', 'option', 'title', 'xmp'],
   nestingLimit: 100,
-  transformTags: { a: transformLink },
 };
-
-// In sanitised HTML, "<" and ">" occur only as the ends of tags.
-const LINK_TAG_OR_TEXT_PATTERN = /<a [^]*?<\/a>|<[^>]*>|([^<]+)/g;
-
-const escapeText = (text) => escapeHtml(text).replaceAll('&quot;', '"').replaceAll('&#39;', "'");
-
-function linkAddresses(escapedText) {
-  return splitTextLinks(decodeHTMLStrict(escapedText))
-    .map(({ text, url }) => (url ? `<a href="${escapeHtml(url)}">${escapeText(text)}</a>` : escapeText(text)))
-    .join('');
-}
 
 export const containsHtml = (source) => ANY_TAG_PATTERN.test(source);
 
-/** Converts `source`, which is HTML or plain text, to safe HTML that keeps its line breaks and links its addresses. */
-export function sanitiseRichText(source) {
+/** Converts `source`, which is HTML or plain text, to safe HTML that keeps its line breaks. */
+export function convertToSafeHtml(source) {
   const markup = containsHtml(source)
     ? source.replace(BRACKETED_ADDRESS_PATTERN, escapeHtml)
     : escapeHtml(decodeHTMLStrict(source));
   return sanitizeHtml(
     BLOCK_TAG_PATTERN.test(source) ? markup : markup.replace(/(<br ?\/?> ?)?\n/gi, '<br>'),
     SANITISER_OPTIONS,
-  ).replace(LINK_TAG_OR_TEXT_PATTERN, (match, escapedText) =>
-    escapedText ? linkAddresses(escapedText) : match,
   );
 }
+
+/** Converts `source` to safe HTML in which every address is a working link. */
+export const sanitiseRichText = (source) => linkRichText(convertToSafeHtml(source));

@@ -3,13 +3,14 @@ import path from 'node:path';
 import { describeFileSystemError, ImportRejectedError, SourceError } from '../importErrors.js';
 import { documents } from '../recordTypes/documents.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
-import { openDocumentFile } from './openDocumentFile.js';
+import { createDocumentOpener } from './documentFiles.js';
+import { createJsonSources } from './jsonSources.js';
 import { readTables } from './readTables.js';
-import { createTableSource } from './tableSource.js';
+import { createTableSources } from './tableSources.js';
 
 // Excludes hidden files and the lock files that Excel creates beside an open workbook.
 const IMPORTABLE_FILE_PATTERN = /^(?!\.|~\$).*\.(csv|tsv|xlsx)$/i;
-const UNKNOWN_TYPE_MESSAGE = `is not named after a record type (${RECORD_TYPES.map(({ name }) => name).join(', ')}). Rename it or pass --type`;
+const UNKNOWN_TYPE_MESSAGE = `is not named after a record type (${RECORD_TYPES.map(({ name }) => name).join(', ')}). Rename it, name it in --mapping or pass --type`;
 
 async function listFilePaths(inputPath) {
   if (!(await stat(inputPath)).isDirectory()) return [inputPath];
@@ -35,18 +36,18 @@ const createResult = (filePath) => ({
   errors: [],
 });
 
+const isIgnored = (table) => table.recordTypes.length === 0;
+
 async function readSourceFile(filePath, isExplicit, options) {
   const result = createResult(filePath);
-  const openFile = (relativePath) => openDocumentFile(path.dirname(filePath), relativePath);
+  const openFile = createDocumentOpener(path.dirname(filePath));
   await collectError(result, path.basename(filePath), async () => {
     const tables = await readTables(filePath, options);
-    if (isExplicit && !tables.some((table) => table.recordType)) throw new SourceError(UNKNOWN_TYPE_MESSAGE);
+    if (isExplicit && tables.every(isIgnored)) throw new SourceError(UNKNOWN_TYPE_MESSAGE);
     for (const table of tables) {
-      const mapping = options.mapping?.[table.recordType?.name];
-      const addSource = () =>
-        result.sources.push(createTableSource({ ...table, mapping, dateOrder: options.dateOrder, openFile }));
-      if (table.recordType) await collectError(result, table.name, addSource);
-      else result.ignoredFiles.push(table.name);
+      const addSources = () => result.sources.push(...createTableSources(table, { ...options, openFile }));
+      if (isIgnored(table)) result.ignoredFiles.push(table.name);
+      else await collectError(result, table.name, addSources);
     }
   });
   return result;
@@ -60,6 +61,18 @@ function listDocumentPaths({ filePath, sources }) {
     )
     .filter(Boolean)
     .map((relativePath) => path.resolve(path.dirname(filePath), relativePath));
+}
+
+/** Creates one row for each record type that no file in `sources` feeds and whose key is in its constants. */
+function createConstantSources(sources, { mapping = {}, dateOrder }) {
+  const entries = RECORD_TYPES.filter(
+    (recordType) => !sources.some((source) => source.recordType === recordType),
+  )
+    .map(({ name, keyColumns }) => ({ name, keyColumns, columns: {}, constants: {}, ...mapping[name] }))
+    .filter(({ keyColumns, constants }) => keyColumns.every((columnName) => columnName in constants))
+    .filter(({ columns }) => Object.keys(columns).length === 0)
+    .map(({ name, constants }) => [name, [constants]]);
+  return createJsonSources(Object.fromEntries(entries), { name: 'the constants of the mapping', dateOrder });
 }
 
 /**
@@ -92,5 +105,5 @@ export async function readFileSources(inputPaths, options = {}) {
     errors.push(...ignoredFiles.map((file) => ({ file, message: UNKNOWN_TYPE_MESSAGE })));
   }
   if (errors.length > 0) throw new ImportRejectedError(errors);
-  return { sources, ignoredFiles };
+  return { sources: [...sources, ...createConstantSources(sources, options)], ignoredFiles };
 }

@@ -3,43 +3,84 @@ import { unpackRow } from './packedRows.js';
 
 export const MAX_HEADER_ROW_NUMBER = 50;
 
-function matchColumns(row, recordType, mapping) {
-  const headerNames = row.map(normaliseName);
-  return recordType.columns.map((column) => {
-    const mappedHeaders = mapping?.columns?.[column.name];
-    const expectedHeaders = [mappedHeaders ?? column.name].flat();
-    const indexes = expectedHeaders.map((header) => headerNames.indexOf(normaliseName(header)));
-    return {
-      name: column.name,
-      indexes,
-      isRequired: !column.isOptional || mappedHeaders !== undefined,
-      missingHeaders: expectedHeaders.filter((_, headerIndex) => indexes[headerIndex] === -1),
-      isRepeated: indexes.some(
-        (index) => index !== -1 && headerNames.lastIndexOf(headerNames[index]) !== index,
-      ),
-    };
-  });
+function matchHeaders(headerNames, expectedHeaders) {
+  const indexes = expectedHeaders.map((header) => headerNames.indexOf(normaliseName(header)));
+  return {
+    indexes,
+    missingHeaders: expectedHeaders.filter((_, headerIndex) => indexes[headerIndex] === -1),
+    isRepeated: indexes.some(
+      (index) => index !== -1 && headerNames.lastIndexOf(headerNames[index]) !== index,
+    ),
+  };
+}
+
+/** Returns whether `typeMapping` gives the header `columnName` a meaning other than that column. */
+function redefinesHeader({ columns = {}, skipRows = {} } = {}, columnName) {
+  const headers = Object.entries(columns).flatMap(([name, header]) => (name === columnName ? [] : header));
+  return [...headers, ...Object.keys(skipRows)].map(normaliseName).includes(normaliseName(columnName));
+}
+
+/** Lists the headers that `recordType` can read from a table that it shares with the rest of `recordTypes`. */
+function listExpectedColumns(recordType, recordTypes, mapping = {}) {
+  const { columns = {}, constants = {}, skipRows = {} } = mapping[recordType.name] ?? {};
+  // A booking's "Cancelled", mapped to its status, must not also cancel its run.
+  const isRedefined = ({ name, isOptional }) =>
+    isOptional &&
+    recordTypes.some(
+      (otherType) => otherType !== recordType && redefinesHeader(mapping[otherType.name], name),
+    );
+  return [
+    ...recordType.columns
+      .filter((column) => column.name in columns || !(column.name in constants || isRedefined(column)))
+      .map((column) => ({
+        column,
+        name: column.name,
+        headers: [columns[column.name] ?? column.name].flat(),
+        isRequired: column.name in columns || recordType.keyColumns.includes(column.name),
+      })),
+    ...Object.entries(skipRows).map(([name, skippedValues]) => ({
+      skippedValues,
+      name,
+      headers: [name],
+      isRequired: true,
+    })),
+  ].map((expectedColumn) => ({ ...expectedColumn, recordType }));
 }
 
 /**
- * Finds the row near the top of `rows` that names the most columns of `recordType`. Returns its `rowIndex`
- * (-1 for none), the `columns` found with their cell `indexes`, and the required `missingHeaders`.
+ * Finds the row near the top of `rows` that names the most columns of `recordTypes`, and returns:
+ *
+ * - `rowIndex`: -1 for none.
+ * - `matches`: the columns found, each with its `recordType`, cell `indexes`, and `column` or `skippedValues`.
+ * - `missingHeaders`: the absent headers among the keys and those that `mapping` names.
+ * - `isPartial`: whether a column that a new record needs is absent.
  */
-export function findHeader(rows, recordType, mapping) {
-  const describeRow = (row, rowIndex) => {
-    const matches = matchColumns(row, recordType, mapping);
+export function findHeader(rows, recordTypes, mapping) {
+  const expectedColumns = recordTypes.flatMap((type) => listExpectedColumns(type, recordTypes, mapping));
+
+  function describeRow(row, rowIndex) {
+    const headerNames = row.map((cell) => (cell.trim() ? normaliseName(cell) : undefined));
+    const results = expectedColumns.map((column) => ({
+      ...column,
+      ...matchHeaders(headerNames, column.headers),
+    }));
+    const failures = results.filter(({ missingHeaders }) => missingHeaders.length > 0);
     return {
       rowIndex,
-      columns: matches.filter((match) => match.missingHeaders.length === 0),
-      missingHeaders: matches.flatMap((match) => (match.isRequired ? match.missingHeaders : [])),
+      matches: results.filter((result) => !failures.includes(result)),
+      missingHeaders: [
+        ...new Set(failures.flatMap((result) => (result.isRequired ? result.missingHeaders : []))),
+      ],
+      isPartial: failures.some(({ isRequired, column }) => isRequired || !column.isOptional),
     };
-  };
+  }
+
   return rows
     .slice(0, MAX_HEADER_ROW_NUMBER)
     .map(unpackRow)
     .map(describeRow)
     .reduce(
-      (best, header) => (header.columns.length > best.columns.length ? header : best),
+      (best, header) => (header.matches.length > best.matches.length ? header : best),
       describeRow([], -1),
     );
 }

@@ -1,35 +1,44 @@
-import { normaliseCell } from '../cells/normaliseCell.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
-import { createSource } from './createSource.js';
+import { convertToCell } from './cellReaders.js';
+import { createSources, findDeletionError } from './createSources.js';
 
 const isScalar = (value) => value === null || typeof value !== 'object';
 const isCellValue = (value) => isScalar(value) || (Array.isArray(value) && value.every(isScalar));
 
-function convertToCell(value) {
+function readCell(row, column) {
+  const value = row[column.name];
   if (value === undefined || !isCellValue(value)) return undefined;
-  return Array.isArray(value) ? value.map(convertToCell) : normaliseCell(String(value ?? ''));
+  return Array.isArray(value)
+    ? value.map((item) => convertToCell(column, item))
+    : convertToCell(column, value);
 }
 
-function createJsonSource(recordType, rows, extraDescription) {
+function describeSource(recordType, rows) {
   const columnNames = recordType.columns.map((column) => column.name);
-  return createSource({
+  return {
     recordType,
     name: recordType.name,
     rowCount: rows.length,
     ignoredColumns: [...new Set(rows.flatMap(Object.keys))].filter((name) => !columnNames.includes(name)),
     getCells: (rowIndex) =>
-      Object.fromEntries(columnNames.map((name) => [name, convertToCell(rows[rowIndex][name])])),
+      Object.fromEntries(
+        recordType.columns
+          .filter(({ name }) => name in rows[rowIndex])
+          .map((column) => [column.name, readCell(rows[rowIndex], column)]),
+      ),
     findRowError(rowIndex) {
       const column = columnNames.find((name) => !isCellValue(rows[rowIndex][name]));
-      return column && { column, message: 'must not be a JSON object' };
+      if (column) return { column, message: 'must not be a JSON object' };
+      return columnNames.includes('deleted')
+        ? undefined
+        : findDeletionError(recordType, rows[rowIndex].deleted);
     },
-    ...extraDescription,
-  });
+  };
 }
 
 /** Converts `rowsByType` (`{ participants: […], … }`) to sources, each extended by `extraDescription`. */
 export function createJsonSources(rowsByType, extraDescription) {
-  return RECORD_TYPES.filter(({ name }) => rowsByType[name]).map((recordType) =>
-    createJsonSource(recordType, rowsByType[recordType.name], extraDescription),
+  return RECORD_TYPES.filter(({ name }) => rowsByType[name]).flatMap((recordType) =>
+    createSources([{ ...describeSource(recordType, rowsByType[recordType.name]), ...extraDescription }]),
   );
 }

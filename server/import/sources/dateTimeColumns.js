@@ -1,0 +1,50 @@
+import { NEXT_DAY_SUFFIX, splitDateText } from '../cells/dateSpellings.js';
+import { hasContent } from './packedRows.js';
+
+const INTERVALS = [
+  ['startsAt', 'endsAt'],
+  ['opensAt', 'closesAt'],
+];
+const MAX_OVERNIGHT_MINUTES = 12 * 60;
+const DAY_MINUTES = 24 * 60;
+
+function lacksTime(cell) {
+  const parts = cell && splitDateText(cell);
+  return Boolean(parts) && parts.minuteOfDay === undefined;
+}
+
+function endsNextDay(startCell, endCell) {
+  const [start, end] = [startCell, endCell].map((cell) => cell && splitDateText(cell));
+  if (!start || !end || start.dateText !== end.dateText) return false;
+  return end.minuteOfDay + DAY_MINUTES - start.minuteOfDay <= MAX_OVERNIGHT_MINUTES;
+}
+
+/** Creates the rules for those header `matches` that join a date column and a time column into one instant. */
+export function createDateTimeRules(matches) {
+  const joinedMatches = matches.filter(({ column, indexes }) => column.type.isInstant && indexes.length > 1);
+  const joinedIntervals = INTERVALS.filter(([, endName]) =>
+    joinedMatches.some(({ name }) => name === endName),
+  );
+
+  return {
+    /** Edits `cells` so that an interval such as 21:00 to 01:00 ends on the next day. */
+    markOvernightEnds(cells) {
+      for (const [startName, endName] of joinedIntervals) {
+        if (endsNextDay(cells[startName], cells[endName])) cells[endName] += NEXT_DAY_SUFFIX;
+      }
+    },
+
+    /** Returns the error for an empty time in `row`, unless both ends of its interval are whole days. */
+    findEmptyTimeError(row, getCells) {
+      for (const { name, indexes } of joinedMatches) {
+        if (indexes.every((index) => hasContent(row[index] ?? ''))) continue;
+        const cells = getCells();
+        const interval = INTERVALS.find((names) => names.includes(name));
+        if (!lacksTime(cells[name]) || interval?.every((endName) => lacksTime(cells[endName]))) continue;
+        const alternative = interval ? ', or leave out both times for whole days' : '';
+        return { column: name, message: `has no time. Fill it in${alternative}` };
+      }
+      return undefined;
+    },
+  };
+}

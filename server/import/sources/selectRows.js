@@ -1,0 +1,57 @@
+import { SourceError } from '../importErrors.js';
+import { createSkipCheck } from './cellReaders.js';
+import { hasContent, MAX_ROW_COUNT, packRow, ROW_LIMIT_MESSAGE, unpackRow } from './packedRows.js';
+
+/** Returns the indexes of the `rows` below `header` that hold a record. */
+export function listDataRowIndexes(rows, header) {
+  // Reports repeat the header on each page.
+  const isDataRow = (row) => hasContent(row) && row !== rows[header.rowIndex];
+  const rowIndexes = [...rows.keys()].filter((index) => index > header.rowIndex && isDataRow(rows[index]));
+  if (rowIndexes.length > MAX_ROW_COUNT) throw new SourceError(ROW_LIMIT_MESSAGE);
+  return rowIndexes;
+}
+
+/** Creates the function that tells whether a `row` adds nothing, under the header `matches`, to earlier ones. */
+function createRedundancyCheck({ rows, hyperlinksByRow, isUnterminated }, matches) {
+  const indexes = [...new Set(matches.flatMap((match) => (match.column ? match.indexes : [])))];
+  const hasKeyCells = matches.some(({ recordType, column }) => recordType.keyColumns.includes(column?.name));
+  const signatures = new Set();
+  return (row, rowIndex) => {
+    let signature = packRow(indexes.map((index) => row[index]));
+    if (hasKeyCells && !hasContent(signature)) return true;
+    if (isUnterminated && rowIndex === rows.length - 1) return false;
+    const hyperlinks = hyperlinksByRow?.get(rowIndex);
+    if (hyperlinks) signature = packRow([signature, ...indexes.map((index) => hyperlinks[index])]);
+    return signatures.size === signatures.add(signature).size;
+  };
+}
+
+/**
+ * Returns `{ recordType, rowIndexes }` for each record type of `table`: the `dataRowIndexes` that its `skipRows`
+ * leave. A table with several types repeats a run in each of its bookings, so a type there also leaves out the
+ * rows in which its own cells are empty or equal to an earlier row's.
+ */
+export function selectRowIndexes(table, { header, findCellCountError }, dataRowIndexes) {
+  const { rows, recordTypes } = table;
+  const isShared = recordTypes.length > 1;
+  if (!isShared && !header.matches.some((match) => match.skippedValues)) {
+    return [{ recordType: recordTypes[0], rowIndexes: dataRowIndexes }];
+  }
+
+  const selections = recordTypes.map((recordType) => {
+    const matches = header.matches.filter((match) => match.recordType === recordType);
+    const isRedundant = isShared ? createRedundancyCheck(table, matches) : () => false;
+    return { recordType, rowIndexes: [], isSkipped: createSkipCheck(matches), isRedundant };
+  });
+  for (const rowIndex of dataRowIndexes) {
+    const row = unpackRow(rows[rowIndex]);
+    // The cells of a malformed row may have shifted, so they decide nothing.
+    const isMalformed = Boolean(findCellCountError(row));
+    for (const { rowIndexes, isSkipped, isRedundant } of selections) {
+      if (isMalformed || !(isSkipped(row) || isRedundant(row, rowIndex))) {
+        rowIndexes.push(rowIndex);
+      }
+    }
+  }
+  return selections.map(({ recordType, rowIndexes }) => ({ recordType, rowIndexes }));
+}
