@@ -18,17 +18,18 @@ export const ERROR_CATALOGUE = {
 
 /** An error from ERROR_CATALOGUE. HTTP sends it as JSON; the command line prints its message. */
 export class ApiError extends Error {
-  constructor(code, { message, details, retryAfterSeconds, cause } = {}) {
+  constructor(code, { message, details, fields, retryAfterSeconds, cause } = {}) {
     super(message ?? ERROR_CATALOGUE[code].message, { cause });
     this.code = code;
     this.status = ERROR_CATALOGUE[code].status;
     this.details = details;
+    this.fields = fields ?? ERROR_CATALOGUE[code].fields;
     this.retryAfterSeconds = retryAfterSeconds;
   }
 
   toJSON() {
-    const { code, message, details } = this;
-    return { code, message, details, ...ERROR_CATALOGUE[code].fields };
+    const { code, message, details, fields } = this;
+    return { code, message, details, ...fields };
   }
 }
 

@@ -1,7 +1,7 @@
 import { ApiError } from '../errors.js';
 import { renderErrorPage } from '../templates/passwordPages.js';
 
-function convertToApiError(error) {
+export function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   // The remaining errors with a status come from the body parsers and the router.
   if (error.status === 413) return new ApiError('payload_too_large');

@@ -1,9 +1,9 @@
 import express from 'express';
 import { ApiError } from '../errors.js';
 
-/** Creates a JSON body parser that names its `limit`, such as '20 MB', when a body exceeds it. */
-export function createJsonBodyParser(limit) {
-  const parseBody = express.json({ limit });
+/** Creates a reader of JSON bodies that names its `limit`, such as '20 MB', when a body exceeds it. */
+export function createJsonBodyParser(limit, createParser = express.json) {
+  const parseBody = createParser({ limit, type: 'application/json' });
   const message = `the request body must not exceed ${limit}`;
   return (request, response, next) =>
     parseBody(request, response, (error) =>

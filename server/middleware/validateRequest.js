@@ -1,6 +1,6 @@
 import { ApiError, createValidationError } from '../errors.js';
 
-function parseInput(schema, value) {
+export function parseInput(schema, value) {
   const { data, error } = schema.safeParse(value);
   if (!error) return data;
   throw createValidationError(error.issues.map(({ path, message }) => ({ field: path.join('.'), message })));

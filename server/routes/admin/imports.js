@@ -1,71 +1,41 @@
+import express from 'express';
 import { z } from 'zod';
 import { IDENTIFIER } from '../../import/cells/columnTypes.js';
 import { importRecords } from '../../import/importRecords.js';
+import { createImportThread } from '../../import/importThread.js';
 import { documents, MAX_DOCUMENT_MEGABYTES } from '../../import/recordTypes/documents.js';
-import { RECORD_TYPES } from '../../import/recordTypes/recordTypes.js';
 import { createJsonSources } from '../../import/sources/jsonSources.js';
+import { createDisconnectSignal } from '../../middleware/disconnectSignal.js';
+import { convertToApiError } from '../../middleware/handleErrors.js';
 import { createJsonBodyParser } from '../../middleware/parseJsonBody.js';
 import { createUploadParser } from '../../middleware/parseUpload.js';
 import { createTemporaryFileEngine } from '../../middleware/temporaryFileEngine.js';
+import { recordImport } from '../../services/importHistory.js';
 import { fileFieldSchema } from '../schemas.js';
+import { createRowSchema, optionsSchema, reportSchema, rowsByTypeSchema } from './importSchemas.js';
 
-const createPerTypeShape = (createSchema) =>
-  Object.fromEntries(
-    RECORD_TYPES.map((recordType) => [recordType.name, createSchema(recordType).optional()]),
-  );
+const readJsonText = createJsonBodyParser('20 MB', express.text);
 
-function createRowSchema({ columns }) {
-  const entries = columns.map(({ name, type: { schema }, isOptional, allowsEmpty }) => [
-    name,
-    isOptional ? schema.nullish() : allowsEmpty ? schema.nullable() : schema,
-  ]);
-  return z.object(Object.fromEntries(entries));
+/** Keeps a failure to read the body in `request.bodyError`, so that it is recorded as a rejected import. */
+function readImportBody(request, response, next) {
+  readJsonText(request, response, (error) => {
+    if (error) Object.assign(request, { body: '', bodyError: convertToApiError(error) });
+    next();
+  });
 }
 
-// "?dryRun" without a value means true.
-const queryFlagSchema = z.stringbool({ truthy: ['', 'true', '1'], falsy: ['false', '0'] });
-
-// Strict, because a misspelt dryRun must not import for real.
-const optionsSchema = z
-  .strictObject({
-    dryRun: queryFlagSchema,
-    notify: queryFlagSchema,
-    snapshot: queryFlagSchema,
-    force: queryFlagSchema,
-    skipInvalid: queryFlagSchema,
-    dateOrder: z.enum(['dmy', 'mdy']),
-  })
-  .partial();
-
-const countsSchema = z.object({
-  createdCount: z.int(),
-  updatedCount: z.int(),
-  unchangedCount: z.int(),
-  deletedCount: z.int().optional(),
-});
-
-const reportSchema = z.object({
-  ...createPerTypeShape(() => countsSchema),
-  invitationCount: z.int(),
-  changeNoticeCount: z.int(),
-  certificateNoticeCount: z.int(),
-  deliveredMessageCount: z.int(),
-  hiddenCertificateCount: z.int().optional(),
-  outOfRangeSessionCount: z.int().optional(),
-  retainedRecordCount: z.int(),
-  erasedRowCount: z.int(),
-  skippedRowCount: z.int(),
-  errors: z.array(z.looseObject({ file: z.string(), row: z.int(), message: z.string() })),
-  ignoredColumns: z.array(z.object({ file: z.string(), columns: z.array(z.string()) })),
-  outgoing: z.array(z.object({ email: z.string(), title: z.string() })).optional(),
-});
-
 export function createAdminImportRoutes(dependencies) {
+  const importThread = createImportThread(dependencies.config);
   const parseDocumentUpload = createUploadParser({
     fieldName: 'file',
     maxBytes: MAX_DOCUMENT_MEGABYTES * 2 ** 20,
     storageEngine: createTemporaryFileEngine(dependencies.config.storageDirectory),
   });
+
+  async function sendImportReport(response, options, runImport) {
+    const signal = createDisconnectSignal(response);
+    response.json(await recordImport(dependencies, { origin: 'http', options, signal }, runImport));
+  }
 
   return [
     {
@@ -73,14 +43,16 @@ export function createAdminImportRoutes(dependencies) {
       path: '/admin/import',
       summary: 'Add and update records in one transaction',
       access: 'apiKey',
-      middleware: [createJsonBodyParser('20 MB')],
+      middleware: [readImportBody],
       query: optionsSchema,
-      body: z.strictObject(createPerTypeShape(() => z.array(z.looseObject({})))),
-      documentedBody: z.object(createPerTypeShape((recordType) => z.array(createRowSchema(recordType)))),
+      body: z.unknown(),
+      documentedBody: rowsByTypeSchema,
       responses: { 200: reportSchema },
-      async handle({ query, body }, response) {
-        const sources = createJsonSources(body, { dateOrder: query.dateOrder });
-        response.json(await importRecords(dependencies, sources, query));
+      async handle({ query, request: { body, bodyError } }, response) {
+        await sendImportReport(response, query, () => {
+          if (bodyError) throw bodyError;
+          return importThread.runTask('importJson', { text: body || '{}', options: query });
+        });
       },
     },
     {
@@ -109,7 +81,7 @@ export function createAdminImportRoutes(dependencies) {
             }),
           },
         );
-        response.json(await importRecords(dependencies, sources, query));
+        await sendImportReport(response, query, () => importRecords(dependencies, sources, query));
       },
     },
   ];
