@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from './deviceTimeZone.js';
 import { DAY_MS, MINUTE_MS } from './durations.js';
 
 const formattersByTimeZone = new Map();
@@ -17,14 +18,20 @@ function getFormatter(timeZone) {
  * Returns a Date whose UTC fields are what a clock shows at `instant`, to the minute, in `timeZone` or, when
  * that is undefined, in the device's zone.
  */
-export function getWallClock(instant, timeZone) {
+export function getWallClock(instant, timeZone = getDeviceTimeZone()) {
   const date = new Date(instant);
-  if (timeZone === undefined) {
-    return new Date((Math.floor(date.getTime() / MINUTE_MS) - date.getTimezoneOffset()) * MINUTE_MS);
-  }
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(date).match(/\d+/g).map(Number);
   // Some engines write midnight as hour 24.
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+/** Returns the Date at which a clock in `timeZone`, by default the device's, shows the UTC fields of `wallClock`. */
+export function getInstant(wallClock, timeZone) {
+  const getOffsetMs = (instantMs) =>
+    getWallClock(instantMs, timeZone) - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
+  // The first estimate can lie on the other side of a change of offset.
+  const estimatedMs = wallClock - getOffsetMs(wallClock.getTime());
+  return new Date(wallClock - getOffsetMs(estimatedMs));
 }
 
 export function getDayIndex(wallClock) {
