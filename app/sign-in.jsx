@@ -11,6 +11,7 @@ import ScreenFrame from '@/components/ScreenFrame';
 import ScrollContent from '@/components/ScrollContent';
 import TextButton from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
+import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import { useProvider } from '@/hooks/useProvider';
 import { useSignIn } from '@/hooks/useSignIn';
 import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
@@ -18,6 +19,7 @@ import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
 export default function SignInScreen({ navigation }) {
   const { signIn, isSigningIn, refusalMessage } = useSignIn();
   const { provider } = useProvider();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -74,7 +76,10 @@ export default function SignInScreen({ navigation }) {
           <AppText variant="detail" color="textSecondary" style={styles.centredText}>
             Your account is created when you enrol.
           </AppText>
-          <TextButton label="Need help?" onPress={() => navigation.navigate('Help')} />
+          <View style={styles.links}>
+            <TextButton label="Need help?" onPress={() => navigation.navigate('Help')} />
+            <TextButton role="link" label="Privacy policy" onPress={openPrivacyPolicy} />
+          </View>
         </View>
       </ScrollContent>
     </ScreenFrame>
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
   form: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   header: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xl },
   logo: { width: 72, height: 72 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xl },
   centredText: { textAlign: 'center' },
 });
