@@ -1,16 +1,30 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { OperatorError } from './errors.js';
 import { isTimeZoneName } from './timeZones.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
+/** Parses `Name <address>` or a bare address. The name may contain any character, with or without quotes. */
+function parseMailbox(text) {
+  const quotedText = text
+    .trim()
+    .replace(/^(?!".*"\s*<)(.+?)\s*(?=<[^<>]+>$)/, (_, name) => JSON.stringify(name));
+  return parseAddresses(quotedText)[0];
+}
+
+const mailboxSchema = z
+  .string()
+  .transform(parseMailbox)
+  .refine((mailbox) => /^[^\s@]+@[^\s@]+$/.test(mailbox?.address), 'must contain an e-mail address');
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   PUBLIC_URL: httpUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  MAIL_FROM: mailboxSchema,
   STORAGE_DIRECTORY: z.string(),
   PROVIDER_NAME: z.string(),
   PROVIDER_EMAIL: z.email('must be an e-mail address'),

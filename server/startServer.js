@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import { createApp } from './createApp.js';
 import { OperatorError } from './errors.js';
 import { startWorker } from './jobs/startWorker.js';
-import { createMailer } from './mailer.js';
 import { openDependencies } from './openDependencies.js';
+import { startOutbox } from './outbox/startOutbox.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { openWorkload } from './workloads.js';
 
@@ -33,13 +33,9 @@ async function drainConnections(httpServer) {
   clearTimeout(deadlineTimer);
 }
 
-/** Starts the HTTP and WebSocket server and the job worker. Without a `pushSender` the server sends no push. */
+/** Starts the HTTP and WebSocket server, the job worker and the outbox. Without a `pushSender` it sends no push. */
 export async function startServer({ config, logger, pushSender }) {
-  const dependencies = {
-    ...(await openDependencies({ config, logger })),
-    mailer: createMailer(config),
-    pushSender,
-  };
+  const dependencies = { ...(await openDependencies({ config, logger })), pushSender };
   const participantDependencies = await openWorkload(dependencies, 'participants');
   const jobDependencies = await openWorkload(dependencies, 'jobs');
   const databases = [dependencies, participantDependencies, jobDependencies].map(({ database }) => database);
@@ -49,13 +45,13 @@ export async function startServer({ config, logger, pushSender }) {
   await bindPort(httpServer, config);
   const realtime = await startRealtime(httpServer, participantDependencies);
   const worker = startWorker(jobDependencies);
+  const outbox = startOutbox(jobDependencies);
 
   return {
     port: httpServer.address().port,
     dependencies,
     async stop() {
-      await Promise.all([drainConnections(httpServer), realtime.stop(), worker.stop()]);
-      dependencies.mailer.close();
+      await Promise.all([drainConnections(httpServer), realtime.stop(), worker.stop(), outbox.stop()]);
       await Promise.all(databases.map((database) => database.close()));
     },
   };

@@ -12,6 +12,7 @@ export const DEVELOPMENT_DATABASE = 'courseday_dev';
 export const SAMPLE_PROVIDER_SETTINGS = {
   PUBLIC_URL: `http://localhost:${SERVER_PORT}`,
   MAIL_FROM: 'Northgate Training <courses@example.com>',
+  SMTP_MAX_PER_MINUTE: '1000000',
   PROVIDER_NAME: 'Northgate Training',
   PROVIDER_EMAIL: 'courses@example.com',
   PROVIDER_PHONE: '+44 117 496 0123',

@@ -2,23 +2,41 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { listenOnLoopback } from './listenOnLoopback.js';
 
-/** Starts an SMTP server that appends what it receives to `emails`, or defers it while `isAvailable` is false. */
-export async function startSmtpServer() {
+/** Converts `reply`, such as "550 5.1.1 No such user", to the error that makes SMTPServer send it. */
+function createReplyError(reply) {
+  return reply ? Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) }) : null;
+}
+
+/**
+ * Starts an SMTP server that appends what it receives to `emails`, or defers it while `isAvailable` is false.
+ * `checkRecipient(address)` and the awaited `checkEmail(email)` refuse by returning a reply. `serverOptions` are
+ * SMTPServer's.
+ */
+export async function startSmtpServer({ checkRecipient, checkEmail, ...serverOptions } = {}) {
   const mailbox = { emails: [], isAvailable: true };
+
+  async function receiveEmail(stream, { envelope }) {
+    const { from, subject, text, html, messageId, headerLines } = await simpleParser(stream);
+    const to = envelope.rcptTo.map((recipient) => recipient.address).join(', ');
+    const headers = Object.fromEntries(
+      headerLines.map(({ key, line }) => [key, line.slice(key.length + 1).trim()]),
+    );
+    const email = { from: from.value[0], to, subject, text, html, messageId, headers };
+    const reply = await checkEmail?.(email);
+    if (reply) throw createReplyError(reply);
+    mailbox.emails.push(email);
+  }
+
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onMailFrom(address, session, callback) {
-      callback(mailbox.isAvailable ? null : Object.assign(new Error('unavailable'), { responseCode: 451 }));
-    },
-    onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject, text, html }) => {
-        const to = session.envelope.rcptTo.map((recipient) => recipient.address).join(', ');
-        mailbox.emails.push({ to, subject, text, html });
-        callback();
-      }, callback);
-    },
+    onMailFrom: (address, session, callback) =>
+      callback(createReplyError(!mailbox.isAvailable && '451 unavailable')),
+    onRcptTo: ({ address }, session, callback) => callback(createReplyError(checkRecipient?.(address))),
+    onData: (stream, session, callback) =>
+      void receiveEmail(stream, session).then(() => callback(), callback),
+    ...serverOptions,
   });
   // A sender that is killed resets its connection, which the library reports as a server error.
   smtpServer.on('error', () => {});

@@ -1,12 +1,13 @@
+import { enqueueEmails } from '../outbox/enqueue.js';
+import { findRecipient } from '../queries/emailRecipients.js';
 import { enqueueJobs } from '../queries/jobs.js';
 import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
-import { findNoticeWithRecipient, insertNotices } from '../queries/messageDelivery.js';
+import { insertNotices } from '../queries/messageDelivery.js';
 import { claimCertificateNotices, deliverDueMessages } from '../services/messageDelivery.js';
-import { renderChangeNoticeEmail } from '../templates/changeNoticeEmail.js';
 
 const LOCK_RETRY_DELAY_MS = 2000;
 
-export function createMessageJobs({ config, database, mailer }) {
+export function createMessageJobs({ database }) {
   function deliverScheduledMessages() {
     return database.runTransaction(async (transaction) => {
       // Waiting for a long import here would occupy every worker.
@@ -20,9 +21,9 @@ export function createMessageJobs({ config, database, mailer }) {
     });
   }
 
-  async function sendChangeNotice({ messageId }) {
-    const notice = await findNoticeWithRecipient(database, messageId);
-    if (notice) await mailer.sendEmail(notice, renderChangeNoticeEmail(config, notice));
+  async function sendChangeNotice({ participantId, messageId }) {
+    const recipient = await findRecipient(database, participantId);
+    if (recipient?.email) await enqueueEmails(database, 'scheduleNotice', [recipient], { messageId });
   }
 
   // An import also enqueues deliverScheduledMessages for the exact sentAt of each scheduled message.

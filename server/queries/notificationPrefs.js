@@ -1,8 +1,9 @@
-const PREFS_FIELDS = `
+export const PREFS_FIELDS = `
   push_reminders AS "pushReminders", push_messages AS "pushMessages", push_evaluations AS "pushEvaluations",
+  email_messages AS "emailMessages",
   ARRAY(
     SELECT token FROM auth_session JOIN device_token ON auth_session_id = auth_session.id
-    WHERE participant_id = $1 ORDER BY created_at
+    WHERE participant_id = $1 ORDER BY created_at, token
   ) AS "deviceTokens"`;
 
 export function findNotificationPrefs(database, participantId) {
@@ -14,7 +15,7 @@ export function findNotificationPrefs(database, participantId) {
 export function updateNotificationPrefs(
   database,
   participantId,
-  { pushReminders, pushMessages, pushEvaluations },
+  { pushReminders, pushMessages, pushEvaluations, emailMessages },
 ) {
   return database.queryRow(
     {
@@ -22,10 +23,10 @@ export function updateNotificationPrefs(
       text: `
         UPDATE participant
         SET push_reminders = coalesce($2, push_reminders), push_messages = coalesce($3, push_messages),
-            push_evaluations = coalesce($4, push_evaluations)
+            push_evaluations = coalesce($4, push_evaluations), email_messages = coalesce($5, email_messages)
         WHERE id = $1 RETURNING ${PREFS_FIELDS}`,
     },
-    [participantId, pushReminders, pushMessages, pushEvaluations],
+    [participantId, pushReminders, pushMessages, pushEvaluations, emailMessages],
   );
 }
 

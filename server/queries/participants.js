@@ -1,4 +1,4 @@
-import { ACTIVE_ENROLMENT_STATUSES } from '../../utils/domain/enrolments.js';
+import { deleteAuthSessions } from './authSessions.js';
 
 /** The select list that produces the participant record of the API. */
 export const PARTICIPANT_FIELDS = `
@@ -22,27 +22,21 @@ export function findAccountByExternalId(database, externalId) {
   return database.queryRow(`SELECT ${ACCOUNT_FIELDS} FROM participant WHERE external_id = $1`, [externalId]);
 }
 
-/** Returns the participant, or undefined when `passwordHash` was replaced after it was verified. */
-export function recordSignIn(database, participantId, passwordHash) {
-  return database.queryRow(
-    `UPDATE participant SET last_sign_in_at = now() WHERE id = $1 AND password_hash = $2
-     RETURNING ${PARTICIPANT_FIELDS}`,
-    [participantId, passwordHash],
-  );
+/** Locks the participant `id` until `transaction` ends. Returns false when their address is no longer `email`. */
+export async function lockAccount(transaction, { id, email }) {
+  const statement = 'SELECT FROM participant WHERE id = $1 AND email = $2 FOR NO KEY UPDATE';
+  return (await transaction.query(statement, [id, email])).rowCount > 0;
 }
 
 /** Sets `passwordHash` (null for none) and deletes every link and authSession of `participantIds`. */
 export async function replaceCredentials(transaction, participantIds, passwordHash) {
-  // The update runs first: it waits for a concurrent sign-in, whose authSession the next statement then sees.
   await transaction.query('UPDATE participant SET password_hash = $2 WHERE id = ANY($1)', [
     participantIds,
     passwordHash,
   ]);
-  await transaction.query(
-    `WITH deleted_token AS (DELETE FROM password_token WHERE participant_id = ANY($1))
-     DELETE FROM auth_session WHERE participant_id = ANY($1)`,
-    [participantIds],
-  );
+  await transaction.query('DELETE FROM password_token WHERE participant_id = ANY($1)', [participantIds]);
+  // Deferred, so that a long import or a dry run does not block sign-ins and token refreshes.
+  transaction.runBeforeCommit(() => deleteAuthSessions(transaction, participantIds));
 }
 
 /** Returns whether `accessStatus` differs from the stored value. */
@@ -59,20 +53,6 @@ export async function setInvitedAt(database, participantIds, invitedAt) {
     participantIds,
     invitedAt,
   ]);
-}
-
-/** Marks as invited, and returns, the participants who are due their first invitation. */
-export function claimDueInvitations(database) {
-  return database.queryRows(
-    `UPDATE participant SET invited_at = now()
-     WHERE invited_at IS NULL AND password_hash IS NULL AND access_status = 'active'
-       AND id IN (
-         SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id
-         WHERE status = ANY($1) AND ends_at >= now()
-       )
-     RETURNING id, email`,
-    [ACTIVE_ENROLMENT_STATUSES],
-  );
 }
 
 export function listEmailOwners(database, emails) {

@@ -9,6 +9,7 @@ const flagsSchema = z.object({
   pushReminders: z.boolean(),
   pushMessages: z.boolean(),
   pushEvaluations: z.boolean(),
+  emailMessages: z.boolean(),
 });
 const prefsSchema = flagsSchema.extend({ deviceTokens: z.array(z.string()) });
 

@@ -1,16 +1,20 @@
 import express from 'express';
 import { z } from 'zod';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
+import { isValidEmail, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
 import { createValidationError } from '../errors.js';
+import { createDisconnectSignal } from '../middleware/disconnectSignal.js';
 import { parseJsonBody } from '../middleware/parseJsonBody.js';
 import { createPasswordResetService } from '../services/passwordReset.js';
 import {
   renderExpiredLinkPage,
+  renderForgotPasswordPage,
+  renderLinkLimitPage,
   renderLinkSentPage,
   renderPasswordFormPage,
   renderPasswordSavedPage,
 } from '../templates/passwordPages.js';
 import { createTextSchema } from '../textSchema.js';
+import { definePageRoute } from './pageRoutes.js';
 import { emailSchema, tokenSchema } from './schemas.js';
 
 const PASSWORD_RULE = `must have ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`;
@@ -20,56 +24,79 @@ function hasValidLength(password) {
   return characterCount >= MIN_PASSWORD_LENGTH && characterCount <= MAX_PASSWORD_LENGTH;
 }
 
-// A browser navigation or form submission is answered with a page, also when it fails.
-function detectPageRequest(request, response, next) {
-  response.locals.isPage = request.method !== 'POST' || Boolean(request.is('urlencoded'));
+// A form submission is answered with a page, also when it fails.
+function detectFormSubmission(request, response, next) {
+  response.locals.isPage = Boolean(request.is('urlencoded'));
   next();
 }
 
-const middleware = [detectPageRequest, parseJsonBody, express.urlencoded({ limit: '8kb' })];
+const middleware = [detectFormSubmission, parseJsonBody, express.urlencoded({ limit: '8kb' })];
 
 export function createPasswordResetRoutes({ config, database }) {
-  const { requestReset, findTokenOwner, resetPassword } = createPasswordResetService({ database });
+  const { requestReset, findTokenOwner, resetPassword, findCompletedReset } = createPasswordResetService({
+    database,
+  });
+
+  async function submitForgotForm({ email, ipAddress }, response) {
+    if (!isValidEmail(email)) {
+      return response.status(400).send(renderForgotPasswordPage(config, { email, isEmailRejected: true }));
+    }
+    try {
+      await requestReset({ email, ipAddress });
+      response.status(202).send(renderLinkSentPage(config, { email }));
+    } catch (error) {
+      if (error.code !== 'rate_limited') throw error;
+      response.status(429).set('Retry-After', error.retryAfterSeconds).send(renderLinkLimitPage(config));
+    }
+  }
 
   async function submitPasswordForm({ token, password }, response) {
     const owner = await findTokenOwner(token);
-    if (!owner) return response.status(400).send(renderExpiredLinkPage(config));
-    if (!hasValidLength(password)) {
+    if (owner && !hasValidLength(password)) {
       const page = renderPasswordFormPage(config, { token, email: owner.email, isPasswordRejected: true });
       return response.status(400).send(page);
     }
-    await resetPassword({ token, password });
-    response.send(renderPasswordSavedPage(config, owner));
+    const submission = { token, password, signal: createDisconnectSignal(response) };
+    const account = await resetPassword(submission).catch((error) => {
+      if (error.code !== 'invalid_reset_token') throw error;
+      // After a double tap or a reload, the browser shows the response to the second submission.
+      return findCompletedReset(submission);
+    });
+    if (account) response.send(renderPasswordSavedPage(config, account));
+    else response.status(400).send(renderExpiredLinkPage(config));
   }
 
   return [
+    definePageRoute({
+      path: '/auth/forgot',
+      summary: 'Show the page for requesting a link',
+      handle: (input, response) => response.send(renderForgotPasswordPage(config)),
+    }),
     {
       method: 'post',
       path: '/auth/forgot',
-      summary: 'Send a link for choosing a password, if the address has an account',
+      summary: 'Send a link for choosing a password, if the address has an account; at most 5 an hour',
       access: 'public',
       middleware,
       body: z.object({ email: emailSchema }),
       responses: { 202: z.object({}) },
-      async handle({ body, request }, response) {
-        await requestReset({ email: body.email, ipAddress: request.ip });
-        response.status(202).send(response.locals.isPage ? renderLinkSentPage(config, body) : {});
+      async handle({ body: { email }, request }, response) {
+        const resetRequest = { email, ipAddress: request.ip };
+        if (response.locals.isPage) return submitForgotForm(resetRequest, response);
+        await requestReset(resetRequest);
+        response.status(202).json({});
       },
     },
-    {
-      method: 'get',
+    definePageRoute({
       path: '/auth/reset',
       summary: 'Show the page for choosing a password; this does not use up the token',
-      access: 'public',
-      middleware: [detectPageRequest],
       query: z.object({ token: z.string().default('') }),
-      responses: { 200: 'text/html' },
       async handle({ query: { token } }, response) {
         const owner = await findTokenOwner(token);
         if (owner) response.send(renderPasswordFormPage(config, { token, email: owner.email }));
         else response.status(400).send(renderExpiredLinkPage(config));
       },
-    },
+    }),
     {
       method: 'post',
       path: '/auth/reset',
@@ -83,7 +110,7 @@ export function createPasswordResetRoutes({ config, database }) {
         if (!hasValidLength(body.password)) {
           throw createValidationError([{ field: 'password', message: PASSWORD_RULE }]);
         }
-        await resetPassword(body);
+        await resetPassword({ ...body, signal: createDisconnectSignal(response) });
         response.status(204).end();
       },
     },

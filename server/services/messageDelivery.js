@@ -1,3 +1,4 @@
+import { enqueueMessageEmails } from '../outbox/enqueue.js';
 import { claimUnannouncedCertificates } from '../queries/documents.js';
 import { publishEvents } from '../queries/events.js';
 import { enqueueJobs } from '../queries/jobs.js';
@@ -6,7 +7,7 @@ import { markDueMessagesDelivered } from '../queries/messageDelivery.js';
 // A NOTIFY payload holds less than 8,000 bytes.
 const MAX_IDS_PER_EVENT = 150;
 
-/** Delivers every due message to inboxes and sockets, and as a push when `sendsPush` is set. Returns their count. */
+/** Delivers every due message to inboxes and sockets, and with `sendsPush` by push and e-mail. Returns their count. */
 export async function deliverDueMessages(transaction, { sendsPush }) {
   const dueIds = await markDueMessagesDelivered(transaction);
   const batches = Array.from({ length: Math.ceil(dueIds.length / MAX_IDS_PER_EVENT) }, (_, index) => ({
@@ -17,6 +18,7 @@ export async function deliverDueMessages(transaction, { sendsPush }) {
     batches.map((batch) => ({ type: 'messagesDelivered', ...batch })),
   );
   if (sendsPush) await enqueueJobs(transaction, 'sendMessagePushes', batches);
+  await enqueueMessageEmails(transaction, dueIds, { sendsEmail: sendsPush });
   return dueIds.length;
 }
 
@@ -26,7 +28,6 @@ export async function claimCertificateNotices(transaction) {
   return certificates.map(({ participantId, runId, isReplacement }) => ({
     participantId,
     runId,
-    title: isReplacement ? 'Your certificate has been updated' : 'Your certificate is ready',
-    body: 'You can open it under Profile, Certificates.',
+    kind: isReplacement ? 'certificateUpdated' : 'certificateReady',
   }));
 }

@@ -1,13 +1,18 @@
 import { ApiError } from '../errors.js';
-import { enqueueJobs } from '../queries/jobs.js';
-import { findAccountByEmail, replaceCredentials } from '../queries/participants.js';
-import { deletePasswordToken, findPasswordTokenOwner } from '../queries/passwordTokens.js';
-import { hashPassword } from './passwordHashing.js';
+import { enqueueEmails } from '../outbox/enqueue.js';
+import { findAccountByEmail, lockAccount, replaceCredentials } from '../queries/participants.js';
+import {
+  deletePasswordToken,
+  findPasswordTokenOwner,
+  insertPasswordToken,
+} from '../queries/passwordTokens.js';
+import { hashPassword, verifyPassword } from './passwordHashing.js';
 import { createRateLimit, getNetworkKey } from './rateLimits.js';
 import { hashToken } from './tokens.js';
 
 const ADDRESS_REQUEST_LIMIT = { name: 'reset_address', maxCount: 5, windowSeconds: 3600 };
-const NETWORK_REQUEST_LIMIT = { name: 'reset_network', maxCount: 500, windowSeconds: 3600 };
+const NETWORK_REQUEST_LIMIT = { name: 'reset_network', maxCount: 1000, windowSeconds: 3600 };
+const USED_TOKEN_LIFETIME_SECONDS = 10 * 60;
 
 export function clearResetRequestCount(database, email) {
   return createRateLimit(database, ADDRESS_REQUEST_LIMIT).clearEvents(email);
@@ -17,34 +22,55 @@ export function createPasswordResetService({ database }) {
   const addressLimit = createRateLimit(database, ADDRESS_REQUEST_LIMIT);
   const networkLimit = createRateLimit(database, NETWORK_REQUEST_LIMIT);
 
-  /** Enqueues a reset e-mail. The outcome does not reveal whether `email` has an account. */
+  /** Enqueues a reset e-mail, or throws `rate_limited`. Neither outcome reveals whether `email` has an account. */
   async function requestReset({ email, ipAddress }) {
     const networkKey = getNetworkKey(ipAddress);
     await networkLimit.assertBelowLimit(networkKey);
-    const [account, isWithinLimit] = await Promise.all([
-      findAccountByEmail(database, email),
-      addressLimit.recordEvent(email),
-      networkLimit.recordEvent(networkKey),
-    ]);
-    if (account && isWithinLimit) {
-      await enqueueJobs(database, 'sendPasswordReset', [{ participantId: account.id }], { priority: -10 });
-    }
+    // A refused request is not counted for the network, so that one person cannot use up its limit.
+    if (!(await addressLimit.recordEvent(email))) await addressLimit.assertBelowLimit(email);
+    await networkLimit.recordEvent(networkKey);
+    const account = await findAccountByEmail(database, email);
+    if (account?.accessStatus === 'active') await enqueueEmails(database, 'passwordReset', [account]);
   }
 
   function findTokenOwner(token) {
     return findPasswordTokenOwner(database, hashToken(token));
   }
 
-  async function resetPassword({ token, password }) {
-    const owner = await findTokenOwner(token);
+  /** Sets the password of the owner of `token` and returns their `{ email }`. */
+  async function resetPassword({ token, password, signal }) {
+    const tokenHash = hashToken(token);
+    const owner = await findPasswordTokenOwner(database, tokenHash);
     if (!owner) throw new ApiError('invalid_reset_token');
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, signal);
     await database.runTransaction(async (transaction) => {
-      const isFirstUse = await deletePasswordToken(transaction, hashToken(token));
+      const isFirstUse =
+        (await lockAccount(transaction, owner)) && (await deletePasswordToken(transaction, tokenHash));
       if (!isFirstUse) throw new ApiError('invalid_reset_token');
       await replaceCredentials(transaction, [owner.id], passwordHash);
+      await insertPasswordToken(transaction, {
+        recipient: owner,
+        tokenHash,
+        lifetimeSeconds: USED_TOKEN_LIFETIME_SECONDS,
+        isUsed: true,
+      });
     });
+    return { email: owner.email };
   }
 
-  return { requestReset, findTokenOwner, resetPassword };
+  /** Returns the result of resetPassword if `token` has just set `password`, or else null. */
+  async function findCompletedReset({ token, password, signal }) {
+    const tokenHash = hashToken(token);
+    const owner = await findPasswordTokenOwner(database, tokenHash, { isUsed: true });
+    if (!owner) return null;
+    // A mismatch deletes the token and a match reads it again, so that it cannot serve to guess the password.
+    if (!(await verifyPassword(owner.passwordHash, password, signal))) {
+      await deletePasswordToken(database, tokenHash, { isUsed: true });
+    }
+    return (await findPasswordTokenOwner(database, tokenHash, { isUsed: true }))
+      ? { email: owner.email }
+      : null;
+  }
+
+  return { requestReset, findTokenOwner, resetPassword, findCompletedReset };
 }

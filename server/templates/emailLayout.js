@@ -15,16 +15,26 @@ const STYLES = {
   button: `display:inline-block;padding:13px 24px;border-radius:12px;background:${colors.primary};
     color:${colors.onPrimary};font-weight:700;text-decoration:none`,
   link: `color:${colors.primary};font-weight:700`,
+  details: `margin:16px 0;padding:4px 16px;border-radius:12px;background:${colors.tint}`,
+  detail: 'margin:12px 0',
   note: `color:${colors.textSecondary};font-size:14px`,
 };
 
+const renderLines = (text) => text.split('\n').map((line, index) => [index > 0 && html`<br />`, line]);
+const formatLink = ({ label, url }) => `${label}:\n${url}`;
+
 /**
- * Returns `{ subject, text, html }`. `paragraphs` and `notes` are arrays of plain text; `action` and the
- * elements of `links` are `{ label, url }`.
+ * Returns `{ subject, text, html }`. `paragraphs`, `details` (set apart), `closingParagraphs` and `notes` are arrays
+ * of plain text; `action`, `footerLink` and the elements of `links` are `{ label, url }`.
  */
-export function renderEmail(config, { subject, paragraphs, action, links = [], notes = [] }) {
-  const footnotes = [...notes, formatContactLine(config)];
-  const linkLines = [action, ...links].filter(Boolean).map(({ label, url }) => `${label}:\n${url}`);
+export function renderEmail(config, content) {
+  const { subject, paragraphs, details = [], closingParagraphs = [] } = content;
+  const { action, links = [], notes = [], footerLink, hasContactLine = true } = content;
+  const footnotes = hasContactLine ? [...notes, formatContactLine(config)] : notes;
+  const renderParagraph = (text) => html`<p>${renderLines(text)}</p>`;
+  const renderDetail = (text) => html`<p style="${STYLES.detail}">${renderLines(text)}</p>`;
+  const renderLink = ({ label, url }, style) => html`<p><a href="${url}" style="${style}">${label}</a></p>`;
+
   const markup = html`<!doctype html>
     <html lang="en">
       <head>
@@ -36,12 +46,22 @@ export function renderEmail(config, { subject, paragraphs, action, links = [], n
         <div role="main" style="${STYLES.card}">
           <p style="${STYLES.sender}">${config.provider.name}</p>
           <h1 style="${STYLES.heading}">${subject}</h1>
-          ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
-          ${action && html`<p><a href="${action.url}" style="${STYLES.button}">${action.label}</a></p>`}
-          ${links.map(({ label, url }) => html`<p><a href="${url}" style="${STYLES.link}">${label}</a></p>`)}
+          ${paragraphs.map(renderParagraph)}
+          ${details.length > 0 && html`<div style="${STYLES.details}">${details.map(renderDetail)}</div>`}
+          ${closingParagraphs.map(renderParagraph)} ${action && renderLink(action, STYLES.button)}
+          ${links.map((link) => renderLink(link, STYLES.link))}
           ${footnotes.map((note) => html`<p style="${STYLES.note}">${note}</p>`)}
+          ${footerLink && renderLink(footerLink, STYLES.note)}
         </div>
       </body>
     </html>`;
-  return { subject, text: [...paragraphs, ...linkLines, ...footnotes].join('\n\n'), html: String(markup) };
+  const textBlocks = [
+    ...paragraphs,
+    ...details,
+    ...closingParagraphs,
+    ...[action, ...links].filter(Boolean).map(formatLink),
+    ...footnotes,
+    footerLink && formatLink(footerLink),
+  ];
+  return { subject, text: textBlocks.filter(Boolean).join('\n\n'), html: String(markup) };
 }

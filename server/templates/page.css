@@ -97,6 +97,16 @@ label {
 .button:active {
   opacity: 0.7;
 }
+.links {
+  margin-top: 12px;
+}
+.links a {
+  display: block;
+  padding: 10px 0;
+  color: var(--primary);
+  font-weight: 700;
+  text-align: center;
+}
 .error {
   color: var(--error);
   font-size: 0.875rem;

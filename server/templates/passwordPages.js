@@ -1,8 +1,8 @@
 import { BRAND } from '../../brand.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
+import { renderAppLinks } from './homePage.js';
 import { html } from './html.js';
 import { renderPage } from './pageLayout.js';
-import { listStoreLinks } from './providerDetails.js';
 
 // Form actions are relative, so the pages also work when PUBLIC_URL has a path.
 
@@ -45,9 +45,37 @@ export function renderPasswordSavedPage(config, { email }) {
     config,
     'Your password is saved',
     html`<p>Open ${BRAND.appName} on your phone and sign in as <strong>${email}</strong>.</p>
-      <a class="button" href="${BRAND.linkScheme}://">Open ${BRAND.appName}</a>
-      ${listStoreLinks(config).map(({ label, url }) => html`<a class="button secondary" href="${url}">${label}</a>`)}
+      ${renderAppLinks(config)}
       <p class="note">Any device that was signed in has been signed out.</p>`,
+  );
+}
+
+function renderLinkRequestForm(buttonLabel, { email, isEmailRejected = false } = {}) {
+  return html`<form method="post" action="forgot">
+    <label for="email">E-mail</label>
+    <input
+      class="field"
+      id="email"
+      name="email"
+      inputmode="email"
+      autocomplete="email"
+      autocapitalize="none"
+      spellcheck="false"
+      value="${email}"
+      ${isEmailRejected && html`aria-invalid="true" aria-describedby="email-rule"`}
+      required
+    />
+    ${isEmailRejected && html`<p id="email-rule" class="error" role="alert">Enter a valid e-mail address.</p>`}
+    <button class="button">${buttonLabel}</button>
+  </form>`;
+}
+
+export function renderForgotPasswordPage(config, formState) {
+  return renderPage(
+    config,
+    'Get a password link',
+    html`<p>Enter the address you enrolled with, and we will send you a link for choosing a password.</p>
+      ${renderLinkRequestForm('Send link', formState)}`,
   );
 }
 
@@ -58,11 +86,16 @@ export function renderExpiredLinkPage(config) {
     html`<p>
         It is too old or has already been used. Enter your e-mail address and we will send you a new one.
       </p>
-      <form method="post" action="forgot">
-        <label for="email">E-mail</label>
-        <input class="field" id="email" name="email" type="email" autocomplete="email" required />
-        <button class="button">Send a new link</button>
-      </form>`,
+      ${renderLinkRequestForm('Send a new link')}`,
+  );
+}
+
+export function renderLinkLimitPage(config) {
+  return renderPage(
+    config,
+    'No new link was sent',
+    html`<p>Too many links have been requested. Use the latest one we sent you, or try again in an hour.</p>
+      <p class="note">Cannot find it? Look in your spam folder.</p>`,
   );
 }
 
@@ -76,6 +109,16 @@ export function renderLinkSentPage(config, { email }) {
 }
 
 export function renderErrorPage(config, { code }) {
+  if (code === 'not_found') {
+    return renderPage(
+      config,
+      'Page not found',
+      html`<p>
+          There is nothing at this address. If you followed a link in an e-mail, check that it is complete.
+        </p>
+        <a class="button" href="${config.publicUrl}/">Go to the start page</a>`,
+    );
+  }
   const title = code === 'rate_limited' ? 'Too many attempts' : 'Something went wrong';
   return renderPage(
     config,

@@ -75,11 +75,61 @@ test('an expired link offers a form that sends a new one', async () => {
   assert.equal((await server.listEmails(participant.email)).length, 2);
 });
 
-test('POST /auth/forgot always answers 202 and sends at most 5 e-mails an hour', async () => {
+test('a sixth reset request in an hour is refused, whether or not the address has an account', async () => {
   const { email } = await server.insertParticipant();
-  await Promise.all([...Array(8).fill(email), 'unknown@example.com'].map(postForgot));
+  for (const address of [email, 'unknown@example.com']) {
+    const requests = Array.from({ length: 7 }, () =>
+      server.api.post('/auth/forgot').send({ email: address }),
+    );
+    const statuses = (await Promise.all(requests)).map((response) => response.status);
+    assert.deepEqual(statuses.sort(), [202, 202, 202, 202, 202, 429, 429]);
+  }
   assert.equal((await server.listEmails(email)).length, 5);
   assert.deepEqual(await server.listEmails('unknown@example.com'), []);
+  await server.api
+    .post('/auth/forgot')
+    .type('form')
+    .send({ email })
+    .expect('Retry-After', /^\d+$/)
+    .expect(429, /No new link was sent/);
+});
+
+test('GET /auth/forgot is a form, which keeps a mistyped address beside its error', async () => {
+  await server.api
+    .get('/auth/forgot')
+    .expect('Content-Type', /html/)
+    .expect(200, /Send link/);
+  await server.api
+    .post('/auth/forgot')
+    .type('form')
+    .send({ email: 'kim@example' })
+    .expect(400, /value="kim@example".*Enter a valid e-mail address/s);
+});
+
+test('a password form that is submitted twice says both times that it is saved', async () => {
+  const { email } = await server.insertParticipant();
+  const token = await requestToken({ email });
+  const submitForm = () =>
+    postReset(token)
+      .type('form')
+      .expect(200, /Your password is saved/);
+  await Promise.all([submitForm(), submitForm()]);
+  const device = await server.signIn({ email, password: NEW_PASSWORD });
+  await submitForm();
+  await device.api.get('/me').expect(200);
+});
+
+test('a used link neither sets another password nor confirms a second guess', async () => {
+  const { email } = await server.insertParticipant();
+  const token = await requestToken({ email });
+  await postReset(token).type('form').expect(200);
+  await postReset(token, 'yet another password')
+    .type('form')
+    .expect(400, /This link has expired/);
+  await postReset(token)
+    .type('form')
+    .expect(400, /This link has expired/);
+  await server.signIn({ email, password: NEW_PASSWORD });
 });
 
 test('a participant with an upcoming enrolment is invited once, with their name as text', async () => {

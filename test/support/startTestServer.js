@@ -14,20 +14,39 @@ import { startScript } from './processes.js';
 import { createTemporaryDirectory } from './temporaryFiles.js';
 import { waitUntil } from './waitUntil.js';
 
+// An e-mail behind one that waits for a retry cannot be sent.
+const DUE_WORK_QUERY = `
+  SELECT FROM graphile_worker.jobs WHERE run_at <= now()
+  UNION ALL
+  SELECT FROM outbox_email email
+  WHERE state = 'pending' AND (claimed_until > now() OR ($1 AND next_attempt_at <= now() AND NOT EXISTS (
+    SELECT FROM outbox_email
+    WHERE recipient_key = email.recipient_key AND (due_at, id) < (email.due_at, email.id)
+      AND finished_at IS NULL AND next_attempt_at > now() AND (priority, email.priority) IS NOT NULL
+  )))
+  LIMIT 1`;
+
 /**
  * Starts the real server with a database, a storage directory and an SMTP server of its own.
- * `prepareDatabase(databaseUrl)` runs before the migrations.
+ * `prepareDatabase(databaseUrl)` runs before the migrations. `smtpOptions` are those of startSmtpServer, and
+ * `buildSmtpUrl(url)` adds to its URL.
  */
-export async function startTestServer({ pushSender, settings, prepareDatabase } = {}) {
+export async function startTestServer({
+  pushSender,
+  settings,
+  prepareDatabase,
+  smtpOptions,
+  buildSmtpUrl,
+} = {}) {
   const databaseName = `courseday_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await ensureDatabase(databaseName);
   await prepareDatabase?.(databaseUrl);
-  const mailbox = await startSmtpServer();
+  const mailbox = await startSmtpServer(smtpOptions);
   const environment = {
     ...SAMPLE_PROVIDER_SETTINGS,
     PUBLIC_URL: 'https://courses.example.com',
     DATABASE_URL: databaseUrl,
-    SMTP_URL: mailbox.url,
+    SMTP_URL: buildSmtpUrl?.(mailbox.url) ?? mailbox.url,
     STORAGE_DIRECTORY: createTemporaryDirectory(),
     PORT: '0',
     ...settings,
@@ -45,10 +64,9 @@ export async function startTestServer({ pushSender, settings, prepareDatabase } 
   let serverStop;
   const stopServing = () => (serverStop ??= stop());
   const fixtures = createFixtures(dependencies, url);
+  /** Resolves once no job is due, and no e-mail is being sent or could be. */
   const waitForJobs = () =>
-    waitUntil(
-      async () => !(await database.queryRow('SELECT FROM graphile_worker.jobs WHERE run_at <= now()')),
-    );
+    waitUntil(async () => !(await database.queryRow(DUE_WORK_QUERY, [mailbox.isAvailable])), 120_000);
 
   /** Resolves with every row of every table, the job queue's included, as text. */
   async function dumpDatabase() {
