@@ -1,3 +1,6 @@
+import { BOOKING_NOTICE_KINDS } from './bookingNotices.js';
+import { renderScheduleNotice } from './scheduleNotices.js';
+
 const formatCertificateBody = (courseTitle) =>
   `You can open your certificate for ${courseTitle} under Profile, Certificates.`;
 
@@ -8,6 +11,8 @@ const formatCertificateBody = (courseTitle) =>
  * - `emailPolicy`: `always`; `ifUnread`, like a provider's message; or `never`.
  */
 export const NOTICE_KINDS = {
+  scheduleChanged: { emailPolicy: 'always', render: renderScheduleNotice },
+  ...BOOKING_NOTICE_KINDS,
   certificateReady: {
     emailPolicy: 'ifUnread',
     render: ({ courseTitle }) => ({

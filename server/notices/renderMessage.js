@@ -1,7 +1,8 @@
 import { LINK_PATTERN_SOURCE } from '../../utils/domain/venues.js';
 import { NOTICE_KINDS } from './noticeKinds.js';
 
-const LINK_PATTERN = new RegExp(LINK_PATTERN_SOURCE, 'g');
+// Includes the rest of the line, where a passcode is written.
+const LINK_PATTERN = new RegExp(`${LINK_PATTERN_SOURCE}.*`, 'g');
 
 /**
  * Replaces the MESSAGE_TEXT_FIELDS of `row` with `title`, `body` and `sessionIds`. A notice loses its links once
@@ -12,7 +13,7 @@ export function renderMessage({ notice, ...row }) {
   return {
     ...row,
     title,
-    body: notice?.hidesLinks ? body.replace(LINK_PATTERN, '…') : body,
+    body: notice?.hidesLinks ? body.replace(LINK_PATTERN, '(link removed)') : body,
     sessionIds: notice?.parameters?.sessionIds ?? [],
   };
 }

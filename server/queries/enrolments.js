@@ -22,10 +22,3 @@ export const LIST_ENROLMENTS = {
 export function listEnrolmentsAsJson(database, participantId) {
   return queryJsonList(database, LIST_ENROLMENTS, [participantId]);
 }
-
-export async function cancelEnrolmentsOfRuns(database, runIds) {
-  await database.query(
-    "UPDATE enrolment SET status = 'cancelled' WHERE run_id = ANY($1) AND status <> 'cancelled'",
-    [runIds],
-  );
-}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { renderMessage } from '../notices/renderMessage.js';
 import { MESSAGE_TEXT_FIELDS } from './messages.js';
 
@@ -20,27 +21,37 @@ export async function markDueMessagesDelivered(database) {
 
 /**
  * Stores `notices` (`{ participantId, runId or courseId, kind, parameters }`) as undelivered messages, with
- * `courseTitle` added to the parameters. Returns `{ messageId, participantId, email, kind }` for
- * those whose participant has access.
+ * `courseTitle` added to the parameters. Returns those whose participant has access, with `messageId` and `email`.
  */
-export function insertNotices(database, notices) {
-  return database.queryRows(
+export async function insertNotices(database, notices) {
+  if (notices.length === 0) return [];
+  // The notices of a class share one parameters object, which is sent once.
+  const parameterList = [...new Set(notices.map((notice) => notice.parameters))];
+  const indexesByParameters = new Map(parameterList.map((parameters, index) => [parameters, index]));
+  const noticesById = new Map(notices.map((notice) => [randomUUID(), notice]));
+  const records = [...noticesById].map(([id, { parameters, ...notice }]) => ({
+    ...notice,
+    id,
+    parameterIndex: indexesByParameters.get(parameters),
+  }));
+  const rows = await database.queryRows(
     `WITH inserted AS (
-       INSERT INTO message (audience, participant_id, run_id, course_id, notice_kind, notice_parameters, title, body)
-       SELECT 'participant', "participantId", "runId", "courseId", kind,
+       INSERT INTO message (id, audience, participant_id, run_id, course_id, notice_kind, notice_parameters, title, body)
+       SELECT id, 'participant', "participantId", "runId", "courseId", kind,
               jsonb_build_object('courseTitle', (
                 SELECT course.title FROM course
                 WHERE id = coalesce("courseId", (SELECT course_id FROM course_run WHERE id = "runId"))
-              )) || coalesce(parameters, '{}'), title, body
+              )) || ($2::jsonb -> "parameterIndex"), title, body
        FROM json_to_recordset($1)
-         AS notice("participantId" uuid, "runId" uuid, "courseId" uuid, kind text, parameters jsonb, title text, body text)
-       RETURNING id, participant_id, notice_kind, title
+         AS notice(id uuid, "participantId" uuid, "runId" uuid, "courseId" uuid, kind text, "parameterIndex" int, title text, body text)
+       RETURNING id, participant_id, sequence_number
      )
-     SELECT inserted.id AS "messageId", participant_id AS "participantId", email, notice_kind AS kind, title
+     SELECT inserted.id AS "messageId", email
      FROM inserted JOIN participant ON participant.id = participant_id
-     WHERE access_status = 'active' ORDER BY email, title`,
-    [JSON.stringify(notices)],
+     WHERE access_status = 'active' ORDER BY email, sequence_number`,
+    [JSON.stringify(records), JSON.stringify(parameterList.map((parameters) => parameters ?? {}))],
   );
+  return rows.map((row) => ({ ...noticesById.get(row.messageId), ...row }));
 }
 
 export async function findNoticeWithRecipient(database, messageId) {

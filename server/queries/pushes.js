@@ -2,6 +2,7 @@ import { ACTIVE_ENROLMENT_STATUSES } from '../../utils/domain/enrolments.js';
 import { REMINDER_LEAD_MS } from '../../utils/domain/notifications.js';
 import { IS_ELIGIBLE_FOR_EVALUATION } from './evaluations.js';
 import { MESSAGE_TEXT_FIELDS } from './messages.js';
+import { IS_NOTIFIABLE } from './schedules.js';
 
 export function listMessagePushes(database, messageIds) {
   return database.queryRows(
@@ -44,7 +45,8 @@ export function claimDueReminders(transaction) {
         FROM course_run WHERE served_ends_at >= now()
       ) run
       JOIN enrolment USING (run_id)
-      WHERE status = ANY($1) AND event_at > now() AND event_at <= now() + $2 * interval '1 millisecond'`,
+      WHERE status = ANY($1) AND ${IS_NOTIFIABLE}
+        AND event_at > now() AND event_at <= now() + $2 * interval '1 millisecond'`,
     values: [ACTIVE_ENROLMENT_STATUSES, REMINDER_LEAD_MS],
   });
 }
@@ -55,7 +57,7 @@ export function claimDueEvaluationPushes(transaction) {
     dueQuery: `
       SELECT participant_id, run_id, evaluation.id AS subject_id, opens_at AS event_at
       FROM evaluation JOIN enrolment USING (run_id) JOIN course_run ON course_run.id = run_id
-      WHERE opens_at <= now() AND closes_at > now() AND ${IS_ELIGIBLE_FOR_EVALUATION}
+      WHERE opens_at <= now() AND closes_at > now() AND ${IS_ELIGIBLE_FOR_EVALUATION} AND ${IS_NOTIFIABLE}
         AND NOT EXISTS (
           SELECT FROM evaluation_response
           WHERE evaluation_id = evaluation.id AND participant_id = enrolment.participant_id

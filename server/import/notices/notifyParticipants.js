@@ -1,35 +1,31 @@
+import { NOTICE_KINDS } from '../../notices/noticeKinds.js';
 import { enqueueJobs } from '../../queries/jobs.js';
 import { insertNotices } from '../../queries/messageDelivery.js';
 import { claimDueEvaluationPushes } from '../../queries/pushes.js';
 import { enqueueDueInvitations } from '../../services/invitations.js';
 import { claimCertificateNotices, deliverDueMessages } from '../../services/messageDelivery.js';
-import { listChangeNotices } from './listChangeNotices.js';
+import { listBookingNotices } from './listBookingNotices.js';
+import { listScheduleNotices } from './listScheduleNotices.js';
 
-/** Stores the invitations, notices and messages that follow from an import, and returns their report. */
-export async function notifyParticipants(changeSet, context) {
-  const { transaction, options } = context;
-  const dueCertificateNotices = await claimCertificateNotices(transaction);
+/** Returns `{ participantId, email, title }` for each of `notices`. Shared parameters are rendered once. */
+function summariseNotices(notices) {
+  const titles = new Map();
+  return notices.map(({ participantId, email, kind, parameters, title }) => {
+    const key = parameters ?? kind;
+    if (!titles.has(key)) titles.set(key, title ?? NOTICE_KINDS[kind].render({ ...parameters }).title);
+    return { participantId, email, title: titles.get(key) };
+  });
+}
 
-  if (options.notify === false) {
-    // What is claimed and dropped here would otherwise be sent by the periodic jobs.
-    await claimDueEvaluationPushes(transaction);
-    const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: false });
-    return { invitationCount: 0, changeNoticeCount: 0, certificateNoticeCount: 0, deliveredMessageCount };
-  }
-
-  const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
-  const invitations = await enqueueDueInvitations(transaction);
-  const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
-  const changeNotices = await insertNotices(transaction, await listChangeNotices(context));
-  await enqueueJobs(
-    transaction,
-    'sendChangeNotice',
-    changeNotices.map(({ participantId, messageId }) => ({ participantId, messageId })),
-  );
-  await deliverDueMessages(transaction, { sendsPush: true });
-
+function buildReport(
+  { invitations = [], changeNotices = [], certificateNotices = [], deliveredMessageCount },
+  options,
+) {
   const outgoing = [...invitations, ...changeNotices, ...certificateNotices];
   return {
+    invitations,
+    changeNotices,
+    certificateNotices,
     invitationCount: invitations.length,
     changeNoticeCount: changeNotices.length,
     certificateNoticeCount: certificateNotices.length,
@@ -38,4 +34,44 @@ export async function notifyParticipants(changeSet, context) {
       outgoing: outgoing.map(({ email, title = 'Invitation' }) => ({ email, title })),
     }),
   };
+}
+
+/** Stores the invitations, notices and messages that follow from `changeSet`, and returns them. */
+export async function notifyParticipants(changeSet, context) {
+  const { transaction, options, config } = context;
+  const dueCertificateNotices = await claimCertificateNotices(transaction);
+
+  if (options.notify === false) {
+    // What is claimed and dropped here would otherwise be sent by the periodic jobs.
+    await claimDueEvaluationPushes(transaction);
+    return buildReport(
+      { deliveredMessageCount: await deliverDueMessages(transaction, { sendsPush: false }) },
+      options,
+    );
+  }
+
+  // A participant's invitation precedes their other e-mail.
+  const invitations = await enqueueDueInvitations(transaction, config);
+  const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
+  const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
+  const changeNotices = await insertNotices(transaction, [
+    ...(await listScheduleNotices(changeSet, context)),
+    ...(await listBookingNotices(changeSet, context)),
+  ]);
+  await enqueueJobs(
+    transaction,
+    'sendChangeNotice',
+    changeNotices.map(({ participantId, messageId }) => ({ participantId, messageId })),
+  );
+  await deliverDueMessages(transaction, { sendsPush: true });
+
+  return buildReport(
+    {
+      invitations,
+      changeNotices: summariseNotices(changeNotices),
+      certificateNotices: summariseNotices(certificateNotices),
+      deliveredMessageCount,
+    },
+    options,
+  );
 }

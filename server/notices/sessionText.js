@@ -1,0 +1,31 @@
+import { formatClock, formatDateRange, formatZoneName } from '../../utils/domain/dateText.js';
+import { getLocalInterval } from '../../utils/domain/localTime.js';
+import { formatRoom } from '../../utils/domain/venues.js';
+
+// Every `summary` here is a result of summariseCourseSession.
+
+export function formatTime(summary) {
+  const { start, end, lastMinute, isAllDay } = getLocalInterval(summary, summary.timeZone);
+  const days = formatDateRange(start, lastMinute, { hasWeekday: true });
+  if (isAllDay) return days;
+  const time = `${days}, ${formatClock(start)}–${formatClock(end)}`;
+  return summary.namesZone ? `${time} ${formatZoneName(summary.timeZone)}` : time;
+}
+
+function formatListEntry(summary) {
+  const { title, venue, room, link } = summary;
+  const location = [venue?.name ?? 'Online', room && formatRoom(room)].filter(Boolean).join(', ');
+  const access = link ?? (venue ? null : 'Link follows');
+  return `• ${[formatTime(summary), title, location, access].filter(Boolean).join(' · ')}`;
+}
+
+/** Returns the lines that list the course sessions in the result of summariseRemainingSessions. */
+export function formatRemainingSessions({ sessions, sessionCount }) {
+  if (sessionCount === 0) return ['No sessions remain.'];
+  return [
+    sessionCount > sessions.length
+      ? `Your next ${sessions.length} of ${sessionCount} sessions:`
+      : 'Your schedule from now on:',
+    ...sessions.map(formatListEntry),
+  ];
+}
