@@ -1,23 +1,45 @@
 import { z } from 'zod';
 import { MAX_SEARCH_LENGTH } from '../../utils/domain/limits.js';
 import { requireRecord } from '../errors.js';
-import { findVisibleCourse, listCourseFilters, listCoursePage } from '../queries/courses.js';
+import { listCoursePage } from '../queries/coursePages.js';
+import { findVisibleCourse } from '../queries/courses.js';
+import { listCourseFilters } from '../services/catalogue.js';
 import { createTextSchema } from '../textSchema.js';
 import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
 import { courseSchema, idParamsSchema, idSchema, instantSchema } from './schemas.js';
 import { sendJsonList } from './sendJsonList.js';
 
 const nameSchema = createTextSchema(300);
+const rankSchema = z.int32().optional();
 
-export function createCourseRoutes({ database }) {
+const courseDetailSchema = courseSchema.extend({
+  descriptionHtml: z.string().nullable().describe('Sanitised HTML'),
+  runs: z
+    .array(
+      z.object({
+        id: idSchema,
+        startsAt: instantSchema,
+        endsAt: instantSchema,
+        timeZone: z.string(),
+        city: z.string(),
+        venueName: z.string(),
+        online: z.boolean(),
+      }),
+    )
+    .describe('The next 50 bookable runs'),
+});
+
+export function createCourseRoutes({ config, database }) {
+  const collator = new Intl.Collator(config.defaultLocale);
   return [
     {
       method: 'get',
       path: '/courses',
       summary:
-        'List bookable courses, soonest first; every word of query must occur in the title or description',
+        'List bookable courses, soonest first. Every word of query must occur in the title, description, ' +
+'category or city, and matches in the title come first',
       access: 'participant',
-      query: createPageQuerySchema([instantSchema.nullable(), nameSchema, idSchema]).extend({
+      query: createPageQuerySchema([instantSchema.nullable(), nameSchema, idSchema, rankSchema]).extend({
         query: createTextSchema(MAX_SEARCH_LENGTH).optional(),
         category: nameSchema.optional(),
         city: nameSchema.optional(),
@@ -35,7 +57,7 @@ export function createCourseRoutes({ database }) {
       access: 'participant',
       responses: { 200: z.object({ categories: z.array(z.string()), cities: z.array(z.string()) }) },
       async handle(input, response) {
-        response.json(await listCourseFilters(database));
+        response.json(await listCourseFilters(database, collator));
       },
     },
     {
@@ -44,7 +66,7 @@ export function createCourseRoutes({ database }) {
       summary: 'Get a course that is bookable or on the wishlist',
       access: 'participant',
       params: idParamsSchema,
-      responses: { 200: courseSchema },
+      responses: { 200: courseDetailSchema },
       async handle({ auth, params }, response) {
         response.json(requireRecord(await findVisibleCourse(database, auth.participantId, params.id)));
       },

@@ -1,1 +1,80 @@
-export { recomputeNextStarts as refreshCatalogue } from '../queries/courses.js';
+import { DateTime } from 'luxon';
+import { listFilterSpellings } from '../queries/courses.js';
+import { listExpiredCourses, replaceListings } from '../queries/listings.js';
+import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
+import { buildFilterKey, buildSearchTitle, listSearchWords } from '../searchText.js';
+
+const BATCH_SIZE = 1000;
+
+/** Adds `expiresAt`, when a start stops being ahead. A date without a time is stored as midnight and lasts the day. */
+function addExpiry({ startsAt, timeZone, city }) {
+  const start = DateTime.fromJSDate(new Date(startsAt), { zone: timeZone });
+  const isDateOnly = start.equals(start.startOf('day'));
+  return { startsAt, timeZone, city, expiresAt: (isDateOnly ? start.endOf('day') : start).toJSDate() };
+}
+
+function listUpcomingStarts({ runStarts, announcedStart, city, now }, providerTimeZone) {
+  const starts = runStarts.map(addExpiry).filter((start) => start.expiresAt > now);
+  const announced = announcedStart && addExpiry({ startsAt: announcedStart, timeZone: providerTimeZone, city });
+  // An imported nextStart that does not precede every run repeats one of them, without that run's city.
+  const isFirst = announced?.expiresAt > now && starts.every((start) => announced.expiresAt < new Date(start.startsAt));
+  return isFirst ? [announced, ...starts] : starts;
+}
+
+/** Returns the first of `values` for each key. */
+function removeDuplicates(values, getKey) {
+  const keys = new Set();
+  return values.filter((value) => !keys.has(getKey(value)) && keys.add(getKey(value)));
+}
+
+function buildListings(course, providerTimeZone) {
+  const { id, title, description, category, bookable } = course;
+  const starts = removeDuplicates(listUpcomingStarts(course, providerTimeZone), ({ city }) => buildFilterKey(city));
+  const listings = (starts.length > 0 ? starts : [{ city: course.city }]).map(({ city, startsAt, timeZone }, index) => ({
+    course_id: id,
+    city_index: index,
+    bookable,
+    next_start: startsAt,
+    next_start_time_zone: timeZone,
+    title,
+    description,
+    category,
+    city,
+    category_key: buildFilterKey(category),
+    city_key: buildFilterKey(city),
+    search_title: buildSearchTitle(title),
+    search_text: listSearchWords([title, description, category, city].join(' ')).join(' '),
+  }));
+  const [expiresAt = null] = starts.map((start) => start.expiresAt).sort((left, right) => left - right);
+  return { id, expiresAt, listings };
+}
+
+/** Rebuilds the listings of each course that has changed or started. `transaction` must hold the import lock. */
+export async function refreshCatalogue(transaction, providerTimeZone) {
+  const courses = await listExpiredCourses(transaction, BATCH_SIZE);
+  if (courses.length === 0) return;
+  await replaceListings(
+    transaction,
+    courses.map((course) => buildListings(course, providerTimeZone)),
+  );
+  if (courses.length === BATCH_SIZE) return refreshCatalogue(transaction, providerTimeZone);
+}
+
+/** Calls refreshCatalogue, unless an import holds the lock. */
+export function refreshCatalogueUnlessLocked({ config, database }) {
+  return database.runTransaction(async (transaction) => {
+    if (await tryTransactionLock(transaction, IMPORT_LOCK_NAME)) {
+      await refreshCatalogue(transaction, config.providerTimeZone);
+    }
+  });
+}
+
+const hasMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUpperCase();
+
+/** Returns the `categories` and `cities` of bookable courses in the order of `collator`, each in one spelling. */
+export async function listCourseFilters(database, collator) {
+  const listOptions = (spellings) =>
+    removeDuplicates([...spellings.filter(hasMixedCase), ...spellings], buildFilterKey).sort(collator.compare);
+  const { categories, cities } = await listFilterSpellings(database);
+  return { categories: listOptions(categories), cities: listOptions(cities) };
+}
