@@ -2,7 +2,9 @@ import { foldText } from './foldText.js';
 
 /** Returns the distinct words of `text` for a search. Hyphens and commas separate words; other symbols are literal. */
 export function listSearchWords(text) {
-  const words = foldText(text).replaceAll('&', ' and ').split(/[\s,\p{Dash}]+/u);
+  const words = foldText(text)
+    .replaceAll('&', ' and ')
+    .split(/[\s,\p{Dash}]+/u);
   return [...new Set(words.filter(Boolean))];
 }
 

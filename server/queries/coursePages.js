@@ -66,7 +66,9 @@ export function listCoursePage(database, { query = '', category, city, cursor, l
   return database.queryRow(
     {
       // The best plan for a search depends on its words, so only the other variants are prepared.
-      name: isSearch ? undefined : `list_courses_${[category, city, cursor].map(Boolean).map(Number).join('')}`,
+      name: isSearch
+        ? undefined
+        : `list_courses_${[category, city, cursor].map(Boolean).map(Number).join('')}`,
       text: `
         WITH page AS MATERIALIZED (SELECT * FROM (${tierQueries.join(' UNION ALL ')}) tier LIMIT $1 + 1)
         SELECT array_to_json(ARRAY(SELECT item FROM (SELECT ${COURSE_FIELDS} FROM page LIMIT $1) item))::text AS items,

@@ -29,15 +29,14 @@ const courseDetailSchema = courseSchema.extend({
     .describe('The next 50 bookable runs'),
 });
 
-export function createCourseRoutes({ config, database }) {
-  const collator = new Intl.Collator(config.defaultLocale);
+export function createCourseRoutes({ database }) {
   return [
     {
       method: 'get',
       path: '/courses',
       summary:
         'List bookable courses, soonest first. Every word of query must occur in the title, description, ' +
-'category or city, and matches in the title come first',
+        'category or city, and matches in the title come first',
       access: 'participant',
       query: createPageQuerySchema([instantSchema.nullable(), nameSchema, idSchema, rankSchema]).extend({
         query: createTextSchema(MAX_SEARCH_LENGTH).optional(),
@@ -57,7 +56,7 @@ export function createCourseRoutes({ config, database }) {
       access: 'participant',
       responses: { 200: z.object({ categories: z.array(z.string()), cities: z.array(z.string()) }) },
       async handle(input, response) {
-        response.json(await listCourseFilters(database, collator));
+        response.json(await listCourseFilters(database));
       },
     },
     {

@@ -5,6 +5,7 @@ import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
 import { buildFilterKey, buildSearchTitle, listSearchWords } from '../searchText.js';
 
 const BATCH_SIZE = 1000;
+const collator = new Intl.Collator('en');
 
 /** Adds `expiresAt`, when a start stops being ahead. A date without a time is stored as midnight and lasts the day. */
 function addExpiry({ startsAt, timeZone, city }) {
@@ -15,9 +16,11 @@ function addExpiry({ startsAt, timeZone, city }) {
 
 function listUpcomingStarts({ runStarts, announcedStart, city, now }, providerTimeZone) {
   const starts = runStarts.map(addExpiry).filter((start) => start.expiresAt > now);
-  const announced = announcedStart && addExpiry({ startsAt: announcedStart, timeZone: providerTimeZone, city });
+  const announced =
+    announcedStart && addExpiry({ startsAt: announcedStart, timeZone: providerTimeZone, city });
   // An imported nextStart that does not precede every run repeats one of them, without that run's city.
-  const isFirst = announced?.expiresAt > now && starts.every((start) => announced.expiresAt < new Date(start.startsAt));
+  const isFirst =
+    announced?.expiresAt > now && starts.every((start) => announced.expiresAt < new Date(start.startsAt));
   return isFirst ? [announced, ...starts] : starts;
 }
 
@@ -29,22 +32,26 @@ function removeDuplicates(values, getKey) {
 
 function buildListings(course, providerTimeZone) {
   const { id, title, description, category, bookable } = course;
-  const starts = removeDuplicates(listUpcomingStarts(course, providerTimeZone), ({ city }) => buildFilterKey(city));
-  const listings = (starts.length > 0 ? starts : [{ city: course.city }]).map(({ city, startsAt, timeZone }, index) => ({
-    course_id: id,
-    city_index: index,
-    bookable,
-    next_start: startsAt,
-    next_start_time_zone: timeZone,
-    title,
-    description,
-    category,
-    city,
-    category_key: buildFilterKey(category),
-    city_key: buildFilterKey(city),
-    search_title: buildSearchTitle(title),
-    search_text: listSearchWords([title, description, category, city].join(' ')).join(' '),
-  }));
+  const starts = removeDuplicates(listUpcomingStarts(course, providerTimeZone), ({ city }) =>
+    buildFilterKey(city),
+  );
+  const listings = (starts.length > 0 ? starts : [{ city: course.city }]).map(
+    ({ city, startsAt, timeZone }, index) => ({
+      course_id: id,
+      city_index: index,
+      bookable,
+      next_start: startsAt,
+      next_start_time_zone: timeZone,
+      title,
+      description,
+      category,
+      city,
+      category_key: buildFilterKey(category),
+      city_key: buildFilterKey(city),
+      search_title: buildSearchTitle(title),
+      search_text: listSearchWords([title, description, category, city].join(' ')).join(' '),
+    }),
+  );
   const [expiresAt = null] = starts.map((start) => start.expiresAt).sort((left, right) => left - right);
   return { id, expiresAt, listings };
 }
@@ -71,10 +78,12 @@ export function refreshCatalogueUnlessLocked({ config, database }) {
 
 const hasMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUpperCase();
 
-/** Returns the `categories` and `cities` of bookable courses in the order of `collator`, each in one spelling. */
-export async function listCourseFilters(database, collator) {
+/** Returns the `categories` and `cities` of bookable courses in alphabetical order, each in one spelling. */
+export async function listCourseFilters(database) {
   const listOptions = (spellings) =>
-    removeDuplicates([...spellings.filter(hasMixedCase), ...spellings], buildFilterKey).sort(collator.compare);
+    removeDuplicates([...spellings.filter(hasMixedCase), ...spellings], buildFilterKey).sort(
+      collator.compare,
+    );
   const { categories, cities } = await listFilterSpellings(database);
   return { categories: listOptions(categories), cities: listOptions(cities) };
 }

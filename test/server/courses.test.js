@@ -115,7 +115,9 @@ test('wishlist changes are idempotent, and a saved course stays when it stops be
   await participant.api.put(itemPath).expect(204);
   await server.importRows({ courses: [{ ...course, bookable: false }] });
   await participant.api.put(itemPath).expect(204);
-  const { body: savedCourse } = await participant.api.get(`/courses/${course.uuid}`).expect(200);
+  const { body } = await participant.api.get(`/courses/${course.uuid}`).expect(200);
+  const { descriptionHtml, runs, ...savedCourse } = body;
+  assert.deepEqual([descriptionHtml, runs], [null, []]);
   assert.deepEqual(await listItems(participant, '/wishlist', 'course'), [
     { ...savedCourse, bookable: false },
   ]);

@@ -16,14 +16,17 @@ const getUnreadCount = async (participant) =>
 
 test("a run's messages reach those who enrol later and stop at cancellation", async () => {
   const { participant, run } = await server.insertEnrolment();
-  const [latecomer, neverActive] = [await server.insertParticipant(), await server.insertParticipant()];
+  const [laterParticipant, neverActive] = [
+    await server.insertParticipant(),
+    await server.insertParticipant(),
+  ];
   await server.insertMessage({ audience: 'run', runId: run.id, title: 'Before' });
   await server.enrolParticipant(participant, run, 'cancelled');
   await server.enrolParticipant(neverActive, run, 'cancelled');
-  await server.enrolParticipant(latecomer, run);
+  await server.enrolParticipant(laterParticipant, run);
   await server.insertMessage({ audience: 'run', runId: run.id, title: 'After' });
   assert.deepEqual(await listTitles(participant), ['Booking cancelled', 'Before']);
-  assert.deepEqual(await listTitles(latecomer), ['After', 'Before']);
+  assert.deepEqual(await listTitles(laterParticipant), ['After', 'Booking confirmed', 'Before']);
   assert.deepEqual(await listTitles(neverActive), []);
 });
 

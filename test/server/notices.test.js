@@ -22,22 +22,26 @@ const listTitles = (participant) => listItems(participant, '/messages', 'title')
 
 test('changes to time, room and venue make one notice and one e-mail with old and new values', async () => {
   const { participant, run } = await server.insertEnrolment(FUTURE_RUN);
-  const newcomer = await server.insertParticipant();
+  const newParticipant = await server.insertParticipant();
   const rows = {
     venues: [{ ...run.venue, address: '1 New Road' }],
     sessions: [
       { ...run.sessions[0], startsAt: '2091-03-05 10:00' },
       { ...run.sessions[1], room: 'Hall B' },
     ],
-    enrolments: [{ participantId: newcomer.id, runId: run.id, status: 'confirmed' }],
+    enrolments: [{ participantId: newParticipant.id, runId: run.id, status: 'confirmed' }],
   };
   await server.importRows(rows);
   await server.importRows(rows);
 
   const expectedLines = [
+    'The schedule of First Aid has changed.',
     'The venue is now Harbour Centre, 1 New Road (was Harbour Centre, 12 Quay Street).',
     'Your session is now on Monday 5 March 2091, 10:00–15:00 (was Monday 5 March 2091, 09:00–15:00).',
     'The session on Tuesday 6 March 2091, 09:00–15:00 is now in Hall B (was Room 2.14).',
+    'Your schedule from now on:',
+    '• Monday 5 March 2091, 10:00–15:00 · Harbour Centre, Room 2.14',
+    '• Tuesday 6 March 2091, 09:00–15:00 · Harbour Centre, Hall B',
   ];
   assert.deepEqual(await listItems(participant, '/messages', 'body'), [expectedLines.join('\n')]);
   const emails = await server.listEmails(participant.email);
@@ -46,7 +50,7 @@ test('changes to time, room and venue make one notice and one e-mail with old an
     ['Schedule changed: First Aid'],
   );
   assert.ok(emails[0].text.includes(expectedLines.join('\n\n')));
-  assert.deepEqual(await listTitles(newcomer), []);
+  assert.deepEqual(await listTitles(newParticipant), ['Booking confirmed']);
 });
 
 test('an added and a removed session each make a notice', async () => {
@@ -104,15 +108,15 @@ test('a certificate makes a notice when its publishedAt passes', async () => {
 
 test('an import without notify sends no notice, and its invitations wait for the next import', async () => {
   const { participant, run } = await server.insertEnrolment();
-  const newcomer = { id: 'newcomer', email: 'newcomer@example.com', fullName: 'New' };
-  const enrolments = [{ participantId: newcomer.id, runId: run.id, status: 'confirmed' }];
+  const newParticipant = { id: 'newParticipant', email: 'new@example.com', fullName: 'New' };
+  const enrolments = [{ participantId: newParticipant.id, runId: run.id, status: 'confirmed' }];
   await server.importRows(
-    { participants: [newcomer], runs: [{ ...run, ...buildInterval(100) }], enrolments },
+    { participants: [newParticipant], runs: [{ ...run, ...buildInterval(100) }], enrolments },
     { notify: false },
   );
-  assert.deepEqual(await server.listEmails(newcomer.email), []);
+  assert.deepEqual(await server.listEmails(newParticipant.email), []);
   await server.importRows({ enrolments });
-  assert.equal((await server.listEmails(newcomer.email)).length, 1);
+  assert.equal((await server.listEmails(newParticipant.email)).length, 1);
   assert.deepEqual(await listTitles(participant), []);
 });
 
