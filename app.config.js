@@ -4,6 +4,13 @@ import { PALETTES } from './utils/domain/palettes.js';
 const { appName, applicationId, linkScheme } = BRAND;
 
 const PLUGINS = [
+  // The plugin listed first changes a file last, so this one must precede expo-notifications.
+  './plugins/withoutPushEntitlement.js',
+  './plugins/withRetainedActivity.js',
+  ['./plugins/withStorageLimit.js', { megabytes: 200 }],
+  'expo-background-task',
+  // An app built with Xcode 27 starts only with the scene life cycle.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-calendar',
     {
