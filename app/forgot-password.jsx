@@ -13,6 +13,8 @@ import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
 import { describeError } from '@/utils/errors';
 
 const SUCCESS_TITLE = 'Check your e-mail';
+const RATE_LIMIT_MESSAGE =
+  'No new link was sent, because too many have been requested. Use the latest one, or try again in an hour.';
 
 export default function ForgotPasswordScreen({ navigation, route }) {
   const { runAction: requestReset, isPending, isSuccess, error } = useAction(useAuth().requestPasswordReset);
@@ -49,7 +51,9 @@ export default function ForgotPasswordScreen({ navigation, route }) {
               enterKeyHint="send"
               onSubmitEditing={submitForm}
             />
-            {error && <Banner message={describeError(error)} />}
+            {error && (
+              <Banner message={error.code === 'rate_limited' ? RATE_LIMIT_MESSAGE : describeError(error)} />
+            )}
             <Button label="Send link" isBusy={isPending} onPress={submitForm} />
           </>
         )}

@@ -18,8 +18,13 @@ export function findAccountByEmail(database, email) {
   return database.queryRow(`SELECT ${ACCOUNT_FIELDS} FROM participant WHERE email = $1`, [email]);
 }
 
+/** Finds the account of `externalId`, which a merge may have superseded. */
 export function findAccountByExternalId(database, externalId) {
-  return database.queryRow(`SELECT ${ACCOUNT_FIELDS} FROM participant WHERE external_id = $1`, [externalId]);
+  return database.queryRow(
+    `SELECT ${ACCOUNT_FIELDS} FROM participant
+     WHERE external_id = $1 OR id = (SELECT participant_id FROM participant_alias WHERE external_id = $1)`,
+    [externalId],
+  );
 }
 
 /** Locks the participant `id` until `transaction` ends. Returns false when their address is no longer `email`. */

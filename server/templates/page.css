@@ -37,6 +37,14 @@ h1 {
   font-weight: 800;
   line-height: 1.2;
 }
+h2 {
+  margin: 24px 0 4px;
+  font-size: 1.125rem;
+  line-height: 1.3;
+}
+h2 + p {
+  margin-top: 0;
+}
 .provider {
   margin: 0;
   color: var(--primary);
