@@ -8,7 +8,8 @@ const formatCertificateBody = (courseTitle) =>
  * Every kind of automatic notice, by its stored name.
  *
  * - `render(parameters)` returns `{ title, body }`. It must accept the parameters of every released version.
- * - `emailPolicy`: `always`; `ifUnread`, like a provider's message; or `never`.
+ * - `emailPolicy`: `always`; `ifUnread`, like a provider's message; `ifUnreadAndSignedIn`, the same for those
+ *   who have signed in before; or `never`.
  */
 export const NOTICE_KINDS = {
   scheduleChanged: { emailPolicy: 'always', render: renderScheduleNotice },
