@@ -5,6 +5,7 @@ import { createDevice } from '@/services/device/createDevice';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address; see .env.example");
-const services = createServices({ apiUrl, device: createDevice() });
+// console.error reaches the system log of a release build. A crash reporter would take its place here.
+const services = createServices({ apiUrl, device: createDevice(), onUnexpectedError: console.error });
 
 registerRootComponent(() => <App services={services} />);

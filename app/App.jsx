@@ -2,24 +2,39 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '@/components/ErrorBoundary';
+import ErrorScreen from '@/components/ErrorScreen';
+import TextButton from '@/components/TextButton';
 import ThemeProvider from '@/components/ThemeProvider';
-import ToastHost from '@/components/ToastHost';
 import { AccountContext } from '@/context/AccountContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { useAuth } from '@/hooks/useAuth';
+import { useServices } from '@/hooks/useServices';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
 import RootNavigator from './RootNavigator';
 import UnreadableSignInScreen from './unreadable-sign-in';
 
 function AppContent() {
-  const { status, account } = useAuth();
+  const { status, account, restoreSignIn, signOut } = useAuth();
+  const { reportError } = useServices();
   const isReady = useSplashScreen(status !== 'loading');
+
+  // Stored data of an unexpected shape would fail again, so it is replaced first if the server can be reached.
+  async function refetchResources() {
+    account?.cache.discardEtags();
+    await account?.sync.syncOnRequest();
+  }
 
   if (!isReady) return null;
   if (status === 'unreadable') return <UnreadableSignInScreen />;
+  if (status === 'failed') {
+    return (
+      <ErrorScreen onRetry={restoreSignIn}>
+        <TextButton label="Sign out and start again" onPress={signOut} />
+      </ErrorScreen>
+    );
+  }
   return (
-    // Stored data of an unexpected shape would fail again, so a reset refetches it.
-    <ErrorBoundary onReset={() => account?.cache.discardResources()}>
+    <ErrorBoundary onError={reportError} onReset={refetchResources}>
       <AccountContext value={account}>
         <RootNavigator key={status} isSignedIn={status === 'signedIn'} />
       </AccountContext>
@@ -34,7 +49,6 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <ThemeProvider>
             <AppContent />
-            <ToastHost />
           </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>

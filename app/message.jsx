@@ -1,4 +1,5 @@
 import AppText from '@/components/AppText';
+import Badge from '@/components/Badge';
 import Card from '@/components/Card';
 import LinkedText from '@/components/LinkedText';
 import ListRow from '@/components/ListRow';
@@ -18,7 +19,7 @@ export default function MessageScreen({ navigation, route }) {
   return (
     <Screen title="Message">
       <QueryContent query={messageQuery}>
-        {({ title, body, sentAt, runId, catalogueCourseId }) => (
+        {({ title, body, sentAt, editedAt, runId, catalogueCourseId }) => (
           <>
             <AppText role="heading" aria-level={2} variant="title">
               {title}
@@ -26,6 +27,7 @@ export default function MessageScreen({ navigation, route }) {
             <AppText variant="detail" color="textSecondary">
               {formatDayAndTime(sentAt, todayMs)}
             </AppText>
+            {editedAt && <Badge label={`Edited · ${formatDayAndTime(editedAt, todayMs)}`} color="warning" />}
             <Card>
               <LinkedText plainText={body} />
             </Card>

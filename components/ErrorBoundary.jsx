@@ -1,9 +1,7 @@
 import { Component } from 'react';
-import EmptyState from './EmptyState';
-import ScreenFrame from './ScreenFrame';
-import ScrollContent from './ScrollContent';
+import ErrorScreen from './ErrorScreen';
 
-/** Replaces `children` that fail to render with a message. Trying again calls `onReset` first. */
+/** Replaces `children` that fail to render with a message and calls `onError`. Trying again awaits `onReset`. */
 export default class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -11,25 +9,16 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  resetError = () => {
-    this.props.onReset();
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  resetError = async () => {
+    await this.props.onReset();
     this.setState({ hasError: false });
   };
 
   render() {
-    if (!this.state.hasError) return this.props.children;
-    return (
-      <ScreenFrame>
-        <ScrollContent>
-          <EmptyState
-            icon="alert-circle-outline"
-            title="Something went wrong"
-            description="Your answers and downloads are safe."
-            actionLabel="Try again"
-            onAction={this.resetError}
-          />
-        </ScrollContent>
-      </ScreenFrame>
-    );
+    return this.state.hasError ? <ErrorScreen onRetry={this.resetError} /> : this.props.children;
   }
 }

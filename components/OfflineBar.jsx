@@ -1,17 +1,22 @@
 import { useAccount } from '@/hooks/useAccount';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTodayMs } from '@/hooks/useNow';
 import { useStore } from '@/hooks/useStore';
-import { formatOfflineStatus } from '@/utils/scheduleText';
+import { formatSyncStatus } from '@/utils/syncStatusText';
 import Banner from './Banner';
 
+/** Says when the data was last updated, while the app is offline or its syncs fail. */
 export default function OfflineBar() {
-  const { updatedAtMs } = useStore(useAccount().sync.store);
+  const { updatedAtMs, hasFailed } = useStore(useAccount().sync.store);
+  const isOffline = useIsOffline();
+  const todayMs = useTodayMs();
+  if (!isOffline && !hasFailed) return null;
   return (
     <Banner
-      icon="cloud-offline-outline"
+      icon={isOffline ? 'cloud-offline-outline' : 'time-outline'}
       color="warning"
       isAnnounced={false}
-      message={formatOfflineStatus(updatedAtMs, useTodayMs())}
+      message={formatSyncStatus({ isOffline, updatedAtMs }, todayMs)}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import OfflineBar from './OfflineBar';
@@ -12,13 +11,12 @@ import SplitRow from './SplitRow';
 /** A screen with a header: a large `title` when `isTab` is set, otherwise a Back button. */
 export default function Screen({ title, isTab = false, headerAction, children }) {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const { account } = useAuth();
 
   return (
     <ScreenFrame>
       <View style={styles.header}>
-        {isOffline && account && <OfflineBar />}
+        {account && <OfflineBar />}
         <View style={styles.titleRow}>
           {!isTab && (
             <IconButton

@@ -2,8 +2,8 @@ import App from '@/app/App';
 import { createServices } from '@/services/createServices';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
+import DevelopmentLayout from './panel/DevelopmentLayout';
 import Panel from './panel/Panel';
-import Workbench from './panel/Workbench';
 import { createBrowserDevice } from './standIns/createBrowserDevice';
 import { createPhone } from './standIns/createPhone';
 import { watchOutbox } from './standIns/watchOutbox';
@@ -16,11 +16,14 @@ const { apiUrl, outboxUrl } = window.DEVELOPMENT_URLS ?? {
   outboxUrl: process.env.EXPO_PUBLIC_OUTBOX_URL,
 };
 
-const phone = createPhone(JSON.parse(localStorage.getItem(PHONE_STORAGE_KEY)));
+const phone = createPhone({
+  ...JSON.parse(localStorage.getItem(PHONE_STORAGE_KEY)),
+  isAppInBackground: false,
+});
 phone.subscribe((state) => localStorage.setItem(PHONE_STORAGE_KEY, JSON.stringify(state)));
 const outbox = watchOutbox(outboxUrl);
 const device = createBrowserDevice(phone, outbox);
-const services = createServices({ apiUrl, device });
+const services = createServices({ apiUrl, device, onUnexpectedError: window.reportError.bind(window) });
 
 // What the panel does is also available to browser tests and the browser's console.
 window.standIns = { phone, device };
@@ -29,7 +32,7 @@ window.standIns = { phone, device };
 enableScreens();
 
 registerRootComponent(() => (
-  <Workbench panel={<Panel phone={phone} outbox={outbox} services={services} />}>
+  <DevelopmentLayout panel={<Panel phone={phone} outbox={outbox} services={services} />}>
     <App services={services} />
-  </Workbench>
+  </DevelopmentLayout>
 ));

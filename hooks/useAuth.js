@@ -2,6 +2,6 @@ import { useServices } from './useServices';
 import { useStore } from './useStore';
 
 export function useAuth() {
-  const { store, signIn, signOut, requestPasswordReset } = useServices().auth;
-  return { ...useStore(store), signIn, signOut, requestPasswordReset };
+  const { store, restoreSignIn, signIn, signOut, requestPasswordReset } = useServices().auth;
+  return { ...useStore(store), restoreSignIn, signIn, signOut, requestPasswordReset };
 }

@@ -4,7 +4,7 @@ import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
 import { useRecordQuery } from './useRecordQuery';
-import { useStore } from './useStore';
+import { useResource } from './useResource';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -37,8 +37,8 @@ export function useCourseFilters() {
 }
 
 export function useCatalogueCourse(courseId) {
-  const savedCourse = useStore(
-    useAccount().wishlist.store,
+  const { data: savedCourse } = useResource(
+    'wishlist',
     ({ items }) => items.find((item) => item.courseId === courseId)?.course,
   );
   return useRecordQuery('courses', courseId, savedCourse);

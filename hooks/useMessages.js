@@ -1,71 +1,76 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { SYNCED_MESSAGE_COUNT } from '@/utils/domain/sync';
+import { isMessageUnread, listOlderMessages } from '@/utils/inbox';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
 import { useRecordQuery } from './useRecordQuery';
 import { useResource } from './useResource';
 import { useServices } from './useServices';
-import { useStore } from './useStore';
 
 /** Returns the synced messages of `runId`, or of the whole inbox, followed by the older pages loaded so far. */
 export function useMessages(runId) {
   const inboxQuery = useResource('messages');
-  const { items: syncedMessages, nextCursor } = inboxQuery.data ?? {};
+  const inbox = inboxQuery.data;
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
-  const olderPages = usePagedQuery(
+  // The pages start at the newest message, not at the inbox's nextCursor, which moves with every new message.
+  const pages = usePagedQuery(
     'messages',
-    { runId, cursor: nextCursor },
-    { enabled: Boolean(nextCursor && (runId || hasReachedEnd)) },
+    { runId, limit: SYNCED_MESSAGE_COUNT },
+    { enabled: Boolean(inbox?.nextCursor && (runId || hasReachedEnd)) },
   );
-  const messages = useMemo(
-    () => [
-      ...(syncedMessages ?? []).filter((message) => !runId || message.runId === runId),
-      ...olderPages.items,
-    ],
-    [syncedMessages, olderPages.items, runId],
-  );
+  const messages = useMemo(() => {
+    if (!inbox) return [];
+    const syncedMessages = inbox.items.filter((message) => !runId || message.runId === runId);
+    return [...syncedMessages, ...listOlderMessages(inbox, pages.items)];
+  }, [inbox, pages.items, runId]);
+
+  // The first page repeats the synced messages, so it adds no row that would make the list reach its end again.
+  const needsNextPage = hasReachedEnd && pages.query.data?.pages.length === 1;
+  useEffect(() => {
+    if (needsNextPage) pages.loadNextPage();
+  });
 
   function loadOlderMessages() {
-    setHasReachedEnd(true);
-    olderPages.loadNextPage();
+    setHasReachedEnd(Boolean(inbox?.nextCursor));
+    pages.loadNextPage();
   }
 
-  return { inboxQuery, olderMessagesQuery: olderPages.query, messages, loadOlderMessages };
+  return { inboxQuery, olderMessagesQuery: pages.query, messages, loadOlderMessages };
 }
 
 export function useUnreadCount() {
-  const { data: inbox } = useResource('messages');
-  const { changes } = useStore(useAccount().inbox.store);
-  if (!inbox) return 0;
-  const unsentReads = changes.filter(({ messageId }) =>
-    inbox.items.some(({ id, readAt }) => id === messageId && !readAt),
-  );
-  return Math.max(inbox.unreadCount - unsentReads.length, 0);
+  return useResource('messages', (inbox) => inbox.unreadCount).data ?? 0;
 }
 
 export function useIsUnread(message) {
-  const hasUnsentRead = useStore(useAccount().inbox.store, ({ changes }) =>
-    changes.some(({ messageId }) => messageId === message.id),
-  );
-  return !message.readAt && !hasUnsentRead;
+  return useResource('messages', (inbox) => isMessageUnread(inbox, message)).data;
 }
 
 export function useMarkAllRead() {
   const { inbox } = useAccount();
   const { toasts } = useServices();
-  const newestMessageId = useResource('messages', ({ items }) => items[0]?.id).data;
-  return () => toasts.runWithRetry(() => inbox.markAllRead(newestMessageId));
+  return () => toasts.runWithRetry(inbox.markAllRead);
 }
 
-/** Returns the query of `messageId`, and marks the message read once it is shown. */
+/** Returns the query of `messageId`, and marks the message read once it is shown and again after an edit. */
 export function useOpenedMessage(messageId) {
-  const { inbox } = useAccount();
-  const syncedMessage = useResource('messages', ({ items }) => items.find(({ id }) => id === messageId)).data;
-  const messageQuery = useRecordQuery('messages', messageId, syncedMessage);
-  const isUnread = messageQuery.data?.readAt === null;
+  const { markMessageRead } = useAccount().inbox;
+  const { data: inbox = { items: [] } } = useResource('messages');
+  const messageQuery = useRecordQuery(
+    'messages',
+    messageId,
+    inbox.items.find(({ id }) => id === messageId),
+  );
+  const message = messageQuery.data;
+  const unreadRevision = message && isMessageUnread(inbox, message) && `${messageId} ${message.editedAt}`;
+  // A read that is rejected or cannot be stored makes the message unread again, which must not repeat it.
+  const markedRevisionRef = useRef(null);
 
   useEffect(() => {
-    if (isUnread) inbox.markMessageRead(messageId);
-  }, [inbox, isUnread, messageId]);
+    if (!unreadRevision || unreadRevision === markedRevisionRef.current) return;
+    markedRevisionRef.current = unreadRevision;
+    markMessageRead(messageId);
+  }, [markMessageRead, messageId, unreadRevision]);
 
   return messageQuery;
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { PUSH_PREFERENCE_NAMES } from '@/services/PreferenceService';
 import { useAccount } from './useAccount';
 import { usePreference } from './usePreference';
 import { useResource } from './useResource';
@@ -30,32 +31,35 @@ export function useNotificationPermission() {
   const { store, requestPermission } = useAccount().notifications;
   const { system } = useServices().device;
   const { hasPermission, wasPermissionDenied } = useStore(store);
-  const isAnyFlagOn = useResource('prefs', (prefs) => Object.values(prefs).includes(true)).data;
+  const isAnyPushOn = useResource('prefs', (prefs) => PUSH_PREFERENCE_NAMES.some((name) => prefs[name])).data;
 
   async function openSettings() {
     // iOS has no notification settings for an app that has never asked.
     if (wasPermissionDenied || !(await requestPermission())) await system.openSettings();
   }
 
-  return { isBlocked: hasPermission === false && Boolean(wasPermissionDenied || isAnyFlagOn), openSettings };
+  return { isBlocked: hasPermission === false && Boolean(wasPermissionDenied || isAnyPushOn), openSettings };
 }
 
-/** Returns the state and answers of the offer of reminders that is made once per device. */
+/** Returns the state and answers of the offer of reminders. After a denial it waits for the permission. */
 export function useReminderOffer() {
-  const { store } = useAccount().notifications;
   const { toasts } = useServices();
-  const hasPermission = useStore(store, (state) => state.hasPermission);
+  const hasPermission = useStore(useAccount().notifications.store, (state) => state.hasPermission);
   const [hasAnswered, setHasAnswered] = useSetting('hasAnsweredReminderOffer');
+  const [wasBlocked, setWasBlocked] = useSetting('wasReminderOfferBlocked');
   const [areRemindersOn, setAreRemindersOn] = usePreference('pushReminders');
+  const needsAnswer = hasPermission ? !areRemindersOn : hasPermission === false && !wasBlocked;
 
   async function acceptOffer() {
-    if (await setAreRemindersOn(true)) setHasAnswered(true);
-    if (store.getState().wasPermissionDenied) toasts.showPermissionDenial('Notification');
+    const outcome = await setAreRemindersOn(true);
+    if (outcome === 'saved') setHasAnswered(true);
+    if (outcome !== 'denied') return;
+    setWasBlocked(true);
+    toasts.showPermissionDenial('Notification');
   }
 
   return {
-    isOffered:
-      !hasAnswered && (areRemindersOn === false || (areRemindersOn === true && hasPermission === false)),
+    isOffered: !hasAnswered && areRemindersOn !== undefined && needsAnswer,
     acceptOffer,
     declineOffer: () => setHasAnswered(true),
   };

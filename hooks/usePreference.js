@@ -1,14 +1,10 @@
+import { getPreferenceTarget } from '@/services/PreferenceService';
 import { useAccount } from './useAccount';
 import { useResource } from './useResource';
-import { useStore } from './useStore';
 
-/** Returns `[isOn, setIsOn]` for `marketingOptIn` or a push flag. `isOn` is undefined until it has been fetched. */
+/** Returns `[isOn, setIsOn]` for the preference `name`. `isOn` is undefined until it has been fetched. */
 export function usePreference(name) {
-  const { store, setPreference } = useAccount().preferences;
-  const savedValue = useResource(
-    name === 'marketingOptIn' ? 'participant' : 'prefs',
-    (data) => data[name],
-  ).data;
-  const pendingValue = useStore(store, (state) => state.pendingValues[name]);
-  return [pendingValue ?? savedValue, (isOn) => setPreference(name, isOn)];
+  const { setPreference } = useAccount().preferences;
+  const { data: isOn } = useResource(getPreferenceTarget(name).resourceName, (data) => data[name]);
+  return [isOn, (shouldBeOn) => setPreference(name, shouldBeOn)];
 }

@@ -16,7 +16,10 @@ export function useRecordQuery(resourceName, id, offlineRecord) {
       gcTime: 0,
       initialData: () =>
         cache.queryClient
-          .getQueriesData({ queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages'], type: 'active' })
+          .getQueriesData({
+            queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages'],
+            predicate: (pagedQuery) => pagedQuery.getObserversCount() > 0,
+          })
           .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
           .find((record) => record.id === id) ?? offlineRecord,
     },

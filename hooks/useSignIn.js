@@ -1,4 +1,4 @@
-import { ACCESS_REVOKED_MESSAGE, describeError } from '@/utils/errors';
+import { describeError } from '@/utils/errors';
 import { useAction } from './useAction';
 import { useAuth } from './useAuth';
 import { useServices } from './useServices';
@@ -18,6 +18,9 @@ export function useSignIn() {
   return {
     signIn: runAction,
     isSigningIn: isPending,
-    refusalMessage: error ? describeError(error) : auth.wasAccessRevoked && ACCESS_REVOKED_MESSAGE,
+    refusalMessage: error
+      ? describeError(error)
+      : auth.signOutCode && describeError({ code: 'access_revoked' }),
+    canSignInAgain: auth.signOutCode === 'invalid_refresh_token',
   };
 }

@@ -2,11 +2,13 @@ import { useCallback } from 'react';
 import { useAccount } from './useAccount';
 import { useResource } from './useResource';
 import { useServices } from './useServices';
-import { useStore } from './useStore';
+
+const EMPTY_WISHLIST = { items: [] };
 
 export function useWishlist() {
-  const { store, setCourseSaved } = useAccount().wishlist;
+  const { setCourseSaved } = useAccount().wishlist;
   const { toasts } = useServices();
+  const wishlistQuery = useResource('wishlist');
 
   const removeCourse = useCallback(
     (course) => {
@@ -21,15 +23,19 @@ export function useWishlist() {
   );
 
   return {
-    wishlistQuery: useResource('wishlist'),
-    courses: useStore(store).items.map((item) => item.course),
+    wishlistQuery,
+    courses: wishlistQuery.data?.items.map((item) => item.course) ?? [],
     removeCourse,
   };
 }
 
 /** Returns `[isSaved, setIsSaved]` for `course`. */
 export function useIsCourseSaved(course) {
-  const { store, setCourseSaved } = useAccount().wishlist;
-  const isSaved = useStore(store, ({ items }) => items.some(({ courseId }) => courseId === course.id));
+  const { setCourseSaved } = useAccount().wishlist;
+  const { data: isSaved = false } = useResource(
+    'wishlist',
+    ({ items }) => items.some(({ courseId }) => courseId === course.id),
+    { placeholderData: EMPTY_WISHLIST },
+  );
   return [isSaved, (shouldSave) => setCourseSaved(course, shouldSave)];
 }

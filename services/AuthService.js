@@ -1,16 +1,26 @@
-import { coalesceCalls, createSerialExecutor, ignoreError } from '@/utils/concurrency';
+import pLimit from 'p-limit';
+import { coalesceCalls } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
 import { createStore } from '@/utils/createStore';
-import { clearAccountData, openAccount } from './openAccount';
+import { StorageError } from '@/utils/errors';
 
 /**
  * Owns the sign-in state. `status` is 'loading', 'unreadable' (stored credentials cannot be read yet),
- * 'signedOut' or 'signedIn'; `account` holds the services of the signed-in participant.
+ * 'failed' (a service did not start), 'signedOut' or 'signedIn'. `account` holds the services of the signed-in
+ * participant, and `signOutCode` the server's error code when it has ended the authSession.
  */
-export function createAuthService(services) {
-  const { connectivity, deviceStorage, http, signal, tokenStore } = services;
-  const store = createStore({ status: 'loading', account: null, wasAccessRevoked: false });
-  const runTransition = createSerialExecutor();
+export function createAuthService({
+  clearAccountData,
+  connectivity,
+  deviceStorage,
+  http,
+  openAccount,
+  reportError,
+  signal,
+  tokenStore,
+}) {
+  const store = createStore({ status: 'loading', account: null, signOutCode: null });
+  const runTransition = pLimit(1);
   const restoreTimer = createRetryTimer(() => restoreSignIn(), {
     signal,
     initialDelayMs: 500,
@@ -24,7 +34,8 @@ export function createAuthService(services) {
         await http.sendRequest('/auth/logout', { method: 'POST', body: { refreshToken }, signal });
         await tokenStore.removePendingLogoutToken(refreshToken);
       }
-    } catch {
+    } catch (error) {
+      reportError(error);
       logoutTimer.scheduleRetry();
     }
   });
@@ -34,22 +45,22 @@ export function createAuthService(services) {
     await Promise.all([
       deviceStorage.removeValue('isSignedIn'),
       tokenStore.discardTokens(),
-      clearAccountData(services),
+      clearAccountData(),
     ]);
     sendPendingLogouts();
   }
 
-  function signOut({ wasAccessRevoked = false } = {}) {
+  function signOut({ signOutCode = null } = {}) {
     restoreTimer.resetRetries();
     store.getState().account?.closeAccount();
-    store.setState({ status: 'signedOut', account: null, wasAccessRevoked });
-    return runTransition(clearLocalData).catch(ignoreError);
+    store.setState({ status: 'signedOut', account: null, signOutCode });
+    return runTransition(clearLocalData).catch(reportError);
   }
 
   async function startAuthSession(tokens, participant) {
-    const onAccessRevoked = () => signOut({ wasAccessRevoked: true });
-    const account = await openAccount(services, { tokens, participant, onAccessRevoked });
-    if (!account.signal.aborted) store.setState({ status: 'signedIn', account, wasAccessRevoked: false });
+    const onAccessLost = (signOutCode) => signOut({ signOutCode });
+    const account = await openAccount({ tokens, participant, onAccessLost });
+    if (!account.signal.aborted) store.setState({ status: 'signedIn', account, signOutCode: null });
   }
 
   function restoreSignIn() {
@@ -63,21 +74,23 @@ export function createAuthService(services) {
         if (store.getState().status === 'signedOut') return;
         if (isSignedIn && tokens) await startAuthSession(tokens);
         else signOut();
-      } catch {
+      } catch (error) {
+        reportError(error);
         if (store.getState().status === 'signedOut') return;
-        store.setState({ status: 'unreadable' });
-        restoreTimer.scheduleRetry();
+        store.setState({ status: error instanceof StorageError ? 'unreadable' : 'failed' });
+        if (error instanceof StorageError) restoreTimer.scheduleRetry();
       }
     });
   }
 
   async function signIn(credentials) {
-    store.setState({ wasAccessRevoked: false });
-    const { participant, ...tokens } = await http.sendRequest('/auth/login', {
+    store.setState({ signOutCode: null });
+    const { participant, accessToken, refreshToken } = await http.sendRequest('/auth/login', {
       method: 'POST',
       body: credentials,
       signal,
     });
+    const tokens = { accessToken, refreshToken, receivedAtMs: Date.now() };
     await runTransition(async () => {
       await clearLocalData();
       await tokenStore.saveTokens(tokens);
@@ -93,5 +106,12 @@ export function createAuthService(services) {
   connectivity.store.subscribe(({ isOffline }) => !isOffline && sendPendingLogouts());
   signal.addEventListener('abort', () => store.getState().account?.closeAccount());
 
-  return { store, restoreSignIn, signIn, signOut, requestPasswordReset };
+  return {
+    store,
+    restoreSignIn,
+    signIn,
+    signOut,
+    requestPasswordReset,
+    waitForTransitions: () => runTransition(() => {}),
+  };
 }

@@ -7,7 +7,7 @@ import { hasEqualJson } from '@/utils/hasEqualJson';
 const SEARCH_MARGIN_MS = 365 * DAY_MS;
 
 /** Adds course sessions to the device's calendar and keeps the added events in step with the enrolments. */
-export function createCalendarService({ cache, device, signal, storage, sync, toasts }) {
+export function createCalendarService({ cache, device, signal, storage, toasts }) {
   const { calendar } = device;
   const runSerially = createSerialExecutor();
 
@@ -88,6 +88,6 @@ export function createCalendarService({ cache, device, signal, storage, sync, to
 
   return {
     addRun: (runId) => runCalendarTask(() => requestAndAddRun(runId)),
-    startService: () => [sync.subscribeToSyncs(() => runCalendarTask(syncEvents))],
+    reconcileEvents: () => runCalendarTask(syncEvents),
   };
 }

@@ -1,81 +1,83 @@
-import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
-import { createRetryTimer } from '@/utils/createRetryTimer';
-import { createStore } from '@/utils/createStore';
+import pLimit from 'p-limit';
+import { coalesceCalls } from '@/utils/concurrency';
 import { isRejection, NetworkError } from '@/utils/errors';
 
 /**
- * Creates a persistent queue of idempotent changes, stored under `name` and replayed in order through
- * `sendChange`. A transport failure keeps a change; a rejection drops it and calls `onRejection`.
+ * Creates a persistent queue of idempotent changes to the resource `resourceName`, stored under `name` and
+ * sent in order through `sendChange(change)`. `applyChange(data, change)` returns the changed data. A transport
+ * failure keeps a change; a rejection drops it and calls `onRejection`.
  */
 export function createChangeQueue(
-  { cache, connectivity, signal, storage, sync, toasts },
-  { name, sendChange, onRejection },
+  { cache, onSendFailure, pendingChanges, storage, toasts },
+  { name, resourceName, applyChange, sendChange, onRejection },
 ) {
-  // `changes` is what the screens show: the stored changes, then those that are still being stored.
-  const store = createStore({ changes: [] });
-  const runSerially = createSerialExecutor();
-  const retryTimer = createRetryTimer(() => replayChanges(), {
-    signal,
-    initialDelayMs: 5000,
-    maxDelayMs: 60_000,
-  });
-  let storedChanges = [];
-  let onlineFailureCount = 0;
+  const runSerially = pLimit(1);
+  let storedEntries = [];
 
-  const removePendingChange = (change) =>
-    store.setState({ changes: store.getState().changes.filter((other) => other !== change) });
+  function createEntry(change) {
+    const update = (data) => applyChange(data, change);
+    const removePendingChange = pendingChanges.addChange({ resourceName, applyChange: update });
+    return { change, update, removePendingChange };
+  }
 
-  function updateStoredChanges(getChanges) {
+  function updateStoredEntries(getEntries) {
     return runSerially(async () => {
-      const changes = getChanges(storedChanges);
-      await storage.writeValue(name, changes);
-      storedChanges = changes;
+      const entries = getEntries(storedEntries);
+      await storage.writeValue(
+        name,
+        entries.map((entry) => entry.change),
+      );
+      storedEntries = entries;
     });
   }
 
-  const replayChanges = coalesceCalls(async () => {
-    const wasOnline = !connectivity.store.getState().isOffline;
+  async function sendEntry({ change, update }) {
     try {
-      while (storedChanges.length > 0) {
-        const [change] = storedChanges;
-        await sendChange(change).catch((error) => {
-          if (!isRejection(error)) throw error;
-          onRejection?.(change);
-        });
-        // The cached result is stored first, so that a restart without network still shows the change.
-        await cache.storeChangedResources();
-        await updateStoredChanges((changes) => changes.slice(1));
-        removePendingChange(change);
-      }
-      retryTimer.resetRetries();
-      onlineFailureCount = 0;
+      await sendChange(change);
     } catch (error) {
-      if (wasOnline) onlineFailureCount += 1;
-      if (onlineFailureCount === 1 && !(error instanceof NetworkError)) {
-        toasts.showError(error, replayChanges);
-      }
-      retryTimer.scheduleRetry();
+      if (!isRejection(error)) throw error;
+      return onRejection?.(change);
     }
+    await cache.ensureResource(resourceName);
+    cache.updateResource(resourceName, update);
+    // The result is stored before the entry goes, so that a restart without network still shows the change.
+    await cache.storeChangedResources();
+  }
+
+  /** Resolves when the queue is empty, and rejects at the first change that cannot be sent. */
+  const sendChanges = coalesceCalls(async () => {
+    while (storedEntries.length > 0) {
+      const [entry] = storedEntries;
+      await sendEntry(entry);
+      await updateStoredEntries((entries) => entries.slice(1));
+      entry.removePendingChange();
+    }
+    toasts.dismissToast(sendOrScheduleRetry);
   });
 
-  async function enqueueChange(change) {
-    store.setState({ changes: [...store.getState().changes, change] });
+  async function sendOrScheduleRetry() {
     try {
-      await updateStoredChanges((changes) => [...changes, change]);
-      replayChanges();
+      await sendChanges();
     } catch (error) {
-      removePendingChange(change);
+      if (!(error instanceof NetworkError)) toasts.showError(error, sendOrScheduleRetry);
+      onSendFailure();
+    }
+  }
+
+  async function enqueueChange(change) {
+    const entry = createEntry(change);
+    try {
+      await updateStoredEntries((entries) => [...entries, entry]);
+      sendOrScheduleRetry();
+    } catch (error) {
+      entry.removePendingChange();
       toasts.showError(error);
     }
   }
 
   async function restoreState() {
-    storedChanges = (await storage.readValue(name)) ?? [];
-    store.setState({ changes: storedChanges });
+    storedEntries = ((await storage.readValue(name)) ?? []).map(createEntry);
   }
 
-  // A failing change causes a reconnect and so another sync. After two failures only the timer repeats it.
-  const startService = () => [sync.subscribeToSyncs(() => onlineFailureCount < 2 && replayChanges())];
-
-  return { store, enqueueChange, restoreState, startService };
+  return { enqueueChange, sendChanges, restoreState };
 }

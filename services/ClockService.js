@@ -1,26 +1,25 @@
 import { createStore } from '@/utils/createStore';
+import { refreshDeviceTimeZone } from '@/utils/domain/deviceTimeZone';
 import { MINUTE_MS } from '@/utils/domain/durations';
 
 /** Publishes `nowMs` at every full minute, on foreground and after a sync, so time rules apply offline too. */
-export function createClockService({ device, sync }) {
+export function createClockService({ device }) {
   const store = createStore({ nowMs: Date.now() });
   let timeoutId;
 
   function updateNow() {
     const nowMs = Date.now();
-    store.setState({ nowMs });
+    store.setState({ nowMs, timeZone: refreshDeviceTimeZone() });
     clearTimeout(timeoutId);
-    timeoutId = setTimeout(updateNow, MINUTE_MS - (nowMs % MINUTE_MS) + 1);
+    if (device.lifecycle.isForeground()) {
+      timeoutId = setTimeout(updateNow, MINUTE_MS - (nowMs % MINUTE_MS) + 1);
+    }
   }
 
   function startService() {
     updateNow();
-    return [
-      device.lifecycle.subscribe(updateNow),
-      sync.subscribeToSyncs(updateNow),
-      () => clearTimeout(timeoutId),
-    ];
+    return [device.lifecycle.subscribe(updateNow), () => clearTimeout(timeoutId)];
   }
 
-  return { store, startService };
+  return { store, startService, updateNow };
 }

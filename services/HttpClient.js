@@ -1,4 +1,3 @@
-import { createLinkedController } from '@/utils/concurrency';
 import { createEmitter } from '@/utils/createEmitter';
 import { CancelledError, NetworkError, ResponseError } from '@/utils/errors';
 
@@ -6,10 +5,8 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 const TRANSFER_TIMEOUT_MS = 60_000;
 
 function buildQueryString(query = {}) {
-  const pairs = Object.entries(query)
-    .filter(([, value]) => value)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+  const pairs = Object.entries(query).filter(([, value]) => value);
+  return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
 function parseJson(text) {
@@ -20,10 +17,15 @@ function parseJson(text) {
   }
 }
 
-function interpretResponse({ status, text }) {
+// A proxy that compresses a response makes its ETag weak: W/"…".
+const parseEtag = (headers) => headers.get('ETag')?.match(/"(.*)"/)?.[1];
+
+function interpretResponse({ status, headers, text }, { includesEtag }) {
   if (status === 204) return null;
   const payload = parseJson(text);
-  if (status < 300 && payload !== undefined) return payload;
+  if (status < 300 && payload !== undefined) {
+    return includesEtag ? { ...payload, etag: parseEtag(headers) } : payload;
+  }
   if (payload?.code || status >= 500) throw new ResponseError(status, payload?.code);
   throw new NetworkError({ isIntercepted: true });
 }
@@ -34,7 +36,7 @@ export function createHttpClient({ apiUrl, network }) {
   let latestReportedRequest = 0;
 
   async function fetchText(path, { method = 'GET', query, body, formData, accessToken, signal }) {
-    const { controller, unlinkController } = createLinkedController(signal);
+    const controller = new AbortController();
     const startTimeout = (timeoutMs) => setTimeout(() => controller.abort(), timeoutMs);
     let timeoutId = startTimeout(formData ? TRANSFER_TIMEOUT_MS : RESPONSE_TIMEOUT_MS);
     try {
@@ -46,18 +48,22 @@ export function createHttpClient({ apiUrl, network }) {
           ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         },
         body: formData ?? (body && JSON.stringify(body)),
-        signal: controller.signal,
+        signal: AbortSignal.any([signal, controller.signal]),
       });
       clearTimeout(timeoutId);
       timeoutId = startTimeout(TRANSFER_TIMEOUT_MS);
-      return { status: response.status, text: await response.text() };
+      return { status: response.status, headers: response.headers, text: await response.text() };
     } finally {
       clearTimeout(timeoutId);
-      unlinkController();
+      // Expo's AbortSignal.any keeps its listener on `signal` until one of the signals aborts.
+      controller.abort();
     }
   }
 
-  /** Resolves with the JSON body, or rejects with a ResponseError, NetworkError or CancelledError. */
+  /**
+   * Resolves with the JSON body, to which `options.includesEtag` adds `etag`. Rejects with a ResponseError,
+   * NetworkError or CancelledError.
+   */
   async function sendRequest(path, options = {}) {
     const requestNumber = ++requestCount;
     const response = await fetchText(path, options).catch(() => null);
@@ -66,7 +72,7 @@ export function createHttpClient({ apiUrl, network }) {
     let isReachable = true;
     try {
       if (!response) throw new NetworkError({ isIntercepted: false });
-      return interpretResponse(response);
+      return interpretResponse(response, options);
     } catch (error) {
       isReachable = !(error instanceof NetworkError);
       throw error;

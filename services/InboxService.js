@@ -1,46 +1,54 @@
-import { coalesceCalls } from '@/utils/concurrency';
 import { addMessage, markRead } from '@/utils/inbox';
-import { createChangeQueue } from './ChangeQueue';
 
-/** Applies reads and realtime events to the cached inbox. The store's `changes` are the unsent reads. */
-export function createInboxService(services) {
-  const { api, cache, sync } = services;
-  const refreshCourseData = coalesceCalls(() =>
-    sync.fetchResources(['enrolments', 'documents', 'evaluations']),
-  );
-  const isCached = (messageId) => cache.getResource('messages')?.items.some(({ id }) => id === messageId);
+/** Applies reads and realtime events to the cached inbox. */
+export function createInboxService({ api, cache, createQueue }) {
+  const listCachedIds = () => cache.getResource('messages')?.items.map(({ id }) => id) ?? [];
 
-  function applyRead(read) {
-    cache.updateResource('messages', (inbox) => markRead(inbox, read));
-    return isCached(read.messageId) ? undefined : cache.refetchOnlineQueries('messages');
+  async function refetchOlderPages({ messageId }) {
+    if (!listCachedIds().includes(messageId)) await cache.refetchOnlineQueries('messages', 'pages');
   }
 
-  const readQueue = createChangeQueue(services, {
+  const { enqueueChange, sendChanges, restoreState } = createQueue({
     name: 'messageReadQueue',
-    async sendChange({ messageId }) {
-      await api.sendRequest(`/messages/${messageId}/read`, { method: 'PUT' });
-      await applyRead({ messageId });
-      if (!isCached(messageId)) await sync.fetchResources(['messages']);
+    resourceName: 'messages',
+    applyChange: markRead,
+    async sendChange(read) {
+      await api.sendRequest(`/messages/${read.messageId}/read`, { method: 'PUT' });
+      await refetchOlderPages(read);
     },
   });
 
-  function markMessageRead(messageId) {
-    const isQueued = readQueue.store.getState().changes.some((change) => change.messageId === messageId);
-    if (!isQueued) readQueue.enqueueChange({ messageId });
+  function applyRead(read) {
+    cache.updateResource('messages', (inbox) => markRead(inbox, read));
+    return refetchOlderPages(read);
   }
 
-  // Not queued: replayed later, it would also mark backdated messages that the participant has never seen.
-  async function markAllRead(upToMessageId) {
-    await api.sendRequest('/messages/read', { method: 'PUT', body: { upToMessageId } });
-    await Promise.all([applyRead({ upToMessageId }), sync.fetchResources(['messages'])]);
+  // Not queued: sent later, it would also mark backdated messages that the participant has never seen.
+  async function markListedMessagesRead([upToMessageId, ...olderIds]) {
+    if (!upToMessageId) return;
+    try {
+      await api.sendRequest('/messages/read', { method: 'PUT', body: { upToMessageId } });
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      // upToMessageId has been deleted since the last sync.
+      await cache.fetchResource('messages');
+      return markListedMessagesRead(listCachedIds().filter((id) => olderIds.includes(id)));
+    }
+    await Promise.all([applyRead({ upToMessageId }), cache.fetchResource('messages')]);
   }
 
   function applyEvent(event) {
     if (event.type === 'message.read') applyRead(event);
-    if (event.type !== 'message.new') return;
-    cache.updateResource('messages', (inbox) => addMessage(inbox, event.message));
-    if (event.message.runId) refreshCourseData();
+    if (event.type === 'message.new') {
+      cache.updateResource('messages', (inbox) => addMessage(inbox, event.message));
+    }
   }
 
-  return { ...readQueue, markMessageRead, markAllRead, applyEvent };
+  return {
+    sendChanges,
+    restoreState,
+    applyEvent,
+    markMessageRead: (messageId) => enqueueChange({ messageId, readAt: new Date().toISOString() }),
+    markAllRead: () => markListedMessagesRead(listCachedIds()),
+  };
 }

@@ -1,69 +1,95 @@
-import { coalesceCalls, ignoreError } from '@/utils/concurrency';
+import { coalesceCalls } from '@/utils/concurrency';
+import { createEmitter } from '@/utils/createEmitter';
 import { createStore } from '@/utils/createStore';
-import { listLocalNotifications } from '@/utils/localNotifications';
+import { applyPendingChanges } from './PendingChanges';
 
 /**
- * Registers the device for the server's pushes or, where the server has no sender, schedules notifications
- * locally. `tappedData` is the data of a tapped notification whose screen has not been opened yet.
+ * Registers the device for the server's pushes or, where the server has no sender, notifies locally.
+ * `tappedData` is the data of a tapped notification whose screen has not been opened yet.
  */
-export function createNotificationService({ api, cache, device, settings, signal, sync, toasts }) {
+export function createNotificationService({
+  api,
+  cache,
+  device,
+  localNotifier,
+  pendingChanges,
+  reportError,
+  settings,
+  signal,
+  storage,
+  toasts,
+}) {
   const { push } = device;
   const store = createStore({ hasPermission: null, wasPermissionDenied: false, tappedData: null });
+  const pushEmitter = createEmitter();
   const isRemotePushEnabled = () => settings.store.getState().provider?.remotePushEnabled;
-  let registeredToken = null;
 
   // Runs apart from scheduling, because iOS does not answer a token request while it is offline.
   const registerDevice = coalesceCalls(async () => {
     const token = await push.getToken();
-    if (!token || token === registeredToken) return;
+    // The server also lists the token of this phone's previous authSession until its logout has arrived.
+    const isRegistered =
+      cache.getResource('prefs')?.deviceTokens.includes(token) &&
+      token === (await storage.readValue('deviceToken'));
+    if (!token || isRegistered) return;
     await api.sendRequest('/me/device-token', { method: 'PUT', body: { token } });
-    registeredToken = token;
+    await storage.writeValue('deviceToken', token);
   });
 
-  const applyChoices = coalesceCalls(async () => {
-    const hasPermission = await push.hasPermission();
-    store.setState({ hasPermission });
-    if (hasPermission && isRemotePushEnabled()) registerDevice().catch(ignoreError);
-
-    const [enrolments, evaluations, prefs] = ['enrolments', 'evaluations', 'prefs'].map(cache.getResource);
-    if (signal.aborted || !enrolments || !evaluations || !prefs) return;
-    const schedule = {
-      enrolments: enrolments.items,
-      evaluations: evaluations.items,
-      prefs,
-      nowMs: Date.now(),
-    };
-    await push.scheduleNotifications(
-      hasPermission && !isRemotePushEnabled() ? listLocalNotifications(schedule) : [],
+  const updateIconBadge = coalesceCalls(async () => {
+    const inbox = cache.getResource('messages');
+    if (!inbox || signal.aborted) return;
+    await push.setBadgeCount(
+      applyPendingChanges(inbox, pendingChanges.store.getState().messages).unreadCount,
     );
     if (signal.aborted) await push.clearNotifications();
   });
 
-  function refreshNotifications() {
-    return applyChoices().catch((error) =>
-      toasts.showError(error, refreshNotifications, 'Reminders could not be set.'),
+  const applyPreferences = coalesceCalls(async () => {
+    const hasPermission = await push.hasPermission();
+    store.setState({ hasPermission });
+    if (hasPermission && isRemotePushEnabled()) registerDevice().catch(reportError);
+    await updateIconBadge();
+    await localNotifier.updateNotifications({ isAllowed: hasPermission && !isRemotePushEnabled() });
+    toasts.dismissToast(reconcileNotifications);
+  });
+
+  function reconcileNotifications() {
+    return applyPreferences().catch((error) =>
+      toasts.showError(error, reconcileNotifications, 'Reminders could not be set.'),
     );
   }
 
   async function requestPermission() {
     const hasPermission = await push.requestPermission();
     store.setState({ hasPermission, wasPermissionDenied: !hasPermission });
+    if (hasPermission) reconcileNotifications();
     return hasPermission;
   }
 
   function handleNotification({ data, wasTapped }) {
     if (wasTapped) store.setState({ tappedData: data });
-    sync.fetchAllResources();
+    if (isRemotePushEnabled()) pushEmitter.emit();
   }
 
   function startService() {
+    // In the background the sync reconciles once, when all resources have arrived.
+    const handleChange = () => device.lifecycle.isForeground() && reconcileNotifications();
+    handleChange();
     return [
       push.onMessage(handleNotification),
-      sync.subscribeToSyncs(refreshNotifications),
-      cache.subscribeToResource('prefs', refreshNotifications),
-      device.lifecycle.subscribe((isForeground) => isForeground && refreshNotifications()),
+      cache.subscribeToResource('prefs', handleChange),
+      cache.subscribeToResource('messages', handleChange),
+      device.lifecycle.subscribe(handleChange),
+      pendingChanges.store.subscribe(() => updateIconBadge().catch(reportError)),
     ];
   }
 
-  return { store, startService, requestPermission };
+  return {
+    store,
+    startService,
+    requestPermission,
+    reconcileNotifications,
+    subscribeToPushes: pushEmitter.subscribe,
+  };
 }

@@ -1,44 +1,39 @@
-import { createSerialExecutor } from '@/utils/concurrency';
-import { createStore } from '@/utils/createStore';
+import pLimit from 'p-limit';
 
-/** Saves the participant's switches. `pendingValues` has the positions that the server has not confirmed. */
-export function createPreferenceService({ api, cache, notifications, toasts }) {
-  const store = createStore({ pendingValues: {} });
-  const runSerially = createSerialExecutor();
-  const latestChanges = {};
+export const PUSH_PREFERENCE_NAMES = ['pushReminders', 'pushMessages', 'pushEvaluations'];
 
-  const setPendingValue = (name, value) =>
-    store.setState({ pendingValues: { ...store.getState().pendingValues, [name]: value } });
+const PARTICIPANT_TARGET = { resourceName: 'participant', path: '/me', method: 'PATCH' };
+const PREFS_TARGET = { resourceName: 'prefs', path: '/me/prefs', method: 'PUT' };
 
-  async function saveMarketingChoice(marketingOptIn) {
-    cache.updateResource(
-      'participant',
-      await api.sendRequest('/me', { method: 'PATCH', body: { marketingOptIn } }),
-    );
+/** Returns the resource that holds the preference `name`, and the request that changes it. */
+export const getPreferenceTarget = (name) => (name === 'marketingOptIn' ? PARTICIPANT_TARGET : PREFS_TARGET);
+
+/** Saves the participant's preferences, in the order in which they were set. */
+export function createPreferenceService({ api, cache, notifications, pendingChanges, toasts }) {
+  const runSerially = pLimit(1);
+
+  async function savePreference(name, isOn) {
+    const { resourceName, path, method } = getPreferenceTarget(name);
+    const isDenied =
+      isOn && PUSH_PREFERENCE_NAMES.includes(name) && !(await notifications.requestPermission());
+    // The participant's other phones share the preference, so a denial on this one keeps the server's value.
+    const value = isDenied ? (await cache.fetchResource(resourceName))[name] : isOn;
+    cache.updateResource(resourceName, await api.sendRequest(path, { method, body: { [name]: value } }));
+    return isDenied ? 'denied' : 'saved';
   }
 
-  async function savePushChoice(name, isOn) {
-    const body = { [name]: isOn && (await notifications.requestPermission()) };
-    cache.updateResource('prefs', await api.sendRequest('/me/prefs', { method: 'PUT', body }));
-  }
-
-  /** Shows `isOn` for the switch `name` at once and reverts it on failure. Resolves with whether it was saved. */
+  /** Shows `isOn` for the preference `name` at once. Resolves with 'saved', 'denied' or 'failed'. */
   async function setPreference(name, isOn) {
-    setPendingValue(name, isOn);
-    const change = runSerially(() =>
-      name === 'marketingOptIn' ? saveMarketingChoice(isOn) : savePushChoice(name, isOn),
-    );
-    latestChanges[name] = change;
+    const { resourceName } = getPreferenceTarget(name);
+    const change = { resourceName, applyChange: (data) => ({ ...data, [name]: isOn }) };
+    toasts.dismissToast(name);
     try {
-      await change;
-      return true;
+      return await pendingChanges.runChange(change, () => runSerially(savePreference, name, isOn));
     } catch (error) {
-      toasts.showError(error, () => setPreference(name, isOn), 'Your choice could not be saved.');
-      return false;
-    } finally {
-      if (latestChanges[name] === change) setPendingValue(name, undefined);
+      toasts.showError(error, () => setPreference(name, isOn), 'Your choice could not be saved.', name);
+      return 'failed';
     }
   }
 
-  return { store, setPreference };
+  return { setPreference };
 }

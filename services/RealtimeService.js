@@ -1,17 +1,34 @@
 import { coalesceCalls } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
+import { SERVICE_RESTART_CLOSE_CODE, SIGNED_OUT_CLOSE_CODE } from '@/utils/domain/sync';
 
 const SOCKET_CONNECTING = 0;
 // A socket that drops sooner than this does not reset the backoff.
 const STABLE_CONNECTION_MS = 10_000;
+// A sync that precedes the socket has to be repeated when it opens, so the foreground's sync waits this long.
+const MAX_HANDSHAKE_WAIT_MS = 1000;
+// All apps lose their socket at a restart of the server. Each returns at a random time within this.
+const RESTART_SPREAD_MS = 10_000;
 
-/** Keeps a WebSocket open while the app is in the foreground, and passes its events to the inbox. */
-export function createRealtimeService({ api, apiUrl, connectivity, device, inbox, signal, sync }) {
+/**
+ * Keeps a WebSocket open while the app is in the foreground. Every opened socket is followed by a sync, which
+ * covers the time without one.
+ */
+export function createRealtimeService({
+  api,
+  apiUrl,
+  connectivity,
+  device,
+  inbox,
+  notifications,
+  reportError,
+  signal,
+  sync,
+}) {
   const retryTimer = createRetryTimer(() => connectSocket(), { signal });
   const needsSocket = () => !socket && !signal.aborted && device.lifecycle.isForeground();
   let socket = null;
-  let wasDropped = false;
-  let openedAtMs = Infinity;
+  let handshakeTimeoutId = null;
 
   function closeSocket() {
     if (!socket) return;
@@ -22,37 +39,50 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
     if (closingSocket.readyState !== SOCKET_CONNECTING) closingSocket.close();
   }
 
-  function handleOpen() {
-    openedAtMs = Date.now();
-    // A missed message may also have announced a change to a course.
-    if (wasDropped) sync.fetchAllResources();
-    else sync.fetchResources(['messages']);
-    wasDropped = false;
+  function clearHandshakeTimeout() {
+    clearTimeout(handshakeTimeoutId);
+    handshakeTimeoutId = null;
   }
 
-  function handleClose() {
+  function startSync() {
+    if (handshakeTimeoutId === null) sync.runSync();
+    else sync.syncOnForeground();
+    clearHandshakeTimeout();
+  }
+
+  function handleEvent(event) {
+    if (event.type === 'sync.required') sync.runSync();
+    else inbox.applyEvent(event);
+  }
+
+  /** `openedAtMs` is undefined when the handshake has failed. */
+  function handleClose({ code, openedAtMs }) {
     socket = null;
-    wasDropped = true;
-    if (Date.now() - openedAtMs > STABLE_CONNECTION_MS) retryTimer.resetRetries();
-    openedAtMs = Infinity;
-    retryTimer.scheduleRetry();
+    // A socket does not say why it was refused. A request renews the token, or finds that access has ended.
+    if (openedAtMs === undefined || code === SIGNED_OUT_CLOSE_CODE) startSync();
+    if (performance.now() - openedAtMs > STABLE_CONNECTION_MS) retryTimer.resetRetries();
+    retryTimer.scheduleRetry(code === SERVICE_RESTART_CLOSE_CODE ? Math.random() * RESTART_SPREAD_MS : 0);
+  }
+
+  function openSocket(accessToken) {
+    let openedAtMs;
+    socket = device.network.openSocket(`${apiUrl.replace(/^http/, 'ws')}/ws?token=${accessToken}`);
+    socket.onopen = () => {
+      openedAtMs = performance.now();
+      startSync();
+    };
+    socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
+    socket.onclose = ({ code }) => handleClose({ code, openedAtMs });
   }
 
   const connectSocket = coalesceCalls(async () => {
     if (!needsSocket()) return;
     try {
-      const accessToken = await api.getVerifiedAccessToken();
-      if (!needsSocket()) return;
-      socket = Object.assign(
-        device.network.openSocket(`${apiUrl.replace(/^http/, 'ws')}/ws?token=${accessToken}`),
-        {
-          onopen: handleOpen,
-          onmessage: ({ data }) => inbox.applyEvent(JSON.parse(data)),
-          onclose: handleClose,
-        },
-      );
-    } catch {
-      retryTimer.scheduleRetry();
+      const accessToken = await api.getAccessToken();
+      if (needsSocket()) openSocket(accessToken);
+    } catch (error) {
+      reportError(error);
+      if (needsSocket()) handleClose({});
     }
   });
 
@@ -60,16 +90,20 @@ export function createRealtimeService({ api, apiUrl, connectivity, device, inbox
   function reconnectSocket() {
     closeSocket();
     retryTimer.resetRetries();
+    clearHandshakeTimeout();
+    if (needsSocket()) handshakeTimeoutId = setTimeout(startSync, MAX_HANDSHAKE_WAIT_MS);
     connectSocket();
   }
 
   function startService() {
-    connectSocket();
+    reconnectSocket();
     return [
       device.lifecycle.subscribe(reconnectSocket),
       device.network.subscribe(reconnectSocket),
       connectivity.store.subscribe(({ isOffline }) => !isOffline && connectSocket()),
+      notifications.subscribeToPushes(() => sync.runSync()),
       closeSocket,
+      clearHandshakeTimeout,
     ];
   }
 

@@ -1,82 +1,64 @@
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
-import { coalesceCalls, ignoreError } from '@/utils/concurrency';
-import { MINUTE_MS } from '@/utils/domain/durations';
-
-/** Increase this when the shape of a resource changes; stored copies of other versions are refetched. */
-const CACHE_VERSION = 1;
-
-const isList = (data) => Array.isArray(data.items);
-
-/** The server data that is available offline. `isValid` checks a stored copy. */
-const RESOURCES = {
-  enrolments: { path: '/me/enrolments', isValid: isList },
-  documents: { path: '/documents', isValid: isList },
-  evaluations: { path: '/evaluations', isValid: isList },
-  messages: { path: '/messages?limit=200', isValid: isList },
-  prefs: { path: '/me/prefs', isValid: (data) => typeof data.pushReminders === 'boolean' },
-  wishlist: { path: '/wishlist', isValid: isList },
-  participant: { path: '/me', isValid: (data) => typeof data.fullName === 'string' },
-};
-
-export const RESOURCE_NAMES = Object.keys(RESOURCES);
+import { coalesceCalls } from '@/utils/concurrency';
+import { createQueryClient, shareUnchangedItems } from './createQueryClient';
+import { deserialiseResource, RESOURCE_NAMES, RESOURCES, serialiseResource } from './resources';
 
 /** The first element of the key of every query that is not available offline. */
 export const ONLINE_QUERY_KEY = 'online';
 
-// The default sharing compares by index, so one inserted item would make every row after it re-render.
-function shareUnchangedItems(previousData, data) {
-  if (!previousData?.items) return replaceEqualDeep(previousData, data);
-  const getItemKey = (item) => item.id ?? item.courseId;
-  const previousItemsByKey = new Map(previousData.items.map((item) => [getItemKey(item), item]));
-  const items = data.items.map((item) => replaceEqualDeep(previousItemsByKey.get(getItemKey(item)), item));
-  const sharedData = { ...data, items };
-  return replaceEqualDeep(previousData, sharedData) === previousData ? previousData : sharedData;
-}
-
-// SyncService decides when to refetch, and the outcome of a request decides whether the app is offline.
-const DEFAULT_OPTIONS = {
-  queries: {
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
-    gcTime: Infinity,
-    refetchOnWindowFocus: false,
-  },
-};
-
-/** Holds RESOURCES in a QueryClient of their own, and mirrors every change to `storage`. */
-export function createResourceCache({ api, storage, toasts }) {
-  const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
-  queryClient.setQueryDefaults([ONLINE_QUERY_KEY], { staleTime: MINUTE_MS, gcTime: 5 * MINUTE_MS });
+/**
+ * Holds RESOURCES in a QueryClient of their own, and mirrors every change to `storage`. The data of a resource
+ * has an `etag` for as long as it is exactly the server's response.
+ */
+export function createResourceCache({ api, reportError, storage, toasts }) {
+  const queryClient = createQueryClient(ONLINE_QUERY_KEY);
   const getQueryOptions = (name) => ({
     queryKey: [name],
     queryFn: () => requestResource(name),
     retryOnMount: false,
+    refetchOnMount: false,
     structuralSharing: shareUnchangedItems,
   });
   const getResource = (name) => queryClient.getQueryData([name]);
   const storedDataByName = {};
-  const updateCountsByName = {};
   const fetchersByName = {};
+  // The resources whose request in progress may predate a change.
+  const supersededNames = new Set();
   let hasReportedStorageError = false;
 
   async function requestResource(name) {
-    const updateCount = updateCountsByName[name];
-    const data = await api.sendRequest(RESOURCES[name].path);
-    // A response may predate an update that was applied while it was on its way.
-    return updateCountsByName[name] === updateCount ? data : requestResource(name);
+    supersededNames.delete(name);
+    const data = await api.sendRequest(RESOURCES[name].path, { includesEtag: true });
+    return supersededNames.has(name) ? requestResource(name) : data;
+  }
+
+  /** Resolves with data requested after this call. */
+  function fetchResource(name) {
+    fetchersByName[name] ??= coalesceCalls(() => {
+      supersededNames.add(name);
+      // Staleness by age would depend on the phone's clock, which can be set back.
+      queryClient.invalidateQueries({ queryKey: [name], refetchType: 'none' });
+      return queryClient.fetchQuery(getQueryOptions(name));
+    });
+    return fetchersByName[name]();
+  }
+
+  /** Applies a change that the server has confirmed. `update` is the new data or a function of the old. */
+  function updateResource(name, update) {
+    const applyUpdate = (data) => data && { ...update(data), etag: undefined };
+    queryClient.setQueryData([name], typeof update === 'function' ? applyUpdate : update);
+    supersededNames.add(name);
+  }
+
+  async function storeResource(name) {
+    const data = getResource(name);
+    if (data === storedDataByName[name]) return;
+    await storage.writeValue(`cache/${name}`, serialiseResource(name, data));
+    storedDataByName[name] = data;
   }
 
   const storeChangedResources = coalesceCalls(async () => {
-    const changedNames = RESOURCE_NAMES.filter((name) => getResource(name) !== storedDataByName[name]);
     try {
-      await Promise.all(
-        changedNames.map(async (name) => {
-          const data = getResource(name);
-          await storage.writeValue(`cache/${name}`, { version: CACHE_VERSION, data });
-          storedDataByName[name] = data;
-        }),
-      );
+      await Promise.all(RESOURCE_NAMES.map(storeResource));
     } catch (error) {
       if (!hasReportedStorageError) toasts.showError(error);
       hasReportedStorageError = true;
@@ -84,8 +66,7 @@ export function createResourceCache({ api, storage, toasts }) {
   });
 
   async function restoreResource(name) {
-    const { version, data } = (await storage.readValue(`cache/${name}`).catch(ignoreError)) ?? {};
-    if (version !== CACHE_VERSION || !data || !RESOURCES[name].isValid(data)) return;
+    const data = deserialiseResource(name, await storage.readValue(`cache/${name}`));
     storedDataByName[name] = queryClient.setQueryData([name], data);
   }
 
@@ -99,30 +80,25 @@ export function createResourceCache({ api, storage, toasts }) {
     queryClient,
     getQueryOptions,
     getResource,
-    storeChangedResources,
-    restoreState: () => Promise.all(RESOURCE_NAMES.map(restoreResource)),
-    /** Resolves with data requested after this call, because a request in progress may miss a change. */
-    fetchResource(name) {
-      fetchersByName[name] ??= coalesceCalls(() =>
-        queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 }),
-      );
-      return fetchersByName[name]();
-    },
+    fetchResource,
+    updateResource,
     subscribeToResource,
+    storeChangedResources,
+    ensureResource: (name) => queryClient.ensureQueryData(getQueryOptions(name)),
+    restoreState: () => Promise.all(RESOURCE_NAMES.map((name) => restoreResource(name).catch(reportError))),
     startService: () => RESOURCE_NAMES.map((name) => subscribeToResource(name, storeChangedResources)),
+    /** Makes the next sync fetch every resource. The data stays until then. */
+    discardEtags: () => RESOURCE_NAMES.forEach((name) => updateResource(name, (data) => data)),
     /** Refetches the online queries whose key continues with `keySuffix`, now or when they are next shown. */
     refetchOnlineQueries: (...keySuffix) =>
       queryClient.invalidateQueries({ queryKey: [ONLINE_QUERY_KEY, ...keySuffix] }),
-    ensureResource: (name) => queryClient.ensureQueryData(getQueryOptions(name)),
-    discardResources: () => queryClient.clear(),
-
-    /** Applies a change that the server has confirmed. `update` is the new data or a function of the old. */
-    updateResource(name, update) {
-      queryClient.setQueryData(
-        [name],
-        typeof update === 'function' ? (data) => data && update(data) : update,
-      );
-      updateCountsByName[name] = (updateCountsByName[name] ?? 0) + 1;
-    },
+    /** Refetches the online queries on screen that have failed or expired. */
+    refetchStaleQueries: () =>
+      queryClient.refetchQueries({
+        queryKey: [ONLINE_QUERY_KEY],
+        type: 'active',
+        stale: true,
+        fetchStatus: 'idle',
+      }),
   };
 }

@@ -1,15 +1,15 @@
-import { ignoreError } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 
-const DEFAULT_SETTINGS = { themePreference: 'system', hasAnsweredReminderOffer: false, provider: null };
+const UNANSWERED_REMINDER_OFFER = { hasAnsweredReminderOffer: false, wasReminderOfferBlocked: false };
+const DEFAULT_SETTINGS = { themePreference: 'system', provider: null, ...UNANSWERED_REMINDER_OFFER };
 
 /** Holds what belongs to the device and outlives a sign-out, the provider's contact details included. */
-export function createSettingsService({ deviceStorage, http, signal }) {
+export function createSettingsService({ deviceStorage, http, reportError, signal }) {
   const store = createStore(DEFAULT_SETTINGS);
 
   async function loadSettings() {
-    store.setState(await deviceStorage.readValue('settings').catch(ignoreError));
+    store.setState(await deviceStorage.readValue('settings').catch(reportError));
   }
 
   function updateSettings(changedSettings) {
@@ -18,10 +18,16 @@ export function createSettingsService({ deviceStorage, http, signal }) {
   }
 
   async function refreshProvider() {
-    const provider = await http.sendRequest('/provider', { signal });
+    const provider = await http.sendRequest('/provider', { signal, includesEtag: true });
     if (hasEqualJson(provider, store.getState().provider)) return;
-    await updateSettings({ provider }).catch(ignoreError);
+    await updateSettings({ provider }).catch(reportError);
   }
 
-  return { store, loadSettings, updateSettings, refreshProvider };
+  return {
+    store,
+    loadSettings,
+    updateSettings,
+    refreshProvider,
+    resetReminderOffer: () => updateSettings(UNANSWERED_REMINDER_OFFER),
+  };
 }

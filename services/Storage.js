@@ -1,4 +1,4 @@
-import { createSerialExecutor } from '@/utils/concurrency';
+import pLimit from 'p-limit';
 import { CancelledError, rethrowAsStorageError } from '@/utils/errors';
 
 const FORMAT_VERSION = 1;
@@ -23,7 +23,7 @@ function splitIntoChunks(text) {
  */
 export function createStorage(keyValueStore, scope) {
   const keyPrefix = `courseday/${scope}/`;
-  const runSerially = createSerialExecutor();
+  const runSerially = pLimit(1);
   const listChunkKeys = (name, chunkCount) =>
     Array.from({ length: chunkCount }, (_, index) => `${keyPrefix}${name}#${index}`);
 
@@ -60,7 +60,7 @@ export function createStorage(keyValueStore, scope) {
     /** Resolves with undefined when `name` is absent or corrupt. Rejects when storage cannot be read. */
     readValue: (name) =>
       runSerially(() => readChunks(name)).catch((error) => {
-        if (!(error instanceof SyntaxError)) throw error;
+        if (!(error instanceof SyntaxError)) rethrowAsStorageError(error);
       }),
     writeValue: (name, value) => runWrite(() => writeChunks(name, value)),
     removeValue: (name) => runWrite(() => removeKeys(`${name}#`)),

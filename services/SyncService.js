@@ -1,78 +1,120 @@
-import { coalesceCalls, ignoreError } from '@/utils/concurrency';
-import { createEmitter } from '@/utils/createEmitter';
+import { coalesceCalls } from '@/utils/concurrency';
 import { createRetryTimer } from '@/utils/createRetryTimer';
 import { createStore } from '@/utils/createStore';
 import { NetworkError } from '@/utils/errors';
-import { RESOURCE_NAMES } from './ResourceCache';
+import { RESOURCE_NAMES } from './resources';
 
-/** Refetches everything that must work offline: at start, on foreground, on reconnect and on request. */
-export function createSyncService({ cache, connectivity, device, settings, signal, storage, toasts }) {
-  const store = createStore({ updatedAtMs: null });
-  const completionEmitter = createEmitter();
-  const retryTimer = createRetryTimer(() => fetchAllResources(), {
+/**
+ * Brings the device up to date. `queues` have `sendChanges()`; `reconcilers` apply the stored data to the rest
+ * of the device. The store has the time of the last complete fetch, and whether a later one has failed.
+ */
+export function createSyncService({
+  api,
+  cache,
+  connectivity,
+  device,
+  queues,
+  reconcilers,
+  reportError,
+  settings,
+  signal,
+  storage,
+  toasts,
+}) {
+  const store = createStore({ updatedAtMs: null, hasFailed: false });
+  const retryTimer = createRetryTimer(() => device.lifecycle.isForeground() && runSync(), {
     signal,
-    initialDelayMs: 10_000,
+    initialDelayMs: 5000,
     maxDelayMs: 120_000,
   });
-  let isFetching = false;
+  let isExchanging = false;
+  let needsRetry = false;
 
-  /** Refetches `resourceNames` in parallel and resolves with the first error, if any. */
-  async function fetchResources(resourceNames, otherRequests = []) {
-    const results = await Promise.allSettled([...resourceNames.map(cache.fetchResource), ...otherRequests]);
-    if (!signal.aborted) completionEmitter.emit();
-    return results.find((result) => result.status === 'rejected')?.reason;
+  function scheduleRetry() {
+    needsRetry = true;
+    if (device.lifecycle.isForeground()) retryTimer.scheduleRetry();
   }
 
-  const fetchAllResources = coalesceCalls(async () => {
-    isFetching = true;
-    const error = await fetchResources(RESOURCE_NAMES, [
-      settings.refreshProvider(),
-      cache.refetchOnlineQueries(),
+  /** Waits for all of `operations` and resolves with the first error, if any. */
+  async function settleOperations(operations) {
+    const results = await Promise.allSettled(operations);
+    const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+    errors.forEach(reportError);
+    return errors[0];
+  }
+
+  async function fetchChangedResources() {
+    const getEtag = (name) => cache.getResource(name)?.etag;
+    const versions = RESOURCE_NAMES.some(getEtag) ? await api.sendRequest('/me/versions') : null;
+    const hasChanged = (name, etag) => !versions || versions[name] !== etag;
+    return settleOperations([
+      ...RESOURCE_NAMES.filter((name) => hasChanged(name, getEtag(name))).map(cache.fetchResource),
+      hasChanged('provider', settings.store.getState().provider?.etag) && settings.refreshProvider(),
     ]);
-    isFetching = false;
-    if (error) {
-      if (device.lifecycle.isForeground()) retryTimer.scheduleRetry();
+  }
+
+  /** Sends the queues, then fetches and stores what has changed. Resolves with the first error, if any. */
+  const exchangeData = coalesceCalls(async () => {
+    isExchanging = true;
+    needsRetry = false;
+    const sendError = await settleOperations(queues.map((queue) => queue.sendChanges()));
+    const fetchError = await fetchChangedResources().catch((error) => {
+      reportError(error);
       return error;
+    });
+    isExchanging = false;
+
+    if (sendError || fetchError) scheduleRetry();
+    // A change that was queued during the fetch may have failed as well.
+    if (!needsRetry) {
+      retryTimer.resetRetries();
+      toasts.dismissToast(syncOnRequest);
     }
-    retryTimer.resetRetries();
-    store.setState({ updatedAtMs: Date.now() });
-    await storage.writeValue('sync', store.getState()).catch(ignoreError);
-    return undefined;
+    await cache.storeChangedResources();
+    store.setState({ hasFailed: Boolean(fetchError) });
+    if (!fetchError) {
+      const updatedAtMs = Date.now();
+      store.setState({ updatedAtMs });
+      await storage.writeValue('sync', { updatedAtMs }).catch(reportError);
+      if (device.lifecycle.isForeground()) cache.refetchStaleQueries();
+    }
+    return fetchError ?? sendError;
   });
 
+  /**
+   * Never rejects. `onExchanged(error)` is called before the reconcilers, which can take minutes. They run
+   * after a failure too, and do not hold up the next call's exchange.
+   */
+  async function runSync({ onExchanged } = {}) {
+    const error = await exchangeData();
+    onExchanged?.(error);
+    if (!signal.aborted) await settleOperations(reconcilers.map(async (reconcile) => reconcile()));
+  }
+
+  const startSync = () => new Promise((onExchanged) => runSync({ onExchanged }));
+
   async function syncOnRequest() {
-    const error = await fetchAllResources();
+    const [error] = await Promise.all([startSync(), cache.refetchOnlineQueries()]);
     if (error) toasts.showError(error, syncOnRequest);
   }
 
-  async function syncAutomatically() {
-    const error = await fetchAllResources();
+  async function syncOnForeground() {
+    const error = await startSync();
     // The offline bar already reports a plain lack of network.
     const isTransportFailure = error instanceof NetworkError && !error.isIntercepted;
     if (error && !isTransportFailure) toasts.showError(error, syncOnRequest);
   }
 
-  async function restoreState() {
-    store.setState(await storage.readValue('sync').catch(ignoreError));
-  }
-
-  function startService() {
-    const subscriptions = [
-      device.lifecycle.subscribe((isForeground) => isForeground && syncAutomatically()),
-      connectivity.store.subscribe(({ isOffline }) => !isOffline && !isFetching && syncAutomatically()),
-    ];
-    syncAutomatically();
-    return subscriptions;
-  }
-
   return {
     store,
-    restoreState,
-    startService,
-    fetchResources,
-    fetchAllResources,
+    runSync,
     syncOnRequest,
-    /** Calls its listener after every sync, also a failed one. */
-    subscribeToSyncs: completionEmitter.subscribe,
+    syncOnForeground,
+    scheduleRetry,
+    restoreState: async () => store.setState(await storage.readValue('sync').catch(reportError)),
+    startService: () => {
+      device.backgroundTask.registerTask().catch(reportError);
+      return [connectivity.store.subscribe(({ isOffline }) => !isOffline && !isExchanging && runSync())];
+    },
   };
 }

@@ -14,7 +14,7 @@ const PERMISSION_DENIAL_MESSAGES = {
  * The store's `toast` is null or `{ message, tone, action, cause }`. `tone` is a colour name, `action` is
  * `{ label, onPress }`, and `cause` is any value by which dismissToast identifies the toast.
  */
-export function createToastService(system) {
+export function createToastService({ device, reportError }) {
   const store = createStore({ toast: null });
   let timeoutId;
 
@@ -39,6 +39,7 @@ export function createToastService(system) {
 
   /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
   function showError(error, onRetry, message = describeError(error), cause = onRetry) {
+    reportError(error);
     if (error instanceof CancelledError) return;
     const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
     showToast({ message, tone: 'error', action, cause });
@@ -53,7 +54,7 @@ export function createToastService(system) {
   }
 
   function showPermissionDenial(permissionName) {
-    const action = { label: 'Open settings', onPress: system.openSettings };
+    const action = { label: 'Open settings', onPress: device.system.openSettings };
     showToast({ message: PERMISSION_DENIAL_MESSAGES[permissionName], tone: 'warning', action });
   }
 

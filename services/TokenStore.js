@@ -1,4 +1,4 @@
-import { createSerialExecutor } from '@/utils/concurrency';
+import pLimit from 'p-limit';
 import { rethrowAsStorageError } from '@/utils/errors';
 
 const SECURE_STORE_KEY = 'courseday.credentials';
@@ -9,7 +9,7 @@ const EMPTY_CREDENTIALS = { version: 1, tokens: null, pendingLogoutTokens: [] };
  * server has not been told about.
  */
 export function createTokenStore(secureStore) {
-  const runSerially = createSerialExecutor();
+  const runSerially = pLimit(1);
   let credentials = EMPTY_CREDENTIALS;
 
   function updateCredentials(getChangedFields) {
@@ -25,7 +25,8 @@ export function createTokenStore(secureStore) {
   return {
     /** Resolves with the stored tokens or null. Rejects when the entry cannot be read. */
     async loadTokens() {
-      credentials = JSON.parse(await secureStore.getItem(SECURE_STORE_KEY)) ?? EMPTY_CREDENTIALS;
+      const storedText = await secureStore.getItem(SECURE_STORE_KEY).catch(rethrowAsStorageError);
+      credentials = JSON.parse(storedText) ?? EMPTY_CREDENTIALS;
       return credentials.tokens;
     },
     saveTokens: (tokens) => updateCredentials(() => ({ tokens })),

@@ -1,18 +1,12 @@
+import pLimit from 'p-limit';
+
 export function ignoreError() {}
 
-/** Creates a function that runs the asynchronous tasks passed to it one after another. */
-export function createSerialExecutor() {
-  let lastTask = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task);
-    lastTask = result.catch(ignoreError);
-    return result;
-  };
-}
+export const createSerialExecutor = () => pLimit(1);
 
 /** Wraps `task` so that its runs never overlap, and the calls made during a run share the next one. */
 export function coalesceCalls(task) {
-  const runSerially = createSerialExecutor();
+  const runSerially = pLimit(1);
   let queuedRun = null;
   return () => {
     queuedRun ??= runSerially(() => {

@@ -9,14 +9,14 @@ export function createRetryTimer(callback, { signal, initialDelayMs = 1000, maxD
     attemptCount = 0;
   }
 
-  function scheduleRetry() {
+  function scheduleRetry(extraDelayMs = 0) {
     if (timeoutId !== undefined || signal.aborted) return;
     const delayMs = Math.min(initialDelayMs * 2 ** attemptCount, maxDelayMs) * (0.5 + Math.random() / 2);
     attemptCount += 1;
     timeoutId = setTimeout(() => {
       timeoutId = undefined;
       callback();
-    }, delayMs);
+    }, delayMs + extraDelayMs);
   }
 
   signal.addEventListener('abort', resetRetries);

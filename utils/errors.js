@@ -19,18 +19,27 @@ export class NetworkError extends Error {
 export class CancelledError extends Error {}
 
 /** The app refused an input that the server would refuse with the same `code`. */
-export class RefusalError extends Error {
+export class ValidationError extends Error {
   constructor(code) {
     super(`the input was refused (${code})`);
     this.code = code;
   }
 }
 
-/** Writing to the device's storage failed. */
-class StorageError extends Error {}
+export const RefusalError = ValidationError;
+
+/** The device's storage is full or locked. */
+export class StorageError extends Error {}
 
 export function rethrowAsStorageError(cause) {
-  throw new StorageError('writing to device storage failed', { cause });
+  throw new StorageError('device storage failed', { cause });
+}
+
+const EXPECTED_ERROR_CLASSES = [ResponseError, NetworkError, CancelledError, ValidationError, StorageError];
+
+/** Returns whether `error` comes from the network, the server, the storage or the user, and not from a defect. */
+export function isExpectedError(error) {
+  return EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass);
 }
 
 /** Returns whether the server refused the request itself, so that repeating it cannot succeed. */
@@ -47,8 +56,6 @@ const MESSAGES_BY_CODE = {
   unsupported_media_type: 'That file cannot be used. Choose a JPEG or PNG photo.',
   rate_limited: 'Too many attempts. Try again in a few minutes.',
 };
-
-export const ACCESS_REVOKED_MESSAGE = MESSAGES_BY_CODE.access_revoked;
 
 /** Returns the text that tells the user about `error`. */
 export function describeError(error) {

@@ -1,41 +1,79 @@
-import { HOUR_MS } from './domain/durations';
-import { isEnrolmentUpcoming, listCourseSessions } from './domain/enrolments';
+import { DAY_MS } from './domain/durations.js';
+import { isEnrolmentUpcoming } from './domain/enrolments.js';
 import {
   buildEvaluationNotification,
   buildReminderNotification,
   REMINDER_LEAD_MS,
-} from './domain/notifications';
+} from './domain/notifications.js';
+import { buildSchedule } from './domain/schedule.js';
+import { getMessagePreview } from './inbox.js';
 
-// iOS discards any further scheduled notifications.
-const MAX_SCHEDULED_COUNT = 64;
-// Android postpones alarms to save power, so a notification can still be pending after it was due.
-const MAX_DELIVERY_DELAY_MS = 6 * HOUR_MS;
+// An older message has been backdated, or has entered the synced page because a newer one was deleted.
+const MAX_MESSAGE_AGE_MS = 14 * DAY_MS;
 
-/** Returns the notifications that `prefs` ask for at `nowMs`, nearest first, each with its `triggerAtMs`. */
-export function listLocalNotifications({ enrolments, evaluations, prefs, nowMs }) {
+/**
+ * @typedef {object} LocalNotification
+ * @property {string} id
+ * @property {string} title
+ * @property {string} body
+ * @property {object} data Names the screen that a tap opens.
+ * @property {number} triggerAtMs
+ * @property {boolean} isEnabled Whether the participant has asked for it.
+ * @property {boolean} isNews Whether it announces something that the open app shows by itself.
+ */
+
+function listReminders({ enrolments, prefs, nowMs }) {
+  return enrolments
+    .filter((enrolment) => isEnrolmentUpcoming(enrolment, nowMs))
+    .map(({ run }) => ({ run, startMs: Date.parse(buildSchedule(run)[0].startsAt) }))
+    .filter(({ startMs }) => startMs > nowMs)
+    .map(({ run, startMs }) => ({
+      ...buildReminderNotification(run),
+      id: `${run.id}-${startMs - REMINDER_LEAD_MS}`,
+      triggerAtMs: startMs - REMINDER_LEAD_MS,
+      isEnabled: prefs.pushReminders,
+      isNews: false,
+    }));
+}
+
+function listEvaluationNotifications({ enrolments, evaluations, prefs, nowMs }) {
   const titlesByRunId = new Map(enrolments.map(({ run }) => [run.id, run.course.title]));
-  const reminders = enrolments
-    .filter((enrolment) => prefs.pushReminders && isEnrolmentUpcoming(enrolment, nowMs))
-    .map(({ run }) => ({
-      subjectId: run.id,
-      triggerAtMs: Date.parse(listCourseSessions(run)[0].startsAt) - REMINDER_LEAD_MS,
-      buildContent: () => buildReminderNotification(run, run.course.title),
-    }));
-  const evaluationNotices = evaluations
-    .filter(({ runId, response }) => prefs.pushEvaluations && !response && titlesByRunId.has(runId))
+  return evaluations
+    .filter(
+      ({ runId, response, closesAt }) =>
+        !response && Date.parse(closesAt) > nowMs && titlesByRunId.has(runId),
+    )
     .map(({ id, runId, opensAt }) => ({
-      subjectId: id,
+      ...buildEvaluationNotification(id, titlesByRunId.get(runId)),
+      id,
       triggerAtMs: Date.parse(opensAt),
-      buildContent: () => buildEvaluationNotification(id, titlesByRunId.get(runId)),
+      isEnabled: prefs.pushEvaluations,
+      isNews: true,
     }));
+}
 
-  return [...reminders, ...evaluationNotices]
-    .filter(({ triggerAtMs }) => triggerAtMs > nowMs - MAX_DELIVERY_DELAY_MS)
-    .sort((left, right) => left.triggerAtMs - right.triggerAtMs)
-    .slice(0, MAX_SCHEDULED_COUNT)
-    .map(({ subjectId, triggerAtMs, buildContent }) => ({
-      ...buildContent(),
-      id: `${subjectId}-${triggerAtMs}`,
-      triggerAtMs,
-    }));
+function listMessageNotifications({ messages = [], prefs, nowMs }) {
+  return messages
+    .filter(({ sentAt }) => nowMs - Date.parse(sentAt) < MAX_MESSAGE_AGE_MS)
+    .map((message) => ({
+      id: message.id,
+      title: message.title,
+      body: getMessagePreview(message),
+      data: { type: 'message', messageId: message.id },
+      triggerAtMs: 0,
+      isEnabled: prefs.pushMessages && !message.readAt,
+      isNews: true,
+    }))
+    .reverse();
+}
+
+/**
+ * Returns the notifications of `sources` (`{ enrolments, evaluations, messages, prefs, nowMs }`), due or not.
+ *
+ * @returns {LocalNotification[]}
+ */
+export function listLocalNotifications(sources) {
+  return [listReminders, listEvaluationNotifications, listMessageNotifications].flatMap((listNotifications) =>
+    listNotifications(sources),
+  );
 }

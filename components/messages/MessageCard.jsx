@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import Card from '@/components/Card';
@@ -8,10 +8,8 @@ import { SPACING } from '@/constants/theme';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useIsUnread } from '@/hooks/useMessages';
 import { useTodayMs } from '@/hooks/useNow';
+import { getMessagePreview } from '@/utils/inbox';
 import { formatRecentTime } from '@/utils/scheduleText';
-
-// More than two lines can show. The u flag keeps an emoji whole.
-const PREVIEW_PATTERN = /^[^]{0,240}/u;
 
 function MessageCard({ message, onOpen }) {
   const isUnread = useIsUnread(message);
@@ -20,7 +18,9 @@ function MessageCard({ message, onOpen }) {
 
   return (
     <Card
-      aria-label={[message.title, isUnread && 'unread', courseTitle, sentTime].filter(Boolean).join(', ')}
+      aria-label={[message.title, isUnread && 'unread', message.editedAt && 'edited', courseTitle, sentTime]
+        .filter(Boolean)
+        .join(', ')}
       edgeColor={isUnread && 'primary'}
       onPress={() => onOpen(message.id)}
       style={styles.card}
@@ -32,9 +32,14 @@ function MessageCard({ message, onOpen }) {
         </AppText>
       </SplitRow>
       <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-        {message.body.match(PREVIEW_PATTERN)[0].replace(/\s+/g, ' ')}
+        {getMessagePreview(message)}
       </AppText>
-      {courseTitle && <Badge label={courseTitle} />}
+      {Boolean(courseTitle || message.editedAt) && (
+        <View style={styles.badges}>
+          {courseTitle && <Badge label={courseTitle} />}
+          {message.editedAt && <Badge label="Edited" color="warning" />}
+        </View>
+      )}
     </Card>
   );
 }
@@ -43,4 +48,5 @@ export default memo(MessageCard);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs + 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

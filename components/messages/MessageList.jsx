@@ -6,6 +6,9 @@ import QueryList from '@/components/QueryList';
 import { useMessages } from '@/hooks/useMessages';
 import MessageCard from './MessageCard';
 
+// A new message does not move the rows that are being read, but comes into view at the top of the list.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 40 };
+
 /** The messages of `runId`, or the whole inbox. */
 export default function MessageList({ runId, header }) {
   const navigation = useNavigation();
@@ -18,6 +21,7 @@ export default function MessageList({ runId, header }) {
       query={inboxQuery}
       items={messages}
       renderItem={({ item }) => <MessageCard message={item} onOpen={openMessage} />}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadOlderMessages}
       ListHeaderComponent={header}
       ListFooterComponent={

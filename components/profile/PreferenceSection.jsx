@@ -7,16 +7,29 @@ import { usePreference } from '@/hooks/usePreference';
 import { useResource } from '@/hooks/useResource';
 import { useSetting } from '@/hooks/useSetting';
 
-function PreferenceRow({ name, ...rowProps }) {
+function PreferenceRow({ name, title, note, icon }) {
   const [isOn, setIsOn] = usePreference(name);
-  return <SwitchRow isOn={isOn} onChange={setIsOn} {...rowProps} />;
+  return (
+    <SwitchRow
+      isOn={isOn}
+      onChange={setIsOn}
+      icon={icon}
+      title={title}
+      details={[note]}
+      aria-label={title}
+      accessibilityHint={note}
+    />
+  );
 }
 
 export default function PreferenceSection() {
   const { isBlocked, openSettings } = useNotificationPermission();
   const prefsQuery = useResource('prefs');
   const [provider] = useSetting('provider');
-  const messagesNote = provider?.remotePushEnabled === false ? 'For now, only shown in the app' : undefined;
+  const messagesNote =
+    provider?.remotePushEnabled === false
+      ? 'Your phone decides when to check, so these can be hours late'
+      : undefined;
 
   return (
     <Section title="Notifications">
@@ -36,17 +49,16 @@ export default function PreferenceSection() {
       )}
       <RowGroup>
         <PreferenceRow name="pushReminders" icon="alarm-outline" title="Course reminders" />
-        <PreferenceRow
-          name="pushMessages"
-          icon="mail-outline"
-          title="Messages"
-          details={[messagesNote]}
-          aria-label="Messages"
-          accessibilityHint={messagesNote}
-        />
+        <PreferenceRow name="pushMessages" icon="chatbubble-outline" title="Messages" note={messagesNote} />
         <PreferenceRow name="pushEvaluations" icon="star-outline" title="Evaluations" />
       </RowGroup>
       <RowGroup>
+        <PreferenceRow
+          name="emailMessages"
+          icon="mail-outline"
+          title="Unread messages by e-mail"
+          note="Changes to your courses are always e-mailed"
+        />
         <PreferenceRow name="marketingOptIn" icon="pricetag-outline" title="Marketing and offers" />
       </RowGroup>
     </Section>

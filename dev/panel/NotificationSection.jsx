@@ -8,7 +8,7 @@ function buildScriptedNotifications(cache) {
   );
   const findTitle = (runId) => runs.find(({ id }) => id === runId).course.title;
   return [
-    ...runs.slice(-1).map((run) => buildReminderNotification(run, run.course.title)),
+    ...runs.slice(-1).map((run) => buildReminderNotification(run)),
     ...evaluations.slice(-1).map(({ id, runId }) => buildEvaluationNotification(id, findTitle(runId))),
     ...messages
       .slice(0, 1)

@@ -3,7 +3,11 @@ import { splitTextLinks } from '@/utils/domain/textLinks';
 import { TEST_ACCOUNTS } from '../testAccounts';
 import NotificationSection from './NotificationSection';
 
-const SWITCH_LABELS = { isAirplaneMode: 'Airplane mode', hasSlowDownloads: 'Slow downloads' };
+const SWITCH_LABELS = {
+  isAirplaneMode: 'Airplane mode',
+  hasSlowDownloads: 'Slow downloads',
+  isAppInBackground: 'App in the background',
+};
 const PERMISSION_LABELS = {
   calendarPermission: 'Calendar access',
   notificationPermission: 'Notification access',
@@ -45,6 +49,12 @@ export default function Panel({ phone, outbox, services }) {
     await services.auth.signIn(credentials).catch(services.toasts.showError);
   }
 
+  // A phone runs the task only while the app is in the background.
+  function runBackgroundTask() {
+    phone.setState({ isAppInBackground: true });
+    services.device.backgroundTask.runTask();
+  }
+
   return (
     <>
       <h2>Test accounts</h2>
@@ -84,6 +94,12 @@ export default function Panel({ phone, outbox, services }) {
           {label}
         </label>
       ))}
+      <p>
+        <button disabled={!phoneState.isBackgroundTaskRegistered} onClick={runBackgroundTask}>
+          Run background task
+        </button>{' '}
+        App icon badge: {phoneState.badgeCount}
+      </p>
       {phoneState.lastOpenedUrl && <p>Last opened link: {phoneState.lastOpenedUrl}</p>}
 
       <h2>Calendar ({phoneState.calendarEvents.length})</h2>

@@ -3,9 +3,12 @@ import { createNetwork } from '@/services/device/Network';
 import { Photos } from '@/services/device/Photos';
 import { createSystem } from '@/services/device/System';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createBackgroundTaskStandIn } from './backgroundTask';
 import { createCalendarStandIn } from './calendar';
+import FileFrame from './FileFrame';
 import { createFilesStandIn } from './files';
 import HtmlFrame from './HtmlFrame';
+import { createLifecycleStandIn } from './lifecycle';
 import { createNetworkStandIn } from './network';
 import { createPushStandIn, relayServerPushes } from './push';
 import { createSecureStoreStandIn } from './secureStore';
@@ -23,13 +26,16 @@ function createSystemStandIn(phone) {
 export function createBrowserDevice(phone, outbox) {
   const push = createPushStandIn(phone);
   relayServerPushes(outbox, phone, push);
+  setInterval(push.showDueNotifications, 1000);
   const network = createNetworkStandIn(phone, createNetwork());
   return {
+    FileView: FileFrame,
     HtmlView: HtmlFrame,
+    backgroundTask: createBackgroundTaskStandIn(phone),
     calendar: createCalendarStandIn(phone),
     files: createFilesStandIn(phone, network),
     keyValueStore: AsyncStorage,
-    lifecycle: Lifecycle,
+    lifecycle: createLifecycleStandIn(phone, Lifecycle),
     network,
     photos: Photos,
     push,

@@ -3,6 +3,9 @@ import { createStore } from '@/utils/createStore';
 const NEW_PHONE_STATE = {
   isAirplaneMode: false,
   hasSlowDownloads: false,
+  isAppInBackground: false,
+  isBackgroundTaskRegistered: false,
+  badgeCount: 0,
   secureItems: {},
   calendarPermission: 'willGrant',
   calendarEvents: [],
@@ -15,6 +18,16 @@ const NEW_PHONE_STATE = {
 /** Creates the store that holds what a phone's operating system would, starting from `savedState`. */
 export function createPhone(savedState) {
   return createStore({ ...NEW_PHONE_STATE, ...savedState });
+}
+
+/** Calls `listener` when the value of `stateName` changes. */
+export function subscribeToPhoneState(phone, stateName, listener) {
+  let value = phone.getState()[stateName];
+  return phone.subscribe(() => {
+    if (phone.getState()[stateName] === value) return;
+    value = phone.getState()[stateName];
+    listener();
+  });
 }
 
 /** The permission `stateName` is 'granted', 'denied', or 'willGrant' or 'willDeny' until it is requested. */

@@ -1,13 +1,16 @@
+import { subscribeToPhoneState } from './createPhone';
+
+const ABNORMAL_CLOSE_CODE = 1006;
+
+function createUnreachableSocket() {
+  const socket = { close() {} };
+  queueMicrotask(() => socket.onclose?.({ code: ABNORMAL_CLOSE_CODE }));
+  return socket;
+}
+
 /** Puts the airplane mode of `phone` in front of `transport`, which has `fetch` and `openSocket`. */
 export function createNetworkStandIn(phone, transport) {
-  function subscribeToAirplaneMode(listener) {
-    let { isAirplaneMode } = phone.getState();
-    return phone.subscribe((state) => {
-      if (state.isAirplaneMode === isAirplaneMode) return;
-      isAirplaneMode = state.isAirplaneMode;
-      listener();
-    });
-  }
+  const subscribeToAirplaneMode = (listener) => subscribeToPhoneState(phone, 'isAirplaneMode', listener);
 
   let latestSocket;
   subscribeToAirplaneMode(() => latestSocket?.close());
@@ -17,7 +20,10 @@ export function createNetworkStandIn(phone, transport) {
       if (phone.getState().isAirplaneMode) throw new TypeError('Network request failed');
       return transport.fetch(url, options);
     },
-    openSocket: (url) => (latestSocket = transport.openSocket(url)),
+    openSocket(url) {
+      latestSocket = phone.getState().isAirplaneMode ? createUnreachableSocket() : transport.openSocket(url);
+      return latestSocket;
+    },
     subscribe(listener) {
       const subscriptions = [subscribeToAirplaneMode(listener), transport.subscribe?.(listener)];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());

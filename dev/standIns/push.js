@@ -1,19 +1,44 @@
 import { createEmitter } from '@/utils/createEmitter';
 import { createPermissionStandIn } from './createPhone';
 
-/** The fake PushService. `showNotification` and `tapNotification` play the parts of the system and the user. */
+/** The fake PushService. `showDueNotifications` and `tapNotification` play the parts of the system and the user. */
 export function createPushStandIn(phone) {
   const messages = createEmitter();
   if (!phone.getState().pushToken) {
     phone.setState({ pushToken: `stand-in-${Math.random().toString(36).slice(2)}` });
   }
 
+  function showNotification(notification) {
+    phone.setState({ shownNotifications: [...phone.getState().shownNotifications, notification] });
+    if (!phone.getState().isAppInBackground) messages.emit({ data: notification.data, wasTapped: false });
+  }
+
+  const isFuture = ({ triggerAtMs }) => triggerAtMs > Date.now();
+
+  function showDueNotifications() {
+    const { scheduledNotifications } = phone.getState();
+    if (scheduledNotifications.every(isFuture)) return;
+    phone.setState({ scheduledNotifications: scheduledNotifications.filter(isFuture) });
+    scheduledNotifications.filter((notification) => !isFuture(notification)).forEach(showNotification);
+  }
+
   return {
+    showNotification,
+    showDueNotifications,
     ...createPermissionStandIn(phone, 'notificationPermission'),
     getToken: async () => phone.getState().pushToken,
-    scheduleNotifications: async (scheduledNotifications) => phone.setState({ scheduledNotifications }),
+    setBadgeCount: async (badgeCount) => phone.setState({ badgeCount }),
+    async scheduleNotifications(notifications) {
+      showDueNotifications();
+      phone.setState({ scheduledNotifications: notifications.filter(isFuture) });
+    },
     clearNotifications: async () =>
-      phone.setState({ scheduledNotifications: [], shownNotifications: [], unhandledTap: null }),
+      phone.setState({
+        scheduledNotifications: [],
+        shownNotifications: [],
+        unhandledTap: null,
+        badgeCount: 0,
+      }),
 
     onMessage(listener) {
       const unsubscribe = messages.subscribe((message) => {
@@ -22,11 +47,6 @@ export function createPushStandIn(phone) {
       });
       if (phone.getState().unhandledTap) messages.emit(phone.getState().unhandledTap);
       return unsubscribe;
-    },
-
-    showNotification(notification) {
-      phone.setState({ shownNotifications: [...phone.getState().shownNotifications, notification] });
-      messages.emit({ data: notification.data, wasTapped: false });
     },
 
     tapNotification({ data }) {

@@ -7,16 +7,19 @@ import {
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
+  getBadgeCountAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
+  setBadgeCountAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { Lifecycle } from './Lifecycle';
 
 const CHANNEL_ID = 'default';
 const FOREGROUND_BEHAVIOUR = {
@@ -53,11 +56,26 @@ function onMessage(listener) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+function requestNotification({ id, title, body, data }, trigger) {
+  return scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger: { ...trigger, channelId: CHANNEL_ID },
+  });
+}
+
+async function setBadgeCount(count) {
+  // On Android a count of 0 also dismisses every notification, a reminder that nobody has seen included.
+  const wouldDismissUnseen = Platform.OS === 'android' && count === 0 && !Lifecycle.isForeground();
+  if (!wouldDismissUnseen && count !== (await getBadgeCountAsync())) await setBadgeCountAsync(count);
+}
+
 export function createPushService() {
   setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
 
   return {
     onMessage,
+    setBadgeCount,
     hasPermission: async () => (await getPermissionsAsync()).granted,
 
     async requestPermission() {
@@ -83,16 +101,24 @@ export function createPushService() {
         }
       }
       if (notifications.length > 0) await createAndroidChannel();
-      for (const { id, triggerAtMs, ...content } of notifications) {
-        if (triggerAtMs <= Date.now()) continue;
-        const trigger = { type: SchedulableTriggerInputTypes.DATE, date: triggerAtMs, channelId: CHANNEL_ID };
-        await scheduleNotificationAsync({ identifier: id, content: { ...content, sound: true }, trigger });
+      for (const notification of notifications.filter(({ triggerAtMs }) => triggerAtMs > Date.now())) {
+        const trigger = { type: SchedulableTriggerInputTypes.DATE, date: notification.triggerAtMs };
+        await requestNotification(notification, trigger);
       }
+    },
+
+    async showNotification(notification) {
+      await createAndroidChannel();
+      await requestNotification(notification);
     },
 
     async clearNotifications() {
       clearLastNotificationResponse();
-      await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);
+      await Promise.all([
+        cancelAllScheduledNotificationsAsync(),
+        dismissAllNotificationsAsync(),
+        setBadgeCountAsync(0),
+      ]);
     },
   };
 }

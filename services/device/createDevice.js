@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { BackgroundTask } from './BackgroundTask';
 import { Calendar } from './Calendar';
 import { Files } from './Files';
+import FileView from './FileView';
 import HtmlView from './HtmlView';
 import { Lifecycle } from './Lifecycle';
 import { createNetwork } from './Network';
@@ -11,7 +14,9 @@ import { createSystem } from './System';
 
 export function createDevice() {
   return {
+    FileView: Platform.OS === 'ios' ? FileView : null,
     HtmlView,
+    backgroundTask: BackgroundTask,
     calendar: Calendar,
     files: Files,
     keyValueStore: AsyncStorage,

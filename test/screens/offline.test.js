@@ -97,19 +97,44 @@ test('a corrupt cache is refetched while drafts and the queue survive', async ()
   expect(phone.account.wishlist).toHaveLength(1);
 });
 
-test('cached data that cannot be rendered shows the error screen, and Try again refetches it', async () => {
+test('Try again on the error screen keeps the stored data offline, and refetches it online', async () => {
   const phone = await renderHome();
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
-  phone.device.keyValueStore.entries.set(
-    'courseday/account/cache/enrolments#0',
-    '{"version":1,"data":{"items":[{"status":"confirmed"}]}}',
-  );
-  phone.interceptRequests(/enrolments/, dropRequest);
+  const { entries } = phone.device.keyValueStore;
+  const key = 'courseday/account/cache/enrolments#0';
+  entries.set(key, entries.get(key).replace('"course":', '"renamed":'));
+  const storedEntries = new Map(entries);
+  await setAirplaneMode(phone, true);
   await renderApp(phone);
-  phone.interceptRequests();
+  await pressControl('Try again');
+  const removeEtag = (text) => text.replace(/,"etag":"\w+"/, '');
+  expect([...entries.values()].map(removeEtag)).toEqual([...storedEntries.values()].map(removeEtag));
+  expect(phone.reportedErrors.at(-1)).toBeInstanceOf(TypeError);
+
+  await setAirplaneMode(phone, false);
   await pressControl('Try again');
   consoleSpy.mockRestore();
   expect(getControl(/^First Aid,/)).toBeOnTheScreen();
+});
+
+test('while the API answers 502 the bar says when the data was last updated', async () => {
+  const phone = await renderHome();
+  phone.interceptRequests(/./, async () => new Response('Bad gateway', { status: 502 }));
+  jest.setSystemTime(new Date('2027-03-03T10:00:00Z'));
+  await renderApp(phone);
+  await advanceTime(60_000);
+  expect(screen.getByText('Could not update – last updated 08:42, 1 Mar')).toBeOnTheScreen();
+  phone.interceptRequests();
+  await advanceTime(120_000);
+  expect(screen.queryByText(/last updated/)).toBeNull();
+});
+
+test('changes are fetched after the clock has been set back', async () => {
+  const phone = await renderHome();
+  jest.setSystemTime(new Date('2027-03-01T07:42:00Z'));
+  phone.account.enrolments = [buildEnrolment({ title: 'Welding' })];
+  await pullToRefresh();
+  expect(getControl(/^Welding,/)).toBeOnTheScreen();
 });
 
 test('full device storage is reported while fresh data is still shown', async () => {

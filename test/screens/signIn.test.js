@@ -87,6 +87,29 @@ test('a lost refresh response leaves the participant signed in a day later', asy
   expect(getControl(/^First Aid,/)).toBeOnTheScreen();
 });
 
+test('the participant stays signed in across a restart that follows two refreshes', async () => {
+  const phone = await renderSignedInApp();
+  for (let refreshCount = 0; refreshCount < 2; refreshCount += 1) {
+    phone.server.expireAccessTokens();
+    await pullToRefresh();
+  }
+  phone.account.enrolments = [buildEnrolment()];
+  await renderApp(phone);
+  expect(getControl(/^First Aid,/)).toBeOnTheScreen();
+});
+
+test('a TypeError while a service starts is reported, and Try again starts the app', async () => {
+  const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
+  const error = new TypeError('undefined is not a function');
+  jest.spyOn(phone.device.push, 'onMessage').mockImplementationOnce(() => {
+    throw error;
+  });
+  await renderApp(phone);
+  expect([phone.reportedErrors, screen.queryByText('Waiting for your phone')]).toEqual([[error], null]);
+  await pressControl('Try again');
+  expect(getControl(/^First Aid,/)).toBeOnTheScreen();
+});
+
 test('unreadable secure storage clears nothing and is read again', async () => {
   const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
   await setAirplaneMode(phone, true);
@@ -102,10 +125,7 @@ test('unreadable secure storage clears nothing and is read again', async () => {
 
 test.each([
   ['revoked access', ({ account }) => (account.participant.accessStatus = 'revoked')],
-  [
-    'an invalid refresh token',
-    ({ server }) => [server.expireAccessTokens(), server.accountsByRefreshToken.clear()],
-  ],
+  ['an invalid refresh token', ({ server }) => server.endAuthSessions()],
 ])('%s clears local data and shows the revoked message', async (_, withdrawAccess) => {
   const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
   expect(readStoredText(phone)).toContain('First Aid');
@@ -122,9 +142,9 @@ test('an offline sign-out reaches the server after a restart', async () => {
   await pressControl('Sign out');
   await pressControl('Sign out anyway');
   await renderApp(phone);
-  expect(phone.server.accountsByRefreshToken.size).toBe(1);
+  expect(phone.server.countAuthSessions()).toBe(1);
   await setAirplaneMode(phone, false);
-  expect(phone.server.accountsByRefreshToken.size).toBe(0);
+  expect(phone.server.countAuthSessions()).toBe(0);
 });
 
 test('tokens that an uninstall left in the keychain are discarded', async () => {
@@ -132,7 +152,7 @@ test('tokens that an uninstall left in the keychain are discarded', async () => 
   phone.device.keyValueStore.entries.clear();
   await renderApp(phone);
   expect(getControl('Sign in')).toBeOnTheScreen();
-  expect(phone.server.accountsByRefreshToken.size).toBe(0);
+  expect(phone.server.countAuthSessions()).toBe(0);
 });
 
 test("one participant's pending request, download and queued change never reach the next", async () => {
@@ -153,6 +173,7 @@ test("one participant's pending request, download and queued change never reach 
     );
   phone.interceptRequests(/file$/, delayResponse);
   await pullToRefresh();
+  enrolment.status = 'attending';
   phone.interceptRequests(/enrolments|PUT \/wishlist/, delayResponse);
   await pullToRefresh();
   await pressControl('Explore', 'tab');

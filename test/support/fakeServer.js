@@ -1,12 +1,25 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { ApiError, requireRecord } from '../../server/errors.js';
 import { isEvaluationOpen } from '../../utils/domain/evaluations.js';
+import { SYNCED_MESSAGE_COUNT } from '../../utils/domain/sync.js';
+import { createFakeAuthSessions } from './fakeAuthSessions.js';
 import { PARTICIPANT_ID } from './records.js';
 
 export const FAKE_PASSWORD = 'a fake password';
 
 const formatNow = () => new Date().toISOString();
 const findById = (records, id) => requireRecord(records.find((record) => record.id === id));
+const getVersion = (body) => hash('md5', JSON.stringify(body));
+
+const VERSIONED_PATHS = {
+  enrolments: '/me/enrolments',
+  documents: '/documents',
+  evaluations: '/evaluations',
+  messages: '/messages',
+  prefs: '/me/prefs',
+  wishlist: '/wishlist',
+  participant: '/me',
+};
 
 function createAccount(email, fields) {
   const profile = {
@@ -17,7 +30,13 @@ function createAccount(email, fields) {
   };
   return {
     participant: { id: randomUUID(), email, updatedAt: formatNow(), ...profile, ...fields },
-    prefs: { pushReminders: false, pushMessages: false, pushEvaluations: false, deviceTokens: [] },
+    prefs: {
+      pushReminders: false,
+      pushMessages: false,
+      pushEvaluations: false,
+      emailMessages: true,
+      deviceTokens: [],
+    },
     ...Object.fromEntries(
       ['enrolments', 'documents', 'evaluations', 'messages', 'wishlist'].map((name) => [name, []]),
     ),
@@ -27,7 +46,15 @@ function createAccount(email, fields) {
 function createParticipantHandlers(server, account) {
   const markRead = (messages) => messages.forEach((message) => (message.readAt ??= formatNow()));
   const setAvatarUrl = (avatarUrl) => Object.assign(account.participant, { avatarUrl });
-  return {
+  const handlers = {
+    'GET /me/versions'() {
+      const query = new URLSearchParams({ limit: SYNCED_MESSAGE_COUNT });
+      const entries = Object.entries(VERSIONED_PATHS).map(([name, path]) => [
+        name,
+        getVersion(handlers[`GET ${path}`]({ query })),
+      ]);
+      return { ...Object.fromEntries(entries), provider: getVersion(server.provider) };
+    },
     'GET /me': () => account.participant,
     'PATCH /me': ({ body }) => Object.assign(account.participant, body),
     'PUT /me/avatar': () => setAvatarUrl(`/me/avatar/${randomUUID()}`),
@@ -67,7 +94,9 @@ function createParticipantHandlers(server, account) {
     'GET /messages/:id': ({ id }) => findById(account.messages, id),
     'PUT /messages/:id/read': ({ id }) => markRead([findById(account.messages, id)]),
     'PUT /messages/read': ({ body }) =>
-      markRead(account.messages.slice(account.messages.findIndex(({ id }) => id === body.upToMessageId))),
+      markRead(
+        account.messages.slice(account.messages.indexOf(findById(account.messages, body.upToMessageId))),
+      ),
     'GET /courses': ({ query }) => ({
       items: server.courses.filter(({ title }) => title.includes(query.get('query') ?? '')),
       nextCursor: null,
@@ -81,24 +110,17 @@ function createParticipantHandlers(server, account) {
     'DELETE /wishlist/:id': ({ id }) =>
       void (account.wishlist = account.wishlist.filter(({ courseId }) => courseId !== id)),
   };
+  return handlers;
 }
 
 /** Creates an in-memory server. Tests change its data directly; the app reaches it through `fetch`. */
 export function createFakeServer() {
-  const accountsByAccessToken = new Map();
-  const accountsByRefreshToken = new Map();
+  const authSessions = createFakeAuthSessions();
 
   function requireAccess(account, errorCode) {
     if (!account) throw new ApiError(errorCode);
     if (account.participant.accessStatus === 'revoked') throw new ApiError('access_revoked');
     return account;
-  }
-
-  function issueTokens(account) {
-    const tokens = { accessToken: randomUUID(), refreshToken: randomUUID() };
-    accountsByAccessToken.set(tokens.accessToken, account);
-    accountsByRefreshToken.set(tokens.refreshToken, account);
-    return tokens;
   }
 
   const publicHandlers = {
@@ -107,11 +129,13 @@ export function createFakeServer() {
     'POST /auth/login'({ body: { email, password } }) {
       const account = [server.active, server.revoked].find(({ participant }) => participant.email === email);
       requireAccess(password === FAKE_PASSWORD && account, 'invalid_credentials');
-      return { ...issueTokens(account), participant: account.participant };
+      return { ...authSessions.startAuthSession(account), participant: account.participant };
     },
-    'POST /auth/refresh': ({ body }) =>
-      issueTokens(requireAccess(accountsByRefreshToken.get(body.refreshToken), 'invalid_refresh_token')),
-    'POST /auth/logout': ({ body }) => void accountsByRefreshToken.delete(body.refreshToken),
+    'POST /auth/refresh'({ body: { refreshToken } }) {
+      requireAccess(authSessions.findAccount('refreshToken', refreshToken), 'invalid_refresh_token');
+      return authSessions.refreshAuthSession(refreshToken);
+    },
+    'POST /auth/logout': ({ body }) => authSessions.endAuthSession(body.refreshToken),
     'POST /auth/forgot': () => Response.json({}, { status: 202 }),
   };
 
@@ -120,7 +144,10 @@ export function createFakeServer() {
     const id = pathname.match(/[\da-f-]{36}/)?.[0];
     const routeName = `${method} ${pathname.replace(id, ':id')}`;
     const findAccount = () =>
-      requireAccess(accountsByAccessToken.get(headers.Authorization?.split(' ')[1]), 'invalid_access_token');
+      requireAccess(
+        authSessions.findAccount('accessToken', headers.Authorization?.split(' ')[1]),
+        'invalid_access_token',
+      );
     try {
       const handler =
         publicHandlers[routeName] ?? createParticipantHandlers(server, findAccount())[routeName];
@@ -130,7 +157,8 @@ export function createFakeServer() {
         body: typeof body === 'string' && JSON.parse(body),
       });
       if (result instanceof Response) return result;
-      return result ? Response.json(result) : new Response(null, { status: 204 });
+      if (!result) return new Response(null, { status: 204 });
+      return Response.json(result, { headers: { ETag: `"${getVersion(result)}"` } });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       return Response.json(error, { status: error.status });
@@ -148,8 +176,9 @@ export function createFakeServer() {
     },
     courses: [],
     fetch: handleRequest,
-    accountsByRefreshToken,
-    expireAccessTokens: () => accountsByAccessToken.clear(),
+    countAuthSessions: authSessions.countAuthSessions,
+    endAuthSessions: authSessions.endAuthSessions,
+    expireAccessTokens: authSessions.expireAccessTokens,
   };
   return server;
 }

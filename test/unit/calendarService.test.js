@@ -9,7 +9,7 @@ async function addCourseToCalendar() {
   const phone = createTestPhone({ enrolments: [enrolment, buildEnrolment({ title: 'Not added' })] });
   phone.state.setState({ calendarEvents: [PERSONAL_EVENT] });
   const account = await phone.startAccount();
-  await account.sync.fetchAllResources();
+  await account.sync.runSync();
   await account.calendar.addRun(enrolment.runId);
 
   /** Restarts the app, which syncs, and returns the starts of the events other than PERSONAL_EVENT. */

@@ -10,9 +10,16 @@ let socketServer;
 afterEach(() => socketServer.close());
 
 async function connectAccount() {
-  socketServer = new WebSocketServer({ host: '127.0.0.1', port: 0 });
-  await once(socketServer, 'listening');
   const phone = createTestPhone({ messages: [buildMessage()] });
+  const verifyClient = ({ req: { url } }, completeHandshake) =>
+    phone.server
+      .fetch('http://127.0.0.1/me', {
+        method: 'GET',
+        headers: { Authorization: `Bearer ${url.split('=')[1]}` },
+      })
+      .then(({ ok }) => completeHandshake(ok));
+  socketServer = new WebSocketServer({ host: '127.0.0.1', port: 0, verifyClient });
+  await once(socketServer, 'listening');
   phone.device.network.openSocket = (url) =>
     new WebSocket(url.replace('/ws?', `:${socketServer.address().port}/ws?`)).on('error', () => {});
   const connection = once(socketServer, 'connection');
@@ -23,7 +30,7 @@ async function connectAccount() {
 
 test("a dropped socket reconnects with a fresh token, and the badge then equals the server's count", async () => {
   const { phone, socket, request, getUnreadCount } = await connectAccount();
-  await waitUntil(() => phone.requests.filter((line) => line.startsWith('GET /messages')).length === 2);
+  await waitUntil(() => phone.state.getState().badgeCount === 1);
   socket.terminate();
   phone.server.expireAccessTokens();
   phone.account.messages = [buildMessage(), buildMessage(), buildMessage({ readAt: formatHoursFromNow(0) })];
@@ -31,7 +38,8 @@ test("a dropped socket reconnects with a fresh token, and the badge then equals 
   const [newSocket, newRequest] = await once(socketServer, 'connection');
   expect(newRequest.url).not.toBe(request.url);
   await waitUntil(() => getUnreadCount() === 2);
-  newSocket.send(JSON.stringify({ type: 'message.new', message: buildMessage() }));
+  phone.account.messages.unshift(buildMessage());
+  newSocket.send(JSON.stringify({ type: 'message.new', message: phone.account.messages[0] }));
   await waitUntil(() => getUnreadCount() === 3);
 });
 

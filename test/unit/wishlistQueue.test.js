@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { applyPendingChanges } from '@/services/PendingChanges';
 import {
   createTestPhone,
   delayResponse,
@@ -36,19 +37,23 @@ test("through any failures and restarts, the screen and finally the server have 
       const phone = createTestPhone();
       phone.server.courses = courses;
       let account = await phone.startAccount();
-      await account.sync.fetchAllResources();
+      await account.sync.runSync();
       const expectedTitles = new Set();
 
       for (const { action, elapsedMs } of [...steps, { action: 'healthy', elapsedMs: 200_000 }]) {
         if (action === 'restart') account = await phone.startAccount();
-        else if (action === 'refetch') account.sync.fetchAllResources();
+        else if (action === 'refetch') account.sync.runSync();
         else if (INTERCEPTORS[action]) phone.interceptRequests(/wishlist/, INTERCEPTORS[action]);
         else {
           if (!expectedTitles.delete(action.title)) expectedTitles.add(action.title);
           await account.wishlist.setCourseSaved(action, expectedTitles.has(action.title));
         }
         await jest.advanceTimersByTimeAsync(elapsedMs);
-        expect(listTitles(account.wishlist.store.getState().items)).toEqual([...expectedTitles].sort());
+        const { items } = applyPendingChanges(
+          account.cache.getResource('wishlist'),
+          account.pendingChanges.store.getState().wishlist,
+        );
+        expect(listTitles(items)).toEqual([...expectedTitles].sort());
       }
 
       expect(listTitles(phone.account.wishlist)).toEqual([...expectedTitles].sort());

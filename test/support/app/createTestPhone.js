@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { createBackgroundTaskStandIn } from '@/dev/standIns/backgroundTask';
 import { createCalendarStandIn } from '@/dev/standIns/calendar';
 import { createPhone } from '@/dev/standIns/createPhone';
 import { createNetworkStandIn } from '@/dev/standIns/network';
@@ -6,7 +8,7 @@ import { createSecureStoreStandIn } from '@/dev/standIns/secureStore';
 import { createServices } from '@/services/createServices';
 import { createStore } from '@/utils/createStore';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer';
-import { createMemoryFiles, createMemoryKeyValueStore } from './memoryStores';
+import { createMemoryFiles, createMemoryKeyValueStore, createMemoryPhotos } from './memoryStores';
 
 const runningControllers = new Set();
 afterEach(() => runningControllers.forEach((controller) => controller.abort()));
@@ -27,6 +29,7 @@ export function createTestPhone(data) {
   const lifecycle = createStore({ isForeground: true });
   const requests = [];
   const sockets = [];
+  const reportedErrors = [];
   let interception;
   let controller;
 
@@ -39,12 +42,19 @@ export function createTestPhone(data) {
         ? interception.interceptor(forwardRequest, options.signal)
         : forwardRequest();
     },
-    openSocket: (url) => sockets[sockets.push({ url, close() {} }) - 1],
+    openSocket(url) {
+      const socket = { url, close() {} };
+      sockets.push(socket);
+      queueMicrotask(() => socket.onopen());
+      return socket;
+    },
   });
 
   const device = {
     network,
+    FileView: Platform.OS === 'ios' ? 'FileView' : null,
     HtmlView: 'HtmlView',
+    backgroundTask: createBackgroundTaskStandIn(state),
     calendar: createCalendarStandIn(state),
     files: createMemoryFiles(network),
     keyValueStore: createMemoryKeyValueStore(),
@@ -52,11 +62,7 @@ export function createTestPhone(data) {
       isForeground: () => lifecycle.getState().isForeground,
       subscribe: (listener) => lifecycle.subscribe(({ isForeground }) => listener(isForeground)),
     },
-    photos: {
-      requestCameraPermission: jest.fn(async () => true),
-      pickPhoto: jest.fn(async () => ({ uri: 'file:///picked', mimeType: 'image/jpeg' })),
-      saveAsJpeg: jest.fn(async () => 'file:///compressed'),
-    },
+    photos: createMemoryPhotos(),
     push: createPushStandIn(state),
     secureStore: createSecureStoreStandIn(state),
     system: {
@@ -73,7 +79,12 @@ export function createTestPhone(data) {
     controller?.abort();
     controller = new AbortController();
     runningControllers.add(controller);
-    return createServices({ apiUrl: 'http://127.0.0.1', device, signal: controller.signal });
+    return createServices({
+      apiUrl: 'http://127.0.0.1',
+      device,
+      onUnexpectedError: (error) => reportedErrors.push(error),
+      signal: controller.signal,
+    });
   }
 
   /** Starts the services without screens, signs in if necessary, and resolves with the account's services. */
@@ -93,6 +104,7 @@ export function createTestPhone(data) {
     device,
     requests,
     sockets,
+    reportedErrors,
     startServices,
     startAccount,
     setForeground: (isForeground) => lifecycle.setState({ isForeground }),

@@ -1,27 +1,27 @@
-.workbench,
-.workbench > main {
+.development-layout,
+.development-layout > main {
   display: flex;
   flex: 1;
   min-width: 0;
   overflow: hidden;
 }
-.workbench.wide {
+.development-layout.wide {
   align-items: center;
   justify-content: center;
   gap: 32px;
   background: #cbd2e0;
 }
-.workbench.wide > * {
+.development-layout.wide > * {
   flex: none;
   box-sizing: border-box;
   height: min(844px, 100% - 32px);
   border-radius: 24px;
 }
-.workbench.wide > main {
+.development-layout.wide > main {
   width: 390px;
   box-shadow: 0 12px 40px #10182833;
 }
-.workbench aside {
+.development-layout aside {
   width: 360px;
   padding: 8px 24px;
   overflow: auto;
@@ -32,19 +32,19 @@
     sans-serif;
   overflow-wrap: anywhere;
 }
-.workbench aside h2 {
+.development-layout aside h2 {
   margin: 20px 0 6px;
   color: #526076;
   font-size: 12px;
   text-transform: uppercase;
 }
-.workbench aside p,
-.workbench aside label {
+.development-layout aside p,
+.development-layout aside label {
   display: block;
   margin: 6px 0;
   white-space: pre-line;
 }
-.workbench aside button {
+.development-layout aside button {
   margin: 0 6px 6px 0;
   padding: 6px 12px;
   border: 0;
