@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError, OperatorError } from './errors.js';
-import { acquireTransactionLock, tryTransactionLock } from './queries/locks.js';
+import {
+  acquireTransactionLock,
+  disableIdleTimeout,
+  trySharedTransactionLock,
+  tryTransactionLock,
+} from './queries/locks.js';
 import { listUnreferencedStorageKeys } from './queries/storedFiles.js';
+
+const DELETION_LOCK_NAME = 'file deletion';
 
 export function rethrowStorageError(error) {
   if (!error.syscall) throw error;
@@ -35,6 +42,7 @@ export async function openStorage({ directory, database, logger }) {
     return database.runTransaction(async (transaction) => {
       // The transaction that writes a journal holds this lock until its outcome is final.
       if (!(await tryTransactionLock(transaction, journalId))) return;
+      if (!(await trySharedTransactionLock(transaction, DELETION_LOCK_NAME))) return;
       // Another process may have reconciled the journal already.
       await mkdir(journalPath, { recursive: true });
       for (const storageKey of await listUnreferencedStorageKeys(transaction, await readdir(journalPath))) {
@@ -84,5 +92,14 @@ export async function openStorage({ directory, database, logger }) {
     for (const journalId of await readdir(journalDirectory)) await reconcileJournal(journalId);
   }
 
-  return { fileDirectory, runTransaction, reconcileOrphanedJournals };
+  /** Runs `operation` while no process deletes a file. Their journals are reconciled afterwards. */
+  function runWithoutDeletions(operation) {
+    return database.runTransaction(async (transaction) => {
+      await disableIdleTimeout(transaction);
+      await acquireTransactionLock(transaction, DELETION_LOCK_NAME);
+      return operation();
+    });
+  }
+
+  return { fileDirectory, runTransaction, runWithoutDeletions, reconcileOrphanedJournals };
 }

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { createLogger } from '../logger.js';
 import { openDependencies } from '../openDependencies.js';
 import { addApiKeyCommands } from './apiKeyCommands.js';
+import { addBackupCommand } from './backupCommand.js';
 import { addImportCommand } from './importCommand.js';
 import { addParticipantCommands } from './participantCommands.js';
 import { addReportCommands } from './reportCommands.js';
@@ -30,6 +31,7 @@ export async function runCli(loadConfig) {
     addReportCommands,
     addParticipantCommands,
     addApiKeyCommands,
+    addBackupCommand,
   ]) {
     addCommands(program, createAction);
   }

@@ -1,20 +1,11 @@
-import { unlockAbandonedJobs } from '../queries/jobs.js';
 import { createAccountJobs } from './accountJobs.js';
 import { createCatalogueJobs } from './catalogueJobs.js';
+import { createMaintenanceJobs } from './maintenanceJobs.js';
 import { createMessageJobs } from './messageJobs.js';
 import { createPushJobs } from './pushJobs.js';
 
-function createRecoveryJobs({ database, storage }) {
-  return {
-    periodicTasks: {
-      unlockAbandonedJobs: () => unlockAbandonedJobs(database),
-      reconcileOrphanedJournals: storage.reconcileOrphanedJournals,
-    },
-  };
-}
-
 const JOB_FACTORIES = [
-  createRecoveryJobs,
+  createMaintenanceJobs,
   createAccountJobs,
   createCatalogueJobs,
   createMessageJobs,

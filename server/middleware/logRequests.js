@@ -1,3 +1,6 @@
+// The status that nginx logs for a client that disconnected before the response.
+const CLIENT_CLOSED_STATUS = 499;
+
 /** Logs one line per request. It holds the route pattern, never the URL, whose query can carry a token. */
 export function createRequestLogger(logger) {
   return (request, response, next) => {
@@ -6,7 +9,7 @@ export function createRequestLogger(logger) {
       logger.info({
         method: request.method,
         route: request.route?.path,
-        status: response.statusCode,
+        status: response.headersSent ? response.statusCode : CLIENT_CLOSED_STATUS,
         durationMs: Math.round(performance.now() - startMs),
       });
     });

@@ -21,3 +21,14 @@ export async function tryTransactionLock(transaction, lockName) {
 export async function acquireSharedTransactionLock(transaction, lockName) {
   await transaction.query('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [lockName]);
 }
+
+/** Like acquireSharedTransactionLock, but returns false instead of waiting. */
+export async function trySharedTransactionLock(transaction, lockName) {
+  const statement = 'SELECT pg_try_advisory_xact_lock_shared(hashtextextended($1, 0)) AS "isAcquired"';
+  return (await transaction.queryRow(statement, [lockName])).isAcquired;
+}
+
+/** Lets `transaction` hold its locks for any length of time without sending a statement. */
+export async function disableIdleTimeout(transaction) {
+  await transaction.query('SET LOCAL idle_in_transaction_session_timeout = 0');
+}

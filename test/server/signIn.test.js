@@ -52,14 +52,14 @@ test('POST /auth/login discloses a revocation only after the right password', as
 
 test('10 failures block that account on that network only', async () => {
   const { email } = await server.insertParticipant();
-  const classmate = await server.insertParticipant();
+  const otherParticipant = await server.insertParticipant();
   await failSignIns(email, 10, '2001:db8::1');
   await postLogin(email, TEST_PASSWORD, '2001:db8::2').expect(429).expect('Retry-After', /^\d+$/);
-  await postLogin(classmate.email, TEST_PASSWORD, '2001:db8::1').expect(200);
+  await postLogin(otherParticipant.email, TEST_PASSWORD, '2001:db8::1').expect(200);
   await postLogin(email, TEST_PASSWORD, '192.0.2.2').expect(200);
 });
 
-test('concurrent guesses cannot outrun the failure limit', async () => {
+test('concurrent guesses cannot bypass the failure limit', async () => {
   const { email } = await server.insertParticipant();
   const responses = await Promise.all(
     Array.from({ length: 80 }, (_, index) => postLogin(email, `guess ${index}`)),
