@@ -16,9 +16,15 @@ function disableCaching(request, response, next) {
   next();
 }
 
+function rejectUnknownRoute(request, response, next) {
+  // A browser arrives here when an e-mail client has truncated a link.
+  response.locals.isPage = request.accepts(['json', 'html']) === 'html';
+  next(new ApiError('not_found'));
+}
+
 /** Takes the dependencies of the provider's workload and of the participants', whose database checks all tokens. */
 export function createApp(dependencies, participantDependencies) {
-  const { config, database, logger } = participantDependencies;
+  const { config, database } = participantDependencies;
   const app = express();
   app.set('etag', false);
   try {
@@ -27,7 +33,7 @@ export function createApp(dependencies, participantDependencies) {
     throw new OperatorError(`TRUST_PROXY must list addresses or give a hop count (${error.message})`);
   }
 
-  app.use(createRequestLogger(logger));
+  app.use(createRequestLogger(dependencies));
   app.use(
     helmet({
       contentSecurityPolicy: {
@@ -50,7 +56,7 @@ export function createApp(dependencies, participantDependencies) {
     );
   }
 
-  app.use((request, response, next) => next(new ApiError('not_found')));
+  app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies));
   return app;
 }

@@ -2,10 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './createApp.js';
 import { OperatorError } from './errors.js';
+import { createImportThread } from './import/importThread.js';
 import { startWorker } from './jobs/startWorker.js';
+import { createMetrics } from './metrics.js';
 import { openDependencies } from './openDependencies.js';
 import { startOutbox } from './outbox/startOutbox.js';
 import { startRealtime } from './realtime/startRealtime.js';
+import { refreshCatalogueUnlessLocked } from './services/catalogue.js';
 import { openWorkload } from './workloads.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -35,24 +38,45 @@ async function drainConnections(httpServer) {
 
 /** Starts the HTTP and WebSocket server, the job worker and the outbox. Without a `pushSender` it sends no push. */
 export async function startServer({ config, logger, pushSender }) {
-  const dependencies = { ...(await openDependencies({ config, logger })), pushSender };
+  const dependencies = {
+    ...(await openDependencies({ config, logger })),
+    importThread: createImportThread(config),
+    pushSender,
+  };
   const participantDependencies = await openWorkload(dependencies, 'participants');
   const jobDependencies = await openWorkload(dependencies, 'jobs');
-  const databases = [dependencies, participantDependencies, jobDependencies].map(({ database }) => database);
+  const outboxDependencies = await openWorkload(dependencies, 'outbox');
+  const databases = [dependencies, participantDependencies, jobDependencies, outboxDependencies].map(
+    ({ database }) => database,
+  );
+  const closeDatabases = () => Promise.all(databases.map((database) => database.close()));
+  const metrics = createMetrics({
+    database: jobDependencies.database,
+    pools: databases.flatMap((database) => database.pools),
+    countSockets: () => realtime.countSockets(),
+  });
 
-  const app = createApp(dependencies, participantDependencies);
+  const app = createApp({ ...dependencies, metrics }, participantDependencies);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
-  await bindPort(httpServer, config);
+  try {
+    // After an upgrade or a long stop, the listings must be current before the first request.
+    await refreshCatalogueUnlessLocked(dependencies);
+    await bindPort(httpServer, config);
+  } catch (error) {
+    await closeDatabases();
+    throw error;
+  }
   const realtime = await startRealtime(httpServer, participantDependencies);
   const worker = startWorker(jobDependencies);
-  const outbox = startOutbox(jobDependencies);
+  const outbox = startOutbox(outboxDependencies);
 
   return {
     port: httpServer.address().port,
     dependencies,
     async stop() {
       await Promise.all([drainConnections(httpServer), realtime.stop(), worker.stop(), outbox.stop()]);
-      await Promise.all(databases.map((database) => database.close()));
+      await dependencies.importThread.stop();
+      await closeDatabases();
     },
   };
 }

@@ -35,12 +35,13 @@ const WORKLOAD_POOLS = {
   jobs: {
     statementPool: {
       application_name: 'courseday jobs',
-      max: 6,
+      max: 4,
       statement_timeout: MINUTE_MS,
       lock_timeout: 5000,
       idle_in_transaction_session_timeout: 4 * MINUTE_MS,
     },
   },
+  outbox: { statementPool: { application_name: 'courseday outbox', max: 3, statement_timeout: 5000 } },
 };
 
 /** Returns `dependencies` with the `database` and `storage` of `workloadName`, a key of WORKLOAD_POOLS. */

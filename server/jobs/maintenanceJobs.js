@@ -1,5 +1,6 @@
 import { unlockAbandonedJobs } from '../queries/jobs.js';
 import { deleteOldFailedJobs, deleteOldImportAttempts, deleteOldSentPushes } from '../queries/pruning.js';
+import { recordInterruptedImports } from '../services/importHistory.js';
 
 export function createMaintenanceJobs(dependencies) {
   const { database, storage } = dependencies;
@@ -15,6 +16,7 @@ export function createMaintenanceJobs(dependencies) {
     periodicTasks: {
       unlockAbandonedJobs: () => unlockAbandonedJobs(database),
       reconcileOrphanedJournals: storage.reconcileOrphanedJournals,
+      recordInterruptedImports: () => recordInterruptedImports(dependencies),
       pruneTables,
     },
   };

@@ -1,4 +1,5 @@
 import { createAdminImportRoutes } from './admin/imports.js';
+import { createAdminMonitoringRoutes } from './admin/monitoring.js';
 import { createAdminParticipantRoutes } from './admin/participants.js';
 import { createAdminReportRoutes } from './admin/reports.js';
 import { createAuthRoutes } from './auth.js';
@@ -9,9 +10,12 @@ import { createEvaluationRoutes } from './evaluations.js';
 import { createMessageRoutes } from './messages.js';
 import { createNotificationPrefsRoutes } from './notificationPrefs.js';
 import { createOpenApiRoute } from './openApi.js';
+import { createHomeRoutes } from './pageRoutes.js';
 import { createPasswordResetRoutes } from './passwordReset.js';
+import { createPrivacyRoutes } from './privacy.js';
 import { createProfileRoutes } from './profile.js';
 import { createStatusRoutes } from './status.js';
+import { createUnsubscribeRoutes } from './unsubscribe.js';
 import { createWishlistRoutes } from './wishlist.js';
 
 const PARTICIPANT_ROUTE_FACTORIES = [
@@ -26,12 +30,16 @@ const PARTICIPANT_ROUTE_FACTORIES = [
   createAuthRoutes,
   createPasswordResetRoutes,
   createStatusRoutes,
+  createHomeRoutes,
+  createPrivacyRoutes,
+  createUnsubscribeRoutes,
 ];
 
 const PROVIDER_ROUTE_FACTORIES = [
   createAdminImportRoutes,
   createAdminParticipantRoutes,
   createAdminReportRoutes,
+  createAdminMonitoringRoutes,
 ];
 
 /**

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, OperatorError } from '../errors.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
-import { completeImportAttempt, insertImportAttempt } from '../queries/importHistory.js';
+import {
+  completeImportAttempt,
+  completeInterruptedAttempts,
+  insertImportAttempt,
+} from '../queries/importHistory.js';
 import { acquireTransactionLock } from '../queries/locks.js';
 import { createWorkQueue } from '../workQueue.js';
+import { alertProvider } from './importAlerts.js';
 
 const MAX_STORED_ERROR_COUNT = 20;
 
@@ -34,8 +39,7 @@ function summariseFailure(error) {
  * Runs `runImport`, which reads the input and returns the report of importRecords, and records its outcome.
  * `origin` names the interface, such as 'command' or 'http'. The import is dropped if `signal` aborts while it is queued.
  */
-export function recordImport(dependencies, { origin, options, signal }, runImport) {
-  const { database, logger } = dependencies;
+export function recordImport({ config, database, logger }, { origin, options, signal }, runImport) {
   const id = randomUUID();
   let pendingReport;
 
@@ -45,7 +49,9 @@ export function recordImport(dependencies, { origin, options, signal }, runImpor
     await insertImportAttempt(database, { id, origin, ...flags });
     pendingReport = Promise.resolve().then(runImport);
     const result = await pendingReport.then(summariseReport, summariseFailure);
-    await completeImportAttempt(database, id, result);
+    await database.runTransaction(async (transaction) =>
+      alertProvider(transaction, config, await completeImportAttempt(transaction, id, result)),
+    );
   }
 
   return runQueued(async () => {
@@ -56,4 +62,13 @@ export function recordImport(dependencies, { origin, options, signal }, runImpor
     });
     return pendingReport;
   }, signal);
+}
+
+/** Records the imports whose process was killed or lost its connection. */
+export function recordInterruptedImports({ config, database }) {
+  return database.runTransaction(async (transaction) => {
+    for (const attempt of await completeInterruptedAttempts(transaction)) {
+      await alertProvider(transaction, config, attempt);
+    }
+  });
 }

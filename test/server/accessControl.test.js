@@ -65,7 +65,16 @@ test('the table has every participant route, and only the expected routes are pu
   assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), listRouteNames('participant'));
   assert.deepEqual(
     listRouteNames('public').filter((name) => !name.includes(' /auth/')),
-    ['get /health', 'get /openapi.json', 'get /provider'],
+    [
+      'get /',
+      'get /health',
+      'get /openapi.json',
+      'get /privacy',
+      'get /provider',
+      'get /unsubscribe',
+      'post /resubscribe',
+      'post /unsubscribe',
+    ],
   );
 });
 

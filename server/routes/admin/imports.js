@@ -2,7 +2,6 @@ import express from 'express';
 import { z } from 'zod';
 import { IDENTIFIER } from '../../import/cells/columnTypes.js';
 import { importRecords } from '../../import/importRecords.js';
-import { createImportThread } from '../../import/importThread.js';
 import { documents, MAX_DOCUMENT_MEGABYTES } from '../../import/recordTypes/documents.js';
 import { createJsonSources } from '../../import/sources/jsonSources.js';
 import { createDisconnectSignal } from '../../middleware/disconnectSignal.js';
@@ -25,7 +24,6 @@ function readImportBody(request, response, next) {
 }
 
 export function createAdminImportRoutes(dependencies) {
-  const importThread = createImportThread(dependencies.config);
   const parseDocumentUpload = createUploadParser({
     fieldName: 'file',
     maxBytes: MAX_DOCUMENT_MEGABYTES * 2 ** 20,
@@ -51,7 +49,7 @@ export function createAdminImportRoutes(dependencies) {
       async handle({ query, request: { body, bodyError } }, response) {
         await sendImportReport(response, query, () => {
           if (bodyError) throw bodyError;
-          return importThread.runTask('importJson', { text: body || '{}', options: query });
+          return dependencies.importThread.runTask('importJson', { text: body || '{}', options: query });
         });
       },
     },

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { FAILURE_OUTCOMES } from '../../queries/importHistory.js';
+import { getProviderStatus } from '../../services/providerStatus.js';
+import { instantSchema } from '../schemas.js';
+
+const importAttemptSchema = z.object({
+  startedAt: instantSchema,
+  finishedAt: instantSchema.nullable(),
+  origin: z.string(),
+  isSnapshot: z.boolean(),
+  isDryRun: z.boolean(),
+  outcome: z.enum(['running', 'applied', 'skipped_rows', ...FAILURE_OUTCOMES]),
+  counts: z.record(z.string(), z.record(z.string(), z.int())),
+  skippedRowCount: z.int(),
+  errorCount: z.int(),
+  errors: z.array(z.looseObject({ message: z.string() })),
+});
+
+const statusSchema = z.object({
+  isHealthy: z.boolean(),
+  problems: z.array(z.enum(['last_import_failed', 'email_stuck'])),
+  imports: z.array(importAttemptSchema),
+  lastImport: importAttemptSchema.nullable(),
+  lastSnapshot: importAttemptSchema.nullable(),
+  email: z.object({
+    backlogCount: z.int(),
+    stuckCount: z.int(),
+    expiredCount: z.int(),
+    oldestAgeSeconds: z.int(),
+    lastError: z.string().nullable(),
+  }),
+  undeliverableAddresses: z.array(
+    z.object({
+      participantId: z.string().nullable(),
+      email: z.string(),
+      reason: z.string(),
+      rejectedAt: instantSchema,
+    }),
+  ),
+});
+
+export function createAdminMonitoringRoutes({ database, metrics }) {
+  return [
+    {
+      method: 'get',
+      path: '/admin/status',
+      summary: 'Get recent imports, the e-mail backlog, undeliverable addresses and what reaches nobody',
+      access: 'apiKey',
+      responses: { 200: statusSchema },
+      async handle(input, response) {
+        response.json(await getProviderStatus(database));
+      },
+    },
+    {
+      method: 'get',
+      path: '/admin/metrics',
+      summary: 'Get the Prometheus metrics of the process that answers',
+      access: 'apiKey',
+      responses: { 200: 'text/plain' },
+      async handle(input, response) {
+        response.type(metrics.contentType).send(await metrics.renderText());
+      },
+    },
+  ];
+}
