@@ -32,7 +32,7 @@ export function draftProviderAlert({ config }, { parameters }) {
 }
 
 async function draftInboxEntry({ config, database }, { recipient, parameters }, renderTemplate) {
-  const row = await findMessageWithCourse(database, parameters.messageId);
+  const row = await findMessageWithCourse(database, recipient.id, parameters.messageId);
   if (!row) return null;
   return {
     courseEndsAt: row.courseEndsAt,

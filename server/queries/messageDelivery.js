@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { renderMessage } from '../notices/renderMessage.js';
-import { MESSAGE_TEXT_FIELDS } from './messages.js';
 
 /** Delivers the messages whose sent_at has come, and returns their ids in sending order. */
 export async function markDueMessagesDelivered(database) {
@@ -36,14 +34,14 @@ export async function insertNotices(database, notices) {
   }));
   const rows = await database.queryRows(
     `WITH inserted AS (
-       INSERT INTO message (id, audience, participant_id, run_id, course_id, notice_kind, notice_parameters, title, body)
+       INSERT INTO message (id, audience, participant_id, run_id, course_id, notice_kind, notice_parameters)
        SELECT id, 'participant', "participantId", "runId", "courseId", kind,
               jsonb_build_object('courseTitle', (
                 SELECT course.title FROM course
                 WHERE id = coalesce("courseId", (SELECT course_id FROM course_run WHERE id = "runId"))
-              )) || ($2::jsonb -> "parameterIndex"), title, body
+              )) || ($2::jsonb -> "parameterIndex")
        FROM json_to_recordset($1)
-         AS notice(id uuid, "participantId" uuid, "runId" uuid, "courseId" uuid, kind text, "parameterIndex" int, title text, body text)
+         AS notice(id uuid, "participantId" uuid, "runId" uuid, "courseId" uuid, kind text, "parameterIndex" int)
        RETURNING id, participant_id, sequence_number
      )
      SELECT inserted.id AS "messageId", email
@@ -52,17 +50,4 @@ export async function insertNotices(database, notices) {
     [JSON.stringify(records), JSON.stringify(parameterList.map((parameters) => parameters ?? {}))],
   );
   return rows.map((row) => ({ ...noticesById.get(row.messageId), ...row }));
-}
-
-export async function findNoticeWithRecipient(database, messageId) {
-  const row = await database.queryRow(
-    `SELECT email, full_name AS "fullName", ${MESSAGE_TEXT_FIELDS}, course.title AS "courseTitle"
-     FROM message
-     JOIN participant ON participant.id = participant_id
-     JOIN course_run ON course_run.id = run_id
-     JOIN course ON course.id = course_run.course_id
-     WHERE message.id = $1 AND access_status = 'active'`,
-    [messageId],
-  );
-  return row && renderMessage(row);
 }

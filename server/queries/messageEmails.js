@@ -43,8 +43,8 @@ export async function setScheduledMessageEmails(transaction, sendsEmail) {
   );
 }
 
-/** Returns the row of `messageId` for renderMessage, with the title and the end of its course, if it has one. */
-export function findMessageWithCourse(database, messageId) {
+/** Returns `messageId`, if it is in the inbox of `participantId`, for renderMessage and with its course, if any. */
+export function findMessageWithCourse(database, participantId, messageId) {
   return database.queryRow(
     {
       name: 'find_message_with_course',
@@ -54,8 +54,8 @@ export function findMessageWithCourse(database, messageId) {
         FROM message
         LEFT JOIN course_run ON course_run.id = message.run_id
         LEFT JOIN course ON course.id = coalesce(course_run.course_id, message.course_id)
-        WHERE message.id = $1`,
+        WHERE message.id = $1 AND EXISTS (SELECT FROM visible_message WHERE id = $1 AND viewer_id = $2)`,
     },
-    [messageId],
+    [messageId, participantId],
   );
 }

@@ -11,7 +11,7 @@ import { runExclusiveTransaction } from './exclusiveTransactions.js';
 /** Enqueues the first invitation of every participant who is due one, and returns them as `{ id, email }`. */
 export async function enqueueDueInvitations(transaction, config) {
   const invitees = await claimDueInvitations(transaction, {
-    isPilotOnly: config?.invitationMode === 'manual',
+    isPilotOnly: config.invitationMode === 'manual',
   });
   await enqueueEmails(transaction, 'automaticInvitation', invitees);
   return invitees;

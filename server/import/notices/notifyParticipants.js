@@ -1,5 +1,4 @@
 import { NOTICE_KINDS } from '../../notices/noticeKinds.js';
-import { enqueueJobs } from '../../queries/jobs.js';
 import { insertNotices } from '../../queries/messageDelivery.js';
 import { claimDueEvaluationPushes } from '../../queries/pushes.js';
 import { enqueueDueInvitations } from '../../services/invitations.js';
@@ -10,9 +9,9 @@ import { listScheduleNotices } from './listScheduleNotices.js';
 /** Returns `{ participantId, email, title }` for each of `notices`. Shared parameters are rendered once. */
 function summariseNotices(notices) {
   const titles = new Map();
-  return notices.map(({ participantId, email, kind, parameters, title }) => {
+  return notices.map(({ participantId, email, kind, parameters }) => {
     const key = parameters ?? kind;
-    if (!titles.has(key)) titles.set(key, title ?? NOTICE_KINDS[kind].render({ ...parameters }).title);
+    if (!titles.has(key)) titles.set(key, NOTICE_KINDS[kind].render({ ...parameters }).title);
     return { participantId, email, title: titles.get(key) };
   });
 }
@@ -58,11 +57,6 @@ export async function notifyParticipants(changeSet, context) {
     ...(await listScheduleNotices(changeSet, context)),
     ...(await listBookingNotices(changeSet, context)),
   ]);
-  await enqueueJobs(
-    transaction,
-    'sendChangeNotice',
-    changeNotices.map(({ participantId, messageId }) => ({ participantId, messageId })),
-  );
   await deliverDueMessages(transaction, { sendsPush: true });
 
   return buildReport(
