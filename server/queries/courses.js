@@ -12,21 +12,24 @@ export function buildCourseQuery(courseId) {
   return `SELECT ${COURSE_FIELDS} FROM course_listing WHERE course_id = ${courseId} AND city_index = 0`;
 }
 
+/** Returns the query for the next `limit` bookable runs of the outer query's `course` row. */
+export function buildUpcomingRunsQuery(limit) {
+  return `
+    SELECT course_run.id, format_instant(served_starts_at) AS "startsAt", format_instant(served_ends_at) AS "endsAt",
+           "timeZone", coalesce(venue.city, course.city) AS city, venue.name AS "venueName", online
+    FROM course_run, LATERAL (${buildVenueQuery({ hidesLinks: 'true' })}) venue
+    WHERE course_id = course.id AND course.bookable AND ${IS_BOOKABLE_RUN} AND served_ends_at > now()
+      -- A start without a time stays listed during its day.
+      AND (served_starts_at > now()
+           OR served_starts_at IN (SELECT next_start FROM course_listing WHERE course_id = course.id))
+    ORDER BY served_starts_at, course_run.id LIMIT ${limit}`;
+}
+
 const FIND_VISIBLE_COURSE = {
   name: 'find_visible_course',
   text: `
     SELECT listing.*, description_html AS "descriptionHtml",
-           to_json(ARRAY(SELECT fields FROM (
-             SELECT course_run.id, format_instant(served_starts_at) AS "startsAt",
-                    format_instant(served_ends_at) AS "endsAt", "timeZone", coalesce(venue.city, course.city) AS city,
-                    name AS "venueName", online
-             FROM course_run, LATERAL (${buildVenueQuery({ hidesLinks: 'true' })}) venue
-             WHERE course_id = $2 AND course.bookable AND ${IS_BOOKABLE_RUN} AND served_ends_at > now()
-               -- A start without a time stays listed during its day.
-               AND (served_starts_at > now()
-                    OR served_starts_at IN (SELECT next_start FROM course_listing WHERE course_id = $2))
-             ORDER BY served_starts_at, course_run.id LIMIT ${MAX_UPCOMING_RUN_COUNT}
-           ) fields)) AS runs
+           to_json(ARRAY(SELECT fields FROM (${buildUpcomingRunsQuery(MAX_UPCOMING_RUN_COUNT)}) fields)) AS runs
     FROM course, (${buildCourseQuery('$2')}) listing
     WHERE course.id = $2
       AND (course.bookable OR EXISTS (SELECT FROM wishlist_item WHERE participant_id = $1 AND course_id = $2))`,

@@ -6,10 +6,11 @@ export const LIST_ENROLMENTS = {
   text: `
     SELECT enrolment.id, participant_id AS "participantId", run_id AS "runId",
            get_served_status(status, run_id) AS status, format_instant(completed_at) AS "completedAt", run,
+           -- The certificate rule of visible_document, whose other branches would make this statement a third slower.
            CASE WHEN status = 'completed' THEN (
-             SELECT id FROM visible_document
-             WHERE viewer_id = $1 AND participant_id = $1 AND run_id = enrolment.run_id AND kind = 'certificate'
-             ORDER BY published_at DESC LIMIT 1
+             SELECT id FROM document
+             WHERE participant_id = $1 AND run_id = enrolment.run_id AND kind = 'certificate' AND published_at <= now()
+             ORDER BY published_at DESC, id LIMIT 1
            ) END AS "certificateId"
     FROM enrolment
     JOIN course_run ON course_run.id = run_id
