@@ -1,6 +1,5 @@
+import { SIGNED_OUT_CLOSE_CODE } from '../../utils/domain/sync.js';
 import { countUnreadMessages, filterRecipients, listMessagesWithRecipients } from '../queries/messages.js';
-
-export const SIGNED_OUT_CLOSE_CODE = 4401;
 
 /** Returns, per type of published event, the function that relays it to the sockets in `registry`. */
 export function createEventHandlers(database, registry) {

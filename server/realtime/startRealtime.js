@@ -1,18 +1,26 @@
 import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
+import { SERVICE_RESTART_CLOSE_CODE, SIGNED_OUT_CLOSE_CODE } from '../../utils/domain/sync.js';
 import { ApiError } from '../errors.js';
 import { authenticateAccessToken } from '../services/authSessions.js';
-import { createEventHandlers, SIGNED_OUT_CLOSE_CODE } from './eventHandlers.js';
+import { createEventHandlers } from './eventHandlers.js';
 import { createSocketRegistry } from './socketRegistry.js';
 import { startEventListener } from './startEventListener.js';
+import { startSyncRequests } from './startSyncRequests.js';
 
 const MAX_INCOMING_FRAME_BYTES = 1024;
 const HEARTBEAT_INTERVAL_MS = 30_000;
+const CLOSE_TIMEOUT_MS = 2000;
+const MAX_PENDING_EVENTS = 10_000;
 
 /** Serves /ws on `httpServer`. Whenever an event may have been missed it drops every socket, so clients refetch. */
 export async function startRealtime(httpServer, { config, database, logger }) {
   const registry = createSocketRegistry();
-  const eventHandlers = createEventHandlers(database, registry);
+  const syncRequests = await startSyncRequests({ config, database, logger }, registry);
+  const eventHandlers = {
+    ...createEventHandlers(database, registry),
+    syncRequired: syncRequests.requestSyncs,
+  };
   const runSequentially = pLimit(1);
 
   async function authenticateRequest(request) {
@@ -23,6 +31,7 @@ export async function startRealtime(httpServer, { config, database, logger }) {
   const socketServer = new WebSocketServer({
     noServer: true,
     path: '/ws',
+    closeTimeout: CLOSE_TIMEOUT_MS,
     maxPayload: MAX_INCOMING_FRAME_BYTES,
     async verifyClient({ req: request }, completeHandshake) {
       try {
@@ -44,7 +53,9 @@ export async function startRealtime(httpServer, { config, database, logger }) {
     authenticateRequest(request).catch(() => socket.close(SIGNED_OUT_CLOSE_CODE));
   }
 
-  const dropAllSockets = () => socketServer.clients.forEach((socket) => socket.terminate());
+  // The code makes the apps spread out their reconnects.
+  const dropAllSockets = () =>
+    socketServer.clients.forEach((socket) => socket.close(SERVICE_RESTART_CLOSE_CODE));
 
   async function relayEvent(payload) {
     try {
@@ -56,10 +67,16 @@ export async function startRealtime(httpServer, { config, database, logger }) {
     }
   }
 
+  function enqueueEvent(payload) {
+    if (runSequentially.pendingCount < MAX_PENDING_EVENTS) return runSequentially(relayEvent, payload);
+    runSequentially.clearQueue();
+    return dropAllSockets();
+  }
+
   const listener = await startEventListener({
     databaseUrl: config.databaseUrl,
     logger,
-    onEvent: (payload) => runSequentially(relayEvent, payload),
+    onEvent: enqueueEvent,
     onInterruption: dropAllSockets,
   });
   httpServer.on('upgrade', (request, socket, head) =>
@@ -68,11 +85,12 @@ export async function startRealtime(httpServer, { config, database, logger }) {
   const heartbeatTimer = setInterval(registry.pingSockets, HEARTBEAT_INTERVAL_MS);
 
   return {
+    countSockets: () => socketServer.clients.size,
     async stop() {
       clearInterval(heartbeatTimer);
       socketServer.close();
       dropAllSockets();
-      await listener.stop();
+      await Promise.all([listener.stop(), syncRequests.stop()]);
     },
   };
 }

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { MAX_AVATAR_BYTES } from '../../utils/domain/limits.js';
 import { requireRecord } from '../errors.js';
+import { createDisconnectSignal } from '../middleware/disconnectSignal.js';
 import { createUploadParser } from '../middleware/parseUpload.js';
 import { findAvatarOwner } from '../queries/avatars.js';
 import { setMarketingConsent } from '../queries/marketingConsents.js';
 import { findParticipant } from '../queries/participants.js';
 import { normaliseAvatar, replaceAvatar } from '../services/avatars.js';
 import { fileFieldSchema, idParamsSchema, participantSchema } from './schemas.js';
+import { sendVersionedJson } from './sendJsonList.js';
 import { sendStoredFile } from './sendStoredFile.js';
 
 export function createProfileRoutes({ database, storage }) {
@@ -18,7 +20,7 @@ export function createProfileRoutes({ database, storage }) {
       access: 'participant',
       responses: { 200: participantSchema },
       async handle({ auth }, response) {
-        response.json(await findParticipant(database, auth.participantId));
+        sendVersionedJson(response, requireRecord(await findParticipant(database, auth.participantId)));
       },
     },
     {
@@ -47,7 +49,11 @@ export function createProfileRoutes({ database, storage }) {
       responses: { 200: participantSchema },
       async handle({ auth, request }, response) {
         response.json(
-          await replaceAvatar(storage, auth.participantId, await normaliseAvatar(request.file.buffer)),
+          await replaceAvatar(
+            storage,
+            auth.participantId,
+            await normaliseAvatar(request.file.buffer, createDisconnectSignal(response)),
+          ),
         );
       },
     },

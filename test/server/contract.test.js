@@ -106,6 +106,13 @@ const CONTRACT_CASES = {
     assert.equal(await sendRequest('POST', '/auth/refresh', tokens), '401 invalid_refresh_token');
   },
 
+  async 'a refresh token is invalid once its successor has been used'({ sendRequest, refreshToken }) {
+    const successor = await sendRequest('POST', '/auth/refresh', { refreshToken });
+    await sendRequest('POST', '/auth/refresh', successor);
+    assert.equal(await sendRequest('GET', '/me'), '401 invalid_access_token');
+    assert.equal(await sendRequest('POST', '/auth/refresh', { refreshToken }), '401 invalid_refresh_token');
+  },
+
   async 'revocation refuses requests, refresh and sign-in, but not public routes'({
     sendRequest,
     credentials,
@@ -171,7 +178,13 @@ const CONTRACT_CASES = {
   async 'choices and the photo are stored'({ sendRequest }) {
     await sendRequest('PUT', '/me/device-token', { token: 'device' });
     await sendRequest('PUT', '/me/prefs', { pushMessages: true });
-    assert.deepEqual(Object.values(await sendRequest('GET', '/me/prefs')), [false, true, false, ['device']]);
+    assert.deepEqual(Object.values(await sendRequest('GET', '/me/prefs')), [
+      false,
+      true,
+      false,
+      true,
+      ['device'],
+    ]);
     assert.equal((await sendRequest('PATCH', '/me', { marketingOptIn: true })).marketingOptIn, true);
     const formData = new FormData();
     formData.append('avatar', new Blob([await createImage(8, 8).png().toBuffer()]));

@@ -38,13 +38,13 @@ test("a command line import and a read reach a participant's sockets on two proc
 
 test('a socket receives only the messages of its own inbox', async () => {
   const { participant, run } = await server.insertEnrolment();
-  const outsider = await server.insertParticipant();
-  const connection = await connectSocket(server, outsider);
+  const otherParticipant = await server.insertParticipant();
+  const connection = await connectSocket(server, otherParticipant);
   await server.insertMessage({ participantId: participant.id });
   await server.insertMessage({ audience: 'run', runId: run.id });
   await server.insertMessage({ audience: 'marketing' });
   const { uuid } = await server.insertMessage({ audience: 'all' });
-  await outsider.api.put('/messages/read').send({ upToMessageId: uuid });
+  await otherParticipant.api.put('/messages/read').send({ upToMessageId: uuid });
   const [firstEvent, secondEvent] = await connection.waitForEvents(2);
   assert.equal(firstEvent.message.id, uuid);
   assert.deepEqual(secondEvent, { type: 'message.read', upToMessageId: uuid, unreadCount: 0 });

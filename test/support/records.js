@@ -23,6 +23,8 @@ export function buildEnrolment({
     courseId,
     venueId,
     instructor: null,
+    room: null,
+    joinUrl: null,
     practicalInfo: null,
     ...buildInterval(72),
     documentsEnabled: true,
@@ -33,12 +35,23 @@ export function buildEnrolment({
       id: venueId,
       name: 'Harbour',
       address: '12 Quay Street',
+      city: null,
+      online: false,
       lat: null,
       lng: null,
       timeZone: 'Europe/London',
       ...venue,
     },
-    sessions: sessions.map((fields) => ({ id: randomUUID(), runId, room: null, ...fields })),
+    sessions: sessions.map((fields) => ({
+      id: randomUUID(),
+      runId,
+      title: null,
+      room: null,
+      joinUrl: null,
+      venueId: null,
+      venue: null,
+      ...fields,
+    })),
     ...runFields,
   };
   return {
@@ -74,7 +87,15 @@ export function buildDocument({ runId }, fields) {
 
 export function buildEvaluation({ runId }, fields) {
   const dates = { opensAt: formatHoursFromNow(-1), closesAt: formatHoursFromNow(48) };
-  return { id: randomUUID(), runId, ...dates, questions: TEST_QUESTIONS, response: null, ...fields };
+  return {
+    id: randomUUID(),
+    runId,
+    title: null,
+    ...dates,
+    questions: TEST_QUESTIONS,
+    response: null,
+    ...fields,
+  };
 }
 
 export function buildMessage(fields) {
@@ -84,6 +105,8 @@ export function buildMessage(fields) {
     catalogueCourseId: null,
     title: 'Welcome',
     body: 'Hello',
+    sessionIds: [],
+    editedAt: null,
     readAt: null,
   };
   return { id: randomUUID(), sentAt: formatHoursFromNow(0), ...defaults, ...fields };
