@@ -23,7 +23,10 @@ CREATE TABLE course_listing (
   city_key text NOT NULL,
   -- The title's words, each between spaces.
   search_title text NOT NULL,
+  -- The words of the course and of its cities up to this one. Its first previous_search_length characters are the
+  -- previous row's search_text, so a row can tell without a join whether it is the course's first match.
   search_text text NOT NULL,
+  previous_search_length integer NOT NULL,
   description text,
   PRIMARY KEY (course_id, city_index)
 );

@@ -4,73 +4,69 @@ import { COURSE_FIELDS } from './courses.js';
 const SORT_KEY = "coalesce(next_start, 'infinity'), title, course_id";
 
 /**
- * Returns the disjoint tiers of a search, best first, as `{ rank, condition }`. A word adds 0 to the rank when the
- * title has it, 1 when a word of the title starts with it, and otherwise 2. The outer tiers have a constant rank,
- * so that a word that most courses match is read in index order instead of being sorted.
+ * Returns the conditions of a search's disjoint ranks, best first: the title has every word; it has one of them;
+ * a word of it starts with one of them; the rest.
  */
-function listSearchTiers(words, bindValue) {
-  const wordMatches = words.map((word) => `search_title LIKE ${bindValue(`% ${word} %`)}`);
-  const prefixMatches = words.map((word) => `search_title LIKE ${bindValue(`% ${word}%`)}`);
-  const [hasAllWords, hasAnyPrefix] = [`(${wordMatches.join(' AND ')})`, `(${prefixMatches.join(' OR ')})`];
-  return [
-    { rank: '0', condition: hasAllWords },
-    {
-      rank: [...wordMatches, ...prefixMatches].map((match) => `(NOT ${match})::int`).join(' + '),
-      condition: `${hasAnyPrefix} AND NOT ${hasAllWords}`,
-    },
-    { rank: String(2 * words.length), condition: `NOT ${hasAnyPrefix}` },
+function listRankConditions(words, hasCity, bindValue) {
+  const bindPatterns = (prefix, suffix) =>
+    `(${bindValue(words.map((word) => prefix + word.replace(/[\\%_]/g, '\\$&') + suffix))}::text[])`;
+  const [wholeWords, prefixes, substrings] = [
+    bindPatterns('% ', ' %'),
+    bindPatterns('% ', '%'),
+    bindPatterns('%', '%'),
   ];
-}
-
-/** Returns the condition that selects one listing per course: that of `city`, or the earliest that has `words`. */
-function buildListingCondition(words, city, bindValue) {
-  const matches = words.map((word) => `search_text LIKE ${bindValue(`%${word}%`)}`);
-  if (city) return [`city_key = ${bindValue(buildFilterKey(city))}`, ...matches].join(' AND ');
-  if (words.length === 0) return 'city_index = 0';
-  return `${matches.join(' AND ')} AND (city_index = 0 OR city_index = (
-    SELECT min(city_index) FROM course_listing WHERE course_id = listing.course_id AND ${matches.join(' AND ')}
-  ))`;
+  const isFirstMatch = hasCity || `NOT left(search_text, previous_search_length) LIKE ALL ${substrings}`;
+  const isMatch = `search_text LIKE ALL ${substrings} AND ${isFirstMatch}`;
+  // An index serves LIKE ANY, but not LIKE ALL.
+  const listIndexed = (column, patterns) =>
+    words.map((_, index) => `${column} LIKE ${patterns}[${index + 1}]`);
+  return [
+    [...listIndexed('search_title', wholeWords), hasCity || 'city_index = 0'],
+    words.length > 1 && [
+      `search_title LIKE ANY ${wholeWords}`,
+      `NOT search_title LIKE ALL ${wholeWords}`,
+      isMatch,
+    ],
+    [`search_title LIKE ANY ${prefixes}`, `NOT search_title LIKE ANY ${wholeWords}`, isMatch],
+    [...listIndexed('search_text', substrings), `NOT search_title LIKE ANY ${prefixes}`, isFirstMatch],
+  ]
+    .filter(Boolean)
+    .map((conditions) => conditions.join(' AND '));
 }
 
 /** Returns `{ items, lastSortKey }`: `items` is JSON text, `lastSortKey` null on the last page. */
 export function listCoursePage(database, { query = '', category, city, cursor, limit }) {
   const values = [limit];
   const bindValue = (value) => `$${values.push(value)}`;
-  const words = listSearchWords(query).map((word) => word.replace(/[\\%_]/g, '\\$&'));
-  const isSearch = words.length > 0;
-  const conditions = [
+  const words = listSearchWords(query);
+  const filters = [
     'bookable',
-    buildListingCondition(words, city, bindValue),
-    ...(category ? [`category_key = ${bindValue(buildFilterKey(category))}`] : []),
+    category && `category_key = ${bindValue(buildFilterKey(category))}`,
+    city && `city_key = ${bindValue(buildFilterKey(city))}`,
   ];
+  const rankConditions =
+    words.length > 0 ? listRankConditions(words, Boolean(city), bindValue) : [!city && 'city_index = 0'];
 
   const [nextStart, title, courseId, cursorRank = 0] = cursor ?? [];
-  const followsCursorKey = cursor
-    ? `(${SORT_KEY}) > (${[nextStart ?? 'infinity', title, courseId].map(bindValue).join(', ')})`
-    : 'true';
-  const rankParameter = isSearch && bindValue(cursorRank);
-  const tiers = isSearch
-    ? listSearchTiers(words, bindValue).map(({ rank, condition }) => ({
-        rank,
-        condition: `${condition} AND (${rank} > ${rankParameter} OR (${rank} = ${rankParameter} AND ${followsCursorKey}))`,
-      }))
-    : [{ rank: '0', condition: followsCursorKey }];
-  const tierQueries = tiers.map(
-    ({ rank, condition }) => `(
+  const cursorKey = cursor && [nextStart ?? 'infinity', title, courseId].map(bindValue).join(', ');
+  // Each rank is read in index order, and only if the ranks before it have not filled the page.
+  const rankQueries = rankConditions.map((rankCondition, rank) => {
+    const followsCursor =
+      cursor && `(${rank > cursorRank} OR (${rank === cursorRank} AND (${SORT_KEY}) > (${cursorKey})))`;
+    return `(
       SELECT course_id, title, description, category, bookable, city, next_start, next_start_time_zone, ${rank} AS rank
-      FROM course_listing listing WHERE ${[...conditions, condition].join(' AND ')}
-      ORDER BY rank, ${SORT_KEY} LIMIT $1 + 1
-    )`,
-  );
+      FROM course_listing WHERE ${[...filters, rankCondition, followsCursor].filter(Boolean).join(' AND ')}
+      ORDER BY ${SORT_KEY} LIMIT $1 + 1
+    )`;
+  });
 
+  const variant = [category, city, cursor].map((value) => Number(Boolean(value))).join('');
   return database.queryRow(
     {
       // The best plan for a search depends on its words, so only the other variants are prepared.
-      name: isSearch
-        ? undefined
-        : `list_courses_${[category, city, cursor].map(Boolean).map(Number).join('')}`,
+      name: words.length > 0 ? undefined : `list_courses_${variant}`,
       text: `
-        WITH page AS MATERIALIZED (SELECT * FROM (${tierQueries.join(' UNION ALL ')}) tier LIMIT $1 + 1)
+        WITH page AS MATERIALIZED (SELECT * FROM (${rankQueries.join(' UNION ALL ')}) ranked LIMIT $1 + 1)
         SELECT array_to_json(ARRAY(SELECT item FROM (SELECT ${COURSE_FIELDS} FROM page LIMIT $1) item))::text AS items,
                (SELECT json_build_array(format_instant(next_start), title, course_id, rank) FROM page
                 WHERE (SELECT count(*) FROM page) > $1 OFFSET $1 - 1 LIMIT 1) AS "lastSortKey"`,

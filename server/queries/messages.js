@@ -47,10 +47,9 @@ export const LIST_MESSAGES = {
            (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount"`,
 };
 
-/** Returns `{ items, lastSortKey, unreadCount }`; `lastSortKey` is null on the last page. */
-export async function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
-  const page = await database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
-  return { ...page, items: page.items.map(renderMessage) };
+/** Returns `{ items, lastSortKey, unreadCount }`: `items` are unrendered, `lastSortKey` null on the last page. */
+export function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
+  return database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
 }
 
 export async function findVisibleMessage(database, participantId, messageId) {

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { requireRecord } from '../errors.js';
+import { renderMessage } from '../notices/renderMessage.js';
 import { findVisibleMessage, listMessagePage, markMessagesRead } from '../queries/messages.js';
 import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
 import { idParamsSchema, idSchema, instantSchema, runFilterSchema } from './schemas.js';
+import { sendVersionedJson } from './sendJsonList.js';
 
 const messageSchema = z.object({
   id: idSchema,
@@ -19,6 +21,10 @@ const messageSchema = z.object({
   readAt: instantSchema.nullable(),
 });
 
+export function buildMessagePageBody({ items, lastSortKey, unreadCount }) {
+  return { items: items.map(renderMessage), nextCursor: encodeCursor(lastSortKey), unreadCount };
+}
+
 export function createMessageRoutes({ database }) {
   return [
     {
@@ -29,12 +35,8 @@ export function createMessageRoutes({ database }) {
       query: createPageQuerySchema([instantSchema, z.int()]).extend({ runId: runFilterSchema }),
       responses: { 200: createPageSchema(messageSchema).extend({ unreadCount: z.int() }) },
       async handle({ auth, query }, response) {
-        const { items, lastSortKey, unreadCount } = await listMessagePage(
-          database,
-          auth.participantId,
-          query,
-        );
-        response.json({ items, nextCursor: encodeCursor(lastSortKey), unreadCount });
+        const page = await listMessagePage(database, auth.participantId, query);
+        sendVersionedJson(response, buildMessagePageBody(page));
       },
     },
     {

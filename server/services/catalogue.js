@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { listFilterSpellings } from '../queries/courses.js';
+import { publishSyncRequired } from '../queries/events.js';
 import { listExpiredCourses, replaceListings } from '../queries/listings.js';
 import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
 import { buildFilterKey, buildSearchTitle, listSearchWords } from '../searchText.js';
@@ -35,23 +36,27 @@ function buildListings(course, providerTimeZone) {
   const starts = removeDuplicates(listUpcomingStarts(course, providerTimeZone), ({ city }) =>
     buildFilterKey(city),
   );
-  const listings = (starts.length > 0 ? starts : [{ city: course.city }]).map(
-    ({ city, startsAt, timeZone }, index) => ({
-      course_id: id,
-      city_index: index,
-      bookable,
-      next_start: startsAt,
-      next_start_time_zone: timeZone,
-      title,
-      description,
-      category,
-      city,
-      category_key: buildFilterKey(category),
-      city_key: buildFilterKey(city),
-      search_title: buildSearchTitle(title),
-      search_text: listSearchWords([title, description, category, city].join(' ')).join(' '),
-    }),
+  const listedStarts = starts.length > 0 ? starts : [{ city: course.city }];
+  const cities = listedStarts.map((start) => start.city);
+  const searchTexts = cities.map((_, index) =>
+    listSearchWords([title, description, category, ...cities.slice(0, index + 1)].join(' ')).join(' '),
   );
+  const listings = listedStarts.map(({ city, startsAt, timeZone }, index) => ({
+    course_id: id,
+    city_index: index,
+    bookable,
+    next_start: startsAt,
+    next_start_time_zone: timeZone,
+    title,
+    description,
+    category,
+    city,
+    category_key: buildFilterKey(category),
+    city_key: buildFilterKey(city),
+    search_title: buildSearchTitle(title),
+    search_text: searchTexts[index],
+    previous_search_length: [...(searchTexts[index - 1] ?? '')].length,
+  }));
   const [expiresAt = null] = starts.map((start) => start.expiresAt).sort((left, right) => left - right);
   return { id, expiresAt, listings };
 }
@@ -64,6 +69,7 @@ export async function refreshCatalogue(transaction, providerTimeZone) {
     transaction,
     courses.map((course) => buildListings(course, providerTimeZone)),
   );
+  await publishSyncRequired(transaction, { wishlistCourseIds: courses.map((course) => course.id) });
   if (courses.length === BATCH_SIZE) return refreshCatalogue(transaction, providerTimeZone);
 }
 

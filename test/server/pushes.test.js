@@ -22,11 +22,17 @@ async function collectPushes(token) {
   return pushSender.pushes.filter((push) => push.token === token);
 }
 
-test('all flags start false, and /provider reports the sender', async () => {
+test('the push prefs start false, and /provider reports the sender', async () => {
   const participant = await server.insertParticipant();
   await participant.api
     .get('/me/prefs')
-    .expect(200, { pushReminders: false, pushMessages: false, pushEvaluations: false, deviceTokens: [] });
+    .expect(200, {
+      pushReminders: false,
+      pushMessages: false,
+      pushEvaluations: false,
+      emailMessages: true,
+      deviceTokens: [],
+    });
   assert.equal((await server.api.get('/provider')).body.remotePushEnabled, true);
 });
 
