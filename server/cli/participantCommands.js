@@ -1,15 +1,17 @@
-import { normaliseEmail } from '../../utils/domain/credentials.js';
+import { canonicaliseEmail } from '../emailAddresses.js';
 import { requireRecord } from '../errors.js';
 import { inspectParticipant } from '../queries/inspection.js';
 import { setMarketingConsent } from '../queries/marketingConsents.js';
-import { findAccountByEmail } from '../queries/participants.js';
+import { findAccountByEmail, findAccountByExternalId } from '../queries/participants.js';
 import { setAccessStatus } from '../services/authSessions.js';
 import { eraseParticipant } from '../services/erasure.js';
-import { inviteParticipants } from '../services/invitations.js';
+import { mergeParticipants } from '../services/merges.js';
 
-async function requireAccount(database, email) {
-  const account = await findAccountByEmail(database, normaliseEmail(email));
-  return requireRecord(account, `No participant has the e-mail address ${email}.`);
+async function requireAccount(database, emailOrId) {
+  const account =
+    (await findAccountByEmail(database, canonicaliseEmail(emailOrId))) ??
+    (await findAccountByExternalId(database, emailOrId));
+  return requireRecord(account, `No participant has the e-mail address or id ${emailOrId}.`);
 }
 
 const PARTICIPANT_COMMANDS = [
@@ -18,53 +20,58 @@ const PARTICIPANT_COMMANDS = [
     description: 'record a withdrawal of marketing consent that reached staff',
     execute: ({ database }, { id }) =>
       setMarketingConsent(database, id, { isOptedIn: false, source: 'staff' }),
-    formatResult: (email) => `Marketing is off for ${email}.`,
+    formatResult: (emailOrId) => `Marketing is off for ${emailOrId}.`,
   },
   {
     name: 'revoke',
     description: 'withdraw access; every device is signed out at its next request',
     execute: ({ database }, { id }) => setAccessStatus(database, id, 'revoked'),
-    formatResult: (email) => `Access withdrawn for ${email}.`,
+    formatResult: (emailOrId) => `Access withdrawn for ${emailOrId}.`,
   },
   {
     name: 'reinstate',
     description: 'restore access; the participant signs in again with the same password',
     execute: ({ database }, { id }) => setAccessStatus(database, id, 'active'),
-    formatResult: (email) => `Access restored for ${email}.`,
+    formatResult: (emailOrId) => `Access restored for ${emailOrId}.`,
   },
   {
     name: 'inspect',
     description: 'print everything stored about a participant, as JSON',
     execute: ({ database }, { id }) => inspectParticipant(database, id),
-    formatResult: (email, inspection) => JSON.stringify(inspection, null, 2),
+    formatResult: (emailOrId, inspection) => JSON.stringify(inspection, null, 2),
   },
   {
     name: 'erase',
     description: 'delete a participant and their files permanently',
     execute: ({ storage }, account) => eraseParticipant(storage, account),
-    formatResult: (email) => `Erased ${email}. Imports now skip this participant's id.`,
+    formatResult: (emailOrId) => `Erased ${emailOrId}. Imports now skip this participant's id.`,
   },
 ];
 
-async function runInvite({ database }, emails) {
-  await inviteParticipants(
-    database,
-    await Promise.all(emails.map((email) => requireAccount(database, email))),
+async function runMerge({ database, storage }, id, otherId) {
+  await mergeParticipants(storage, id, otherId);
+  const { email } = await findAccountByExternalId(database, id);
+  console.log(
+    `${id} and ${otherId} are one participant, with ${email ? `the address ${email}` : 'no address'}.`,
   );
-  console.log(`Invitation queued for ${emails.join(', ')}. The running server sends it.`);
 }
 
 export function addParticipantCommands(program, createAction) {
-  program
-    .command('invite')
-    .description('send an invitation now')
-    .argument('<email...>')
-    .action(createAction(runInvite));
   for (const { name, description, execute, formatResult } of PARTICIPANT_COMMANDS) {
-    const action = createAction(async (dependencies, email) => {
-      const result = await execute(dependencies, await requireAccount(dependencies.database, email));
-      console.log(formatResult(email, result));
+    const action = createAction(async (dependencies, emailOrId) => {
+      const result = await execute(dependencies, await requireAccount(dependencies.database, emailOrId));
+      console.log(formatResult(emailOrId, result));
     });
-    program.command(name).description(description).argument('<email>').action(action);
+    program
+      .command(name)
+      .description(description)
+      .argument('<participant>', "an e-mail address, or the participant's id")
+      .action(action);
   }
+  program
+    .command('merge')
+    .description('join two records of one person')
+    .argument('<id>', 'the record whose name, address and password are superseded')
+    .argument('<otherId>', 'the record whose name, address and password remain')
+    .action(createAction(runMerge));
 }

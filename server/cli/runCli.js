@@ -4,6 +4,7 @@ import { openDependencies } from '../openDependencies.js';
 import { addApiKeyCommands } from './apiKeyCommands.js';
 import { addBackupCommand } from './backupCommand.js';
 import { addImportCommand } from './importCommand.js';
+import { addInviteCommand } from './inviteCommand.js';
 import { addParticipantCommands } from './participantCommands.js';
 import { addReportCommands } from './reportCommands.js';
 
@@ -29,6 +30,7 @@ export async function runCli(loadConfig) {
   for (const addCommands of [
     addImportCommand,
     addReportCommands,
+    addInviteCommand,
     addParticipantCommands,
     addApiKeyCommands,
     addBackupCommand,

@@ -2,7 +2,12 @@
 export async function deleteParticipant(transaction, participantId) {
   const rows = await transaction.queryRows(
     `WITH deleted AS (DELETE FROM participant WHERE id = $1 RETURNING external_id, avatar_key),
-     recorded AS (INSERT INTO erased_participant SELECT sha256(convert_to(external_id, 'UTF8')) FROM deleted)
+     recorded AS (
+       INSERT INTO erased_participant
+       SELECT sha256(convert_to(external_id, 'UTF8'))
+       FROM (SELECT external_id FROM deleted UNION SELECT external_id FROM participant_alias WHERE participant_id = $1) ids
+       ON CONFLICT DO NOTHING
+     )
      SELECT avatar_key AS key FROM deleted WHERE avatar_key IS NOT NULL
      UNION ALL
      SELECT storage_key FROM document WHERE participant_id = $1`,

@@ -1,17 +1,24 @@
+import { renderMessage } from '../notices/renderMessage.js';
+import { MESSAGE_TEXT_FIELDS } from './messages.js';
+
 const PARTICIPANT_QUERY = `
   SELECT external_id AS id, id AS "appId", email, full_name AS "fullName", access_status AS "accessStatus",
          password_hash IS NOT NULL AS "hasPassword", 'files/' || avatar_key AS "photoFile",
          marketing_opt_in AS "marketingOptIn", push_reminders AS "pushReminders",
          push_messages AS "pushMessages", push_evaluations AS "pushEvaluations", invited_at AS "invitedAt",
-         last_sign_in_at AS "lastSignInAt", created_at AS "createdAt", updated_at AS "updatedAt"
+         email_messages AS "emailMessages", locale, shared_email AS "sharedEmail",
+         coalesce(previous_emails, '{}') AS "previousEmails",
+         ARRAY(SELECT external_id FROM participant_alias WHERE participant_id = $1 ORDER BY 1) AS "otherIds",
+         (SELECT signed_in_at FROM last_sign_in WHERE participant_id = $1) AS "lastSignInAt",
+         created_at AS "createdAt", updated_at AS "updatedAt"
   FROM participant WHERE id = $1`;
 
 const LIST_QUERIES = {
   enrolments: `
-    SELECT course_run.external_id AS "runId", title AS course, starts_at AS "startsAt", status,
+    SELECT course_run.external_id AS "runId", title AS course, served_starts_at AS "startsAt", status,
            completed_at AS "completedAt"
     FROM enrolment JOIN course_run ON course_run.id = run_id JOIN course ON course.id = course_id
-    WHERE participant_id = $1 ORDER BY starts_at`,
+    WHERE participant_id = $1 ORDER BY served_starts_at`,
   documents: `
     SELECT document.external_id AS id, course_run.external_id AS "runId", kind, name,
            'files/' || storage_key AS file, published_at AS "publishedAt", expires_at AS "expiresAt",
@@ -36,7 +43,7 @@ const LIST_QUERIES = {
     LEFT JOIN enrolment ON enrolment.run_id = course_run.id AND enrolment.participant_id = $1
     WHERE coalesce(document.participant_id, enrolment.participant_id) = $1 ORDER BY published_at`,
   messages: `
-    SELECT external_id AS id, audience, title, body, sent_at AS "sentAt", read_at AS "readAt"
+    SELECT external_id AS id, audience, ${MESSAGE_TEXT_FIELDS}, sent_at AS "sentAt", read_at AS "readAt"
     FROM message LEFT JOIN message_read ON message_id = message.id AND message_read.participant_id = $1
     WHERE message.id IN (
       SELECT id FROM visible_message WHERE viewer_id = $1
@@ -57,7 +64,14 @@ const LIST_QUERIES = {
     SELECT created_at AS "signedInAt",
            EXISTS (SELECT FROM device_token WHERE auth_session_id = auth_session.id) AS "receivesPush"
     FROM auth_session WHERE participant_id = $1 ORDER BY created_at`,
-  passwordLinks: 'SELECT expires_at AS "expiresAt" FROM password_token WHERE participant_id = $1 ORDER BY 1',
+  passwordLinks:
+    'SELECT expires_at AS "expiresAt" FROM password_token WHERE participant_id = $1 AND NOT used ORDER BY 1',
+  emails: `
+    SELECT kind, address, state, due_at AS "dueAt", finished_at AS "finishedAt", attempt_count AS "attemptCount",
+           last_error AS "lastError"
+    FROM outbox_email WHERE recipient_key = $1::text ORDER BY id`,
+  undeliverableAddresses:
+    'SELECT address, reason, rejected_at AS "rejectedAt" FROM undeliverable_address WHERE participant_id = $1',
   sentPushes: 'SELECT event_at AS "eventAt" FROM sent_push WHERE participant_id = $1 ORDER BY 1',
 };
 
@@ -67,5 +81,5 @@ export async function inspectParticipant(database, participantId) {
   for (const [listName, statement] of Object.entries(LIST_QUERIES)) {
     inspection[listName] = await database.queryRows(statement, [participantId]);
   }
-  return inspection;
+  return { ...inspection, messages: inspection.messages.map((message) => renderMessage(message)) };
 }

@@ -1,9 +1,11 @@
+import { renderMessage } from '../notices/renderMessage.js';
 import { IS_ELIGIBLE_FOR_EVALUATION } from './evaluations.js';
+import { MESSAGE_TEXT_FIELDS } from './messages.js';
 
 export function findRunByExternalId(database, externalId) {
   return database.queryRow(
     `SELECT course_run.id, title AS course, instructor,
-            to_char(starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS "runDate"
+            to_char(served_starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS "runDate"
      FROM course_run JOIN course ON course.id = course_id JOIN venue ON venue.id = venue_id
      WHERE course_run.external_id = $1`,
     [externalId],
@@ -33,14 +35,21 @@ export function listEvaluationResults(database, runId) {
 }
 
 /** The copies of one automatic notice count as one message. */
-export function listMessageReadCounts(database, runId) {
-  return database.queryRows(
-    `SELECT external_id AS id, title, message.sent_at AS "sentAt",
-            count(*)::int AS "recipientCount", count(read_at)::int AS "readCount"
-     FROM visible_message JOIN message USING (id)
-     LEFT JOIN message_read ON message_id = message.id AND message_read.participant_id = viewer_id
-     WHERE visible_message.run_id = $1
-     GROUP BY 1, 2, 3 ORDER BY 3`,
+export async function listMessageReadCounts(database, runId) {
+  const rows = await database.queryRows(
+    `SELECT external_id AS id, ${MESSAGE_TEXT_FIELDS}, sent_at AS "sentAt", "recipientCount", "readCount"
+     FROM (
+       SELECT min(id::text)::uuid AS id, count(*)::int AS "recipientCount", count(read_at)::int AS "readCount"
+       FROM visible_message JOIN message USING (id)
+       LEFT JOIN message_read ON message_id = message.id AND message_read.participant_id = viewer_id
+       WHERE visible_message.run_id = $1
+       GROUP BY external_id, notice_kind, title, message.sent_at
+     ) counted JOIN message USING (id)
+     ORDER BY sent_at, sequence_number`,
     [runId],
   );
+  return rows.map((row) => {
+    const { body, sessionIds, ...counts } = renderMessage(row);
+    return counts;
+  });
 }

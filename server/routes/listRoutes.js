@@ -1,5 +1,6 @@
 import { createAdminImportRoutes } from './admin/imports.js';
 import { createAdminMonitoringRoutes } from './admin/monitoring.js';
+import { createAdminInvitationRoutes } from './admin/invitations.js';
 import { createAdminParticipantRoutes } from './admin/participants.js';
 import { createAdminReportRoutes } from './admin/reports.js';
 import { createAuthRoutes } from './auth.js';
@@ -37,6 +38,7 @@ const PARTICIPANT_ROUTE_FACTORIES = [
 
 const PROVIDER_ROUTE_FACTORIES = [
   createAdminImportRoutes,
+  createAdminInvitationRoutes,
   createAdminParticipantRoutes,
   createAdminReportRoutes,
   createAdminMonitoringRoutes,

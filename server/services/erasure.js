@@ -1,16 +1,18 @@
 import { hash } from 'node:crypto';
 import { deleteParticipant, listErasedIdHashes } from '../queries/erasure.js';
-import { deleteParticipantJobs } from '../queries/jobs.js';
-import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
+import { clearImportErrors } from '../queries/importHistory.js';
+import { deleteParticipantEmails } from '../queries/outbox.js';
+import { runExclusiveTransaction } from './exclusiveTransactions.js';
 import { clearResetRequestCount } from './passwordReset.js';
 
-export function eraseParticipant(storage, { id, email }) {
-  return storage.runTransaction(async (transaction, files) => {
-    await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
+export function eraseParticipant(storage, { id, email }, { signal } = {}) {
+  async function deleteRecords(transaction, files) {
     for (const storageKey of await deleteParticipant(transaction, id)) await files.releaseFile(storageKey);
-    await deleteParticipantJobs(transaction, id);
-    await clearResetRequestCount(transaction, email);
-  });
+    await deleteParticipantEmails(transaction, { id, email });
+    await clearImportErrors(transaction);
+    if (email) await clearResetRequestCount(transaction, email);
+  }
+  return runExclusiveTransaction(storage, deleteRecords, { signal });
 }
 
 /** Returns a function that tells whether a provider's participant id has been erased. */

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { requireRecord } from '../../errors.js';
 import { IDENTIFIER } from '../../import/cells/columnTypes.js';
+import { createDisconnectSignal } from '../../middleware/disconnectSignal.js';
 import { inspectParticipant } from '../../queries/inspection.js';
 import { setMarketingConsent } from '../../queries/marketingConsents.js';
 import { findAccountByExternalId } from '../../queries/participants.js';
 import { setAccessStatus } from '../../services/authSessions.js';
 import { eraseParticipant } from '../../services/erasure.js';
-import { inviteParticipants } from '../../services/invitations.js';
+import { mergeParticipants } from '../../services/merges.js';
 
 export function createAdminParticipantRoutes({ database, storage }) {
-  /** Completes a route whose `execute(account, body)` acts on the participant with the provider's `:id`. */
+  /** Completes a route whose `execute(account, { params, body, signal })` acts on the participant with the provider's `:id`. */
   function defineRoute({ subpath = '', status = 204, responseSchema = null, execute, ...route }) {
     return {
       ...route,
@@ -18,7 +19,8 @@ export function createAdminParticipantRoutes({ database, storage }) {
       params: z.object({ id: IDENTIFIER.schema }),
       responses: { [status]: responseSchema },
       async handle({ params, body }, response) {
-        const result = await execute(requireRecord(await findAccountByExternalId(database, params.id)), body);
+        const account = requireRecord(await findAccountByExternalId(database, params.id));
+        const result = await execute(account, { params, body, signal: createDisconnectSignal(response) });
         response.status(status).send(result);
       },
     };
@@ -29,27 +31,27 @@ export function createAdminParticipantRoutes({ database, storage }) {
       method: 'get',
       summary: 'Get everything stored about a participant, secrets aside',
       status: 200,
-      responseSchema: z.looseObject({ id: z.string(), email: z.string(), fullName: z.string() }),
+      responseSchema: z.looseObject({ id: z.string(), email: z.string().nullable(), fullName: z.string() }),
       execute: ({ id }) => inspectParticipant(database, id),
     },
     {
       method: 'delete',
       summary: 'Erase a participant and their files; later imports skip their rows',
-      execute: (account) => eraseParticipant(storage, account),
+      execute: (account, { signal }) => eraseParticipant(storage, account, { signal }),
     },
     {
       method: 'post',
-      subpath: '/invitation',
-      summary: 'Send an invitation now',
-      status: 202,
-      execute: (account) => inviteParticipants(database, [account]),
+      subpath: '/merge',
+      summary: 'Join two records of one person, with the name, address and credentials of otherId',
+      body: z.object({ otherId: IDENTIFIER.schema }),
+      execute: (account, { params, body }) => mergeParticipants(storage, params.id, body.otherId),
     },
     {
       method: 'put',
       subpath: '/access',
       summary: 'Withdraw or restore access',
       body: z.object({ accessStatus: z.enum(['active', 'revoked']) }),
-      execute: ({ id }, { accessStatus }) => setAccessStatus(database, id, accessStatus),
+      execute: ({ id }, { body }) => setAccessStatus(database, id, body.accessStatus),
     },
     {
       method: 'delete',
