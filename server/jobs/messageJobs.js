@@ -1,9 +1,8 @@
-import { enqueueEmails } from '../outbox/enqueue.js';
-import { findRecipient } from '../queries/emailRecipients.js';
 import { enqueueJobs } from '../queries/jobs.js';
 import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
 import { insertNotices } from '../queries/messageDelivery.js';
-import { claimCertificateNotices, deliverDueMessages } from '../services/messageDelivery.js';
+import { claimCertificateNotices, claimWishlistNotices } from '../services/dueNotices.js';
+import { deliverDueMessages } from '../services/messageDelivery.js';
 
 const LOCK_RETRY_DELAY_MS = 2000;
 
@@ -16,16 +15,14 @@ export function createMessageJobs({ database }) {
           runAt: new Date(Date.now() + LOCK_RETRY_DELAY_MS),
         });
       }
-      await insertNotices(transaction, await claimCertificateNotices(transaction));
+      await insertNotices(transaction, [
+        ...(await claimCertificateNotices(transaction)),
+        ...(await claimWishlistNotices(transaction)),
+      ]);
       await deliverDueMessages(transaction, { sendsPush: true });
     });
   }
 
-  async function sendChangeNotice({ participantId, messageId }) {
-    const recipient = await findRecipient(database, participantId);
-    if (recipient?.email) await enqueueEmails(database, 'scheduleNotice', [recipient], { messageId });
-  }
-
   // An import also enqueues deliverScheduledMessages for the exact sentAt of each scheduled message.
-  return { queuedTasks: { sendChangeNotice }, periodicTasks: { deliverScheduledMessages } };
+  return { periodicTasks: { deliverScheduledMessages } };
 }

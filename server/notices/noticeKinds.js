@@ -1,8 +1,7 @@
 import { BOOKING_NOTICE_KINDS } from './bookingNotices.js';
+import { CERTIFICATE_NOTICE_KINDS } from './certificateNotices.js';
 import { renderScheduleNotice } from './scheduleNotices.js';
-
-const formatCertificateBody = (courseTitle) =>
-  `You can open your certificate for ${courseTitle} under Profile, Certificates.`;
+import { renderWishlistNotice } from './wishlistNotices.js';
 
 /**
  * Every kind of automatic notice, by its stored name.
@@ -14,18 +13,6 @@ const formatCertificateBody = (courseTitle) =>
 export const NOTICE_KINDS = {
   scheduleChanged: { emailPolicy: 'always', render: renderScheduleNotice },
   ...BOOKING_NOTICE_KINDS,
-  certificateReady: {
-    emailPolicy: 'ifUnread',
-    render: ({ courseTitle }) => ({
-      title: 'Your certificate is ready',
-      body: formatCertificateBody(courseTitle),
-    }),
-  },
-  certificateUpdated: {
-    emailPolicy: 'ifUnread',
-    render: ({ courseTitle }) => ({
-      title: 'Your certificate has been updated',
-      body: formatCertificateBody(courseTitle),
-    }),
-  },
+  ...CERTIFICATE_NOTICE_KINDS,
+  wishlistDate: { emailPolicy: 'never', render: renderWishlistNotice },
 };

@@ -18,6 +18,22 @@ const documentSchema = z.object({
   storageKey: z.string().describe('Changes when the content is replaced'),
   publishedAt: instantSchema,
   expiresAt: instantSchema.nullable(),
+  courseId: idSchema.nullable().describe('The course of a certificate'),
+  renewal: z
+    .enum(['renewed', 'booked'])
+    .nullable()
+    .describe('Whether a newer certificate or an upcoming booking exists'),
+  nextRuns: z
+    .array(
+      z.looseObject({
+        startsAt: instantSchema,
+        endsAt: instantSchema,
+        timeZone: z.string(),
+        city: z.string(),
+      }),
+    )
+    .nullable()
+    .describe("The course's next dates, for a certificate that expires soon"),
 });
 
 export function createDocumentRoutes({ database, storage }) {

@@ -1,5 +1,4 @@
 import { enqueueMessageEmails } from '../outbox/enqueue.js';
-import { claimUnannouncedCertificates } from '../queries/documents.js';
 import { publishEvents } from '../queries/events.js';
 import { enqueueJobs } from '../queries/jobs.js';
 import { markDueMessagesDelivered } from '../queries/messageDelivery.js';
@@ -20,14 +19,4 @@ export async function deliverDueMessages(transaction, { sendsPush }) {
   if (sendsPush) await enqueueJobs(transaction, 'sendMessagePushes', batches);
   await enqueueMessageEmails(transaction, dueIds, { sendsEmail: sendsPush });
   return dueIds.length;
-}
-
-/** Returns one notice per certificate that has become visible or been replaced since the last call. */
-export async function claimCertificateNotices(transaction) {
-  const certificates = await claimUnannouncedCertificates(transaction);
-  return certificates.map(({ participantId, runId, isReplacement }) => ({
-    participantId,
-    runId,
-    kind: isReplacement ? 'certificateUpdated' : 'certificateReady',
-  }));
 }

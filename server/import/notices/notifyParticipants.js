@@ -1,8 +1,9 @@
 import { NOTICE_KINDS } from '../../notices/noticeKinds.js';
 import { insertNotices } from '../../queries/messageDelivery.js';
 import { claimDueEvaluationPushes } from '../../queries/pushes.js';
+import { claimCertificateNotices, claimWishlistNotices } from '../../services/dueNotices.js';
 import { enqueueDueInvitations } from '../../services/invitations.js';
-import { claimCertificateNotices, deliverDueMessages } from '../../services/messageDelivery.js';
+import { deliverDueMessages } from '../../services/messageDelivery.js';
 import { listBookingNotices } from './listBookingNotices.js';
 import { listScheduleNotices } from './listScheduleNotices.js';
 
@@ -39,6 +40,7 @@ function buildReport(
 export async function notifyParticipants(changeSet, context) {
   const { transaction, options, config } = context;
   const dueCertificateNotices = await claimCertificateNotices(transaction);
+  const dueWishlistNotices = await claimWishlistNotices(transaction);
 
   if (options.notify === false) {
     // What is claimed and dropped here would otherwise be sent by the periodic jobs.
@@ -57,6 +59,7 @@ export async function notifyParticipants(changeSet, context) {
     ...(await listScheduleNotices(changeSet, context)),
     ...(await listBookingNotices(changeSet, context)),
   ]);
+  await insertNotices(transaction, dueWishlistNotices);
   await deliverDueMessages(transaction, { sendsPush: true });
 
   return buildReport(
