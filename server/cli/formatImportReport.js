@@ -1,42 +1,65 @@
+import { SUMMARY_LABELS } from '../import/createSummary.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
 
-const COUNT_LABELS = {
-  invitationCount: 'Invitation e-mails',
-  changeNoticeCount: 'Change notices, to the inbox and by e-mail',
-  certificateNoticeCount: 'Certificate notices',
-  deliveredMessageCount: 'Messages delivered',
-  hiddenCertificateCount: 'Certificates hidden because the enrolment is not completed',
-  outOfRangeSessionCount: "Future sessions outside their run's startsAt and endsAt",
-  retainedRecordCount: 'Absent records kept because a skipped row may be theirs',
-  erasedRowCount: 'Rows of erased participants skipped',
-  skippedRowCount: 'Invalid rows skipped',
-};
+// Keeps control characters in a provider's text from reaching the terminal.
+const removeControlCharacters = (line) => line.replace(/\p{Cc}/gu, ' ');
 
 export function formatImportError({ file, row, column, value, message }) {
   const location = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
-  // JSON notation keeps control characters in a cell from reaching the terminal.
   const subject = column ? `${value ? JSON.stringify(value) : 'a value'} ` : '';
-  return `${location}: ${subject}${message}.`;
+  return removeControlCharacters(`${location}: ${subject}${message}.`);
 }
 
-function formatTypeCounts(typeName, counts) {
+function appendRemainder(recordNames, count) {
+  return count > recordNames.length
+    ? [...recordNames, `and ${count - recordNames.length} more`]
+    : recordNames;
+}
+
+function formatRecordType(typeName, counts, recordNamesByAction) {
   const parts = Object.entries(counts).map(
     ([countName, count]) => `${count} ${countName.replace('Count', '')}`,
   );
-  return `${typeName}: ${parts.join(', ')}`;
+  return [
+    `${typeName}: ${parts.join(', ')}`,
+    ...Object.entries(recordNamesByAction)
+      .filter(([, recordNames]) => recordNames.length > 0)
+      .map(
+        ([action, recordNames]) =>
+          `  ${action}: ${appendRemainder(recordNames, counts[`${action}Count`]).join('; ')}`,
+      ),
+  ];
+}
+
+function formatSection(label, count, recordNames = []) {
+  if (count === 0) return [];
+  const lines = recordNames.length > 0 ? appendRemainder(recordNames, count) : [];
+  return [`${label}: ${count}`, ...lines.map((line) => `  ${line}`)];
+}
+
+function formatAddressChange({ id, fullName, previousEmail, email }) {
+  return `${id} (${fullName}): ${previousEmail ?? 'no address'} → ${email ?? 'no address of their own'}`;
 }
 
 export function formatImportReport(report) {
+  const { records, addressChanges, errors, errorCount } = report;
   return [
-    ...RECORD_TYPES.filter(({ name }) => report[name]).map(({ name }) =>
-      formatTypeCounts(name, report[name]),
+    ...RECORD_TYPES.filter(({ name }) => report[name]).flatMap(({ name }) =>
+      formatRecordType(name, report[name], records[name]),
     ),
-    ...Object.entries(COUNT_LABELS)
-      .filter(([countName]) => report[countName] > 0)
-      .map(([countName, label]) => `${label}: ${report[countName]}`),
+    ...formatSection('Changed addresses', addressChanges.length, addressChanges.map(formatAddressChange)),
+    ...Object.entries(SUMMARY_LABELS).flatMap(([subject, label]) =>
+      formatSection(label, report[`${subject}Count`], records[subject]),
+    ),
+    ...formatSection('Invalid rows skipped', report.skippedRowCount),
+    ...formatSection('Errors that are not listed', errorCount - errors.length),
     ...report.ignoredColumns.map(({ file, columns }) => `Ignored columns in ${file}: ${columns.join(', ')}`),
-    ...report.ignoredFiles.map((file) => `Ignored, because it is not named after a record type: ${file}`),
+    ...(report.ignoredFiles ?? []).map(
+      (file) => `Ignored, because it is not named after a record type: ${file}`,
+    ),
     ...(report.outgoing ?? []).map(({ email, title }) => `Would send to ${email}: ${title}`),
     ...(report.isDryRun ? ['Dry run: nothing was stored or sent.'] : []),
-  ].join('\n');
+  ]
+    .map(removeControlCharacters)
+    .join('\n');
 }

@@ -5,6 +5,7 @@ import { importRecords } from '../import/importRecords.js';
 import { readMapping } from '../import/readMapping.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
 import { readFileSources } from '../import/sources/fileSources.js';
+import { recordImport } from '../services/importHistory.js';
 import { formatImportError, formatImportReport } from './formatImportReport.js';
 
 const SKIPPED_ROWS_EXIT_CODE = 2;
@@ -34,13 +35,19 @@ async function importWithProgress(dependencies, sources, options) {
   }
 }
 
+async function importPaths(dependencies, paths, options) {
+  const mapping = options.mapping && (await readMapping(options.mapping));
+  const { sources, ignoredFiles } = await readFileSources(paths, { ...options, mapping });
+  return { ...(await importWithProgress(dependencies, sources, options)), ignoredFiles };
+}
+
 async function runImport(dependencies, paths, options) {
   try {
-    const mapping = options.mapping && (await readMapping(options.mapping));
-    const { sources, ignoredFiles } = await readFileSources(paths, { ...options, mapping });
-    const report = await importWithProgress(dependencies, sources, options);
+    const report = await recordImport(dependencies, { origin: 'command', options }, () =>
+      importPaths(dependencies, paths, options),
+    );
     printErrors(report.errors);
-    console.log(formatImportReport({ ...report, ignoredFiles, isDryRun: options.dryRun }));
+    console.log(formatImportReport({ ...report, isDryRun: options.dryRun }));
     if (report.skippedRowCount > 0) process.exitCode = SKIPPED_ROWS_EXIT_CODE;
   } catch (error) {
     if (error instanceof ImportRejectedError) printErrors(error.details);
@@ -57,6 +64,8 @@ export function addImportCommand(program, createAction) {
     .option('--no-notify', 'send no notice or push; invitations wait for the next import')
     .option('--snapshot', 'in runs that have not ended, cancel absent enrolments and delete absent sessions')
     .option('--force', 'apply a snapshot that looks truncated')
+    .option('--force-addresses', 'apply changed e-mail addresses that look like an accident')
+    .option('--force-labels', 'correct the spelling of questions that have been answered')
     .option('--skip-invalid', 'apply the valid rows, list the others and exit with status 2')
     .option('--mapping <file>', 'JSON that translates your file names, columns and values')
     .addOption(

@@ -11,11 +11,18 @@ export class SourceError extends Error {
   }
 }
 
-/** Rejects an import. Each element of `errors` is `{ file, row, column, value, message }`. */
+export const MAX_ERROR_COUNT = 1000;
+
+/**
+ * Rejects an import. Each element of `errors` is `{ file, row, column, value, message }`; `errorCount` also
+ * counts those that were not kept.
+ */
 export class ImportRejectedError extends ApiError {
-  constructor(errors) {
-    const message = `Nothing was imported: ${errors.length} ${errors.length === 1 ? 'error' : 'errors'} found.`;
-    super('validation_failed', { message, details: errors });
+  constructor(errors, errorCount = errors.length) {
+    const details = errors.slice(0, MAX_ERROR_COUNT);
+    const omission = errorCount > details.length ? ` ${details.length} of them are listed.` : '';
+    const message = `Nothing was imported: ${errorCount} ${errorCount === 1 ? 'error' : 'errors'} found.${omission}`;
+    super('validation_failed', { message, details, fields: { errorCount } });
   }
 }
 

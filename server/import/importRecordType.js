@@ -1,44 +1,52 @@
 import { analyseTable } from '../queries/importRecords.js';
 import { createPlan } from './createPlan.js';
-import { indexRowKeys } from './indexRowKeys.js';
+import { BATCH_SIZE, groupRows } from './groupRows.js';
+import { loadGroups } from './loadGroups.js';
 import { planBatch } from './planBatch.js';
-import { planSnapshot } from './planSnapshot.js';
-import { BATCH_SIZE, writeChanges } from './writeChanges.js';
+import { planSnapshot, readSnapshotBaseline } from './planSnapshot.js';
+import { rejectInvalidLastLine, rejectShortenedLastLine } from './truncatedFiles.js';
+import { writeChanges } from './writeChanges.js';
 
-function* readBatches(sources) {
-  for (const source of sources) {
-    for (let startIndex = 0; startIndex < source.rowCount; startIndex += BATCH_SIZE) {
-      yield Array.from({ length: Math.min(BATCH_SIZE, source.rowCount - startIndex) }, (_, offset) => {
-        const rowIndex = startIndex + offset;
-        return { source, rowIndex, cells: source.getCells(rowIndex) };
-      });
-    }
+/** Reviews, writes and counts the changes in `plan`, and removes them from it. */
+async function applyPlan(recordType, plan, context) {
+  const changes = plan.changes.splice(0);
+  if (changes.length === 0) return;
+  await recordType.reviewChanges?.(changes, context, plan);
+  const acceptedChanges = changes.filter((change) => !change.isRejected);
+  const entries = await writeChanges(recordType, acceptedChanges, context);
+  plan.counts.unchangedCount += acceptedChanges.length - entries.length;
+  for (const { action } of entries) {
+    const countName = `${action}dCount`;
+    plan.counts[countName] = (plan.counts[countName] ?? 0) + 1;
   }
 }
 
 /**
- * Imports the `sources` of one record type and returns its `counts` and `errors`. Valid rows are written even
- * when the import will be rejected, so that the types that reference them can be checked.
+ * Imports the `sources` of one record type and returns its counts. Valid rows are written even when the import
+ * will be rejected, so that the types that reference them can be checked.
  */
 export async function importRecordType(recordType, sources, context) {
-  const { transaction, options } = context;
-  const plan = Object.assign(createPlan(recordType, context), indexRowKeys(recordType, sources, options));
-  const snapshotKeys = options.snapshot && (await recordType.snapshot?.listStoredKeys(transaction));
+  await recordType.beforeRows?.(sources, context);
+  const { hasRow, readBatches } = await groupRows(recordType, sources, context);
+  const plan = createPlan(recordType, hasRow, context);
+  for (const source of sources) await rejectShortenedLastLine(source, plan, context);
+  const snapshotBaseline = await readSnapshotBaseline(recordType, plan, context);
 
-  for (const rows of readBatches(sources)) {
-    await planBatch(recordType, rows, plan, context);
-    // Only a type with checks across rows keeps its changes in memory until the end.
-    if (!recordType.reviewChanges) await writeChanges(recordType, plan, context);
-    context.advanceProgress(rows.length);
+  for (const { groups, rowCount } of readBatches()) {
+    await planBatch(recordType, await loadGroups(recordType, groups, context), plan, context);
+    if (!recordType.reviewsAllChanges) await applyPlan(recordType, plan, context);
+    context.advanceProgress(rowCount);
   }
-  await recordType.reviewChanges?.(plan.changes, context, plan);
-  if (snapshotKeys) await planSnapshot(recordType, snapshotKeys, plan, context);
-  await writeChanges(recordType, plan, context);
+  await applyPlan(recordType, plan, context);
+  rejectInvalidLastLine(plan, context);
+
+  if (snapshotBaseline) {
+    await planSnapshot(recordType, snapshotBaseline, plan, context);
+    await applyPlan(recordType, plan, context);
+  }
+  await recordType.afterRows?.(plan, context);
 
   // Autovacuum cannot see uncommitted rows, and the rest of the import needs current statistics.
-  if (plan.counts.createdCount >= BATCH_SIZE) await analyseTable(transaction, recordType);
-  const errors = plan.errors.sort(
-    (left, right) => left.file.localeCompare(right.file) || left.row - right.row,
-  );
-  return { counts: plan.counts, errors };
+  if (plan.counts.createdCount >= BATCH_SIZE) await analyseTable(context.transaction, recordType);
+  return plan.counts;
 }

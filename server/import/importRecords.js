@@ -1,93 +1,90 @@
-import pLimit from 'p-limit';
-import { countHiddenCertificates } from '../queries/documents.js';
+import { listParticipantAliases } from '../queries/importParticipants.js';
 import { getTransactionTime } from '../queries/importRecords.js';
-import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../queries/locks.js';
-import { countOutOfRangeCourseSessions, listRunSchedules } from '../queries/schedules.js';
 import { refreshCatalogue } from '../services/catalogue.js';
 import { loadErasureCheck } from '../services/erasure.js';
-import { ImportRejectedError } from './importErrors.js';
+import { runExclusiveTransaction } from '../services/exclusiveTransactions.js';
+import { createErrorLog } from './createErrorLog.js';
+import { createSummary } from './createSummary.js';
+import { cancelEnrolmentsOfCancelledRuns } from './derived/cancelledEnrolments.js';
+import { generateCourseEvaluations } from './derived/courseEvaluations.js';
+import { generateCourseSessions } from './derived/generatedCourseSessions.js';
 import { importRecordType } from './importRecordType.js';
 import { notifyParticipants } from './notices/notifyParticipants.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
 import { createReferenceCache } from './referenceCache.js';
-
-// Imports wait here before they wait for the database lock, so that they do not occupy the connection pool.
-const runExclusively = pLimit(1);
+import { buildReport, summariseRecordType } from './summariseImport.js';
 
 /** Thrown to roll back the transaction of a dry run. */
-class DryRunCompleted extends Error {}
+class DryRunCompleted extends Error {
+  constructor(report) {
+    super();
+    this.report = report;
+  }
+}
 
-async function applyImport(sources, context) {
-  const { transaction, report, options } = context;
-  const hasAnyType = (...typeNames) => sources.some((source) => typeNames.includes(source.recordType.name));
-  // What change notices need to know about the state before the import. Record types add to it as they write.
-  context.previousState = {
-    runs: hasAnyType('venues', 'runs', 'sessions') ? await listRunSchedules(transaction) : [],
-    deletedEnrolments: [],
-    restoredEnrolments: [],
+const mapByTypeName = (getValue) =>
+  Object.fromEntries(RECORD_TYPES.map((recordType) => [recordType.name, getValue(recordType)]));
+
+/** Creates the state of one attempt at an import, which every stage and hook receives. */
+async function createContext({ config, storage }, sources, options, transaction, files) {
+  const totalRowCount = sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
+  let processedRowCount = 0;
+  const aliases = await listParticipantAliases(transaction);
+  return {
+    config,
+    storage,
+    options,
+    transaction,
+    files,
+    sourcesByType: mapByTypeName((recordType) =>
+      sources.filter((source) => source.recordType === recordType),
+    ),
+    now: await getTransactionTime(transaction),
+    isErased: await loadErasureCheck(transaction),
+    participantAliases: new Map(aliases.map(({ aliasId, ...alias }) => [aliasId, alias])),
+    references: createReferenceCache(transaction),
+    rejectedIdsByType: new Map(),
+    changeSet: mapByTypeName(() => []),
+    errorLog: createErrorLog(),
+    summary: createSummary(),
+    advanceProgress(rowCount) {
+      processedRowCount += rowCount;
+      options.onProgress?.(processedRowCount, totalRowCount);
+    },
   };
+}
 
-  for (const recordType of RECORD_TYPES) {
-    const typeSources = sources.filter((source) => source.recordType === recordType);
-    if (typeSources.length === 0) continue;
-    const { counts, errors } = await importRecordType(recordType, typeSources, context);
-    report[recordType.name] = counts;
-    report.errors = report.errors.concat(errors);
+async function applyImport(context) {
+  const { config, options, transaction, sourcesByType, changeSet, errorLog } = context;
+  for (const recordType of RECORD_TYPES.filter(({ name }) => sourcesByType[name].length > 0)) {
+    const counts = await importRecordType(recordType, sourcesByType[recordType.name], context);
+    await summariseRecordType(recordType, counts, context);
   }
-  if (report.errors.length > 0 && !options.skipInvalid) throw new ImportRejectedError(report.errors);
+  if (errorLog.hasErrors() && !options.skipInvalid) throw errorLog.createRejection();
 
-  await refreshCatalogue(transaction, context.config.providerTimeZone);
-  if (hasAnyType('documents', 'enrolments')) {
-    report.hiddenCertificateCount = await countHiddenCertificates(transaction);
-  }
-  if (hasAnyType('runs', 'sessions')) {
-    report.outOfRangeSessionCount = await countOutOfRangeCourseSessions(transaction);
-  }
-  Object.assign(report, await notifyParticipants(context.changeSet, context));
+  await cancelEnrolmentsOfCancelledRuns(context);
+  await generateCourseSessions(context);
+  await generateCourseEvaluations(context);
+  await refreshCatalogue(transaction, config.providerTimeZone);
+  return buildReport(await notifyParticipants(changeSet, context), context);
 }
 
 /**
- * Imports `sources` (see sources/createSource.js) in one transaction and returns the report. `options` has
- * `dryRun`, `notify`, `snapshot`, `force`, `skipInvalid` and `onProgress(processedRowCount, totalRowCount)`.
+ * Imports `sources` (see sources/createSources.js) in one transaction and returns the report. `options` has
+ * `dryRun`, `notify`, `snapshot`, `force`, `forceAddresses`, `forceLabels`, `skipInvalid`, a `signal` that drops the
+ * import while it is queued, and `onProgress(processedRowCount, totalRowCount)`.
  */
-export async function importRecords({ config, storage }, sources, options = {}) {
-  const totalRowCount = sources.reduce((rowCount, source) => rowCount + source.rowCount, 0);
-  let processedRowCount = 0;
-  const report = {
-    errors: [],
-    skippedRowCount: 0,
-    erasedRowCount: 0,
-    retainedRecordCount: 0,
-    ignoredColumns: sources
-      .filter((source) => source.ignoredColumns.length > 0)
-      .map((source) => ({ file: source.name, columns: source.ignoredColumns })),
-  };
-
+export async function importRecords(dependencies, sources, options = {}) {
   async function runImport(transaction, files) {
-    await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
-    await applyImport(sources, {
-      config,
-      options,
-      report,
-      transaction,
-      files,
-      now: await getTransactionTime(transaction),
-      isErased: await loadErasureCheck(transaction),
-      references: createReferenceCache(transaction),
-      changeSet: Object.fromEntries(RECORD_TYPES.map(({ name }) => [name, []])),
-      rejectedIdsByType: new Map(),
-      advanceProgress(rowCount) {
-        processedRowCount += rowCount;
-        options.onProgress?.(processedRowCount, totalRowCount);
-      },
-    });
-    if (options.dryRun) throw new DryRunCompleted();
+    const report = await applyImport(await createContext(dependencies, sources, options, transaction, files));
+    if (options.dryRun) throw new DryRunCompleted(report);
+    return report;
   }
 
   try {
-    await runExclusively(() => storage.runTransaction(runImport));
+    return await runExclusiveTransaction(dependencies.storage, runImport, { signal: options.signal });
   } catch (error) {
-    if (!(error instanceof DryRunCompleted)) throw error;
+    if (error instanceof DryRunCompleted) return error.report;
+    throw error;
   }
-  return report;
 }

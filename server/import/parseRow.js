@@ -3,66 +3,62 @@ import { CellError } from './importErrors.js';
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/;
 
-function parseCell(column, cell, { timeZone, getDateOrder }) {
+/** Parses the non-empty `cell` of `source` into `{ value }`, or `{ message }` when it is invalid. */
+export function parseCell({ type }, cell, { getDateOrder }, timeZone) {
   if (SPREADSHEET_ERROR_PATTERN.test(cell)) {
-    throw new CellError('is a spreadsheet error. Correct the cell and save the file again');
+    return { message: 'is a spreadsheet error. Correct the cell and save the file again' };
   }
-  const { data, error } = column.type.schema.safeParse(cell);
-  if (error) throw new CellError(error.issues[0].message);
-  if (!column.type.isInstant) return data;
-  return parseInstant(data, { timeZone, getDateOrder, isEndOfDay: column.type.isEndOfDay });
+  const { data, error } = type.schema.safeParse(cell);
+  if (error) return { message: error.issues[0].message };
+  if (!type.isInstant) return { value: data };
+  try {
+    return { value: parseInstant(data, { timeZone, getDateOrder, isEndOfDay: type.isEndOfDay }) };
+  } catch (instantError) {
+    if (!(instantError instanceof CellError)) throw instantError;
+    return { message: instantError.message };
+  }
 }
 
-function describeReferenceError({ name, references }, isDependant) {
-  const message = isDependant
-    ? `refers to a row of ${references.name} that was skipped`
-    : `is not in ${references.name}, neither in this import nor in an earlier one`;
-  return { column: name, message, isDependant };
+function parseReference(column, cell, source, { references, rejectedIdsByType }) {
+  const { name: typeName } = column.references;
+  const reference = references.findReference(column.references, 'externalId', cell);
+  const message = !reference && parseCell(column, cell, source).message;
+  if (message) return { message };
+  if (rejectedIdsByType.get(column.references)?.has(cell)) {
+    return { message: `refers to a row of ${typeName} that was skipped`, isDependant: true };
+  }
+  return reference
+    ? { value: reference.id }
+    : { message: `is not in ${typeName}, neither in this import nor in an earlier one` };
 }
 
 /**
- * Parses `cells` into `{ record, references, errors }`. `record` lacks the fields that keep their stored
- * value, and holds internal ids in place of the provider's; `references` has the referenced records by column.
+ * Parses `row` into `{ row, values, errors }`. `values` is keyed by stored field, holds internal ids in place of
+ * the provider's, is null for a cell that clears its field, and lacks the fields that the row leaves open.
  */
-export function parseRow(source, cells, context) {
-  const record = {};
-  const references = {};
-  const errors = [];
-  // Record types list references before instants, so the venue's zone is known when it is needed.
-  const dateOptions = { timeZone: context.config.providerTimeZone, getDateOrder: source.getDateOrder };
+export function parseRow(row, timeZone, context) {
+  const { source, rowIndex, cells, isSuperseded } = row;
+  const { columns, keyColumns } = source.recordType;
+  const values = {};
+  let errors = [];
 
-  for (const column of source.recordType.columns) {
+  for (const column of columns) {
     const cell = cells[column.name];
-    if (cell === undefined || cell === '') {
-      const isAllowed = column.isOptional || (column.allowsEmpty && cell === '');
-      if (!isAllowed) errors.push({ column: column.name, message: 'is required' });
-      else if (cell === '' && column.defaultValue === undefined) record[column.field] = null;
+    if (cell === undefined || (isSuperseded && column.ignoresSupersededRows)) continue;
+    if (cell === '') {
+      if (column.defaultValue === undefined) values[column.field] = null;
       continue;
     }
-
-    try {
-      record[column.field] = parseCell(column, cell, dateOptions);
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      errors.push({ column: column.name, message: error.message });
-      continue;
-    }
-
-    if (column.references) {
-      const reference = context.references.findReference(column.references, cell);
-      const isDependant = context.rejectedIdsByType.get(column.references)?.has(cell);
-      if (!reference || isDependant) errors.push(describeReferenceError(column, isDependant));
-      references[column.name] = reference;
-      record[column.field] = reference?.id;
-      dateOptions.timeZone = reference?.timeZone ?? dateOptions.timeZone;
-    }
+    const { value, message, isDependant } = column.references
+      ? parseReference(column, cell, source, context)
+      : parseCell(column, cell, source, timeZone);
+    if (message) errors.push({ row, column: column.name, message, isDependant });
+    else values[column.field] = value;
   }
 
   // Deleting a record takes only its key.
-  const { keyColumns } = source.recordType;
-  return {
-    record,
-    references,
-    errors: record.deleted ? errors.filter(({ column }) => keyColumns.includes(column)) : errors,
-  };
+  if (values.deleted) errors = errors.filter(({ column }) => keyColumns.includes(column));
+  const rowError = source.findRowError(rowIndex);
+  if (rowError) errors.unshift({ row, ...rowError });
+  return { row, values: values.deleted ? { deleted: true } : values, errors };
 }

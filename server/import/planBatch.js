@@ -1,31 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-import { listStoredRecords } from '../queries/importRecords.js';
-import { parseRow } from './parseRow.js';
+import { mergeRows } from './mergeRows.js';
+import { chooseAction } from './writeChanges.js';
 
-export function listChangedFields({ storedFields }, { record, stored }) {
-  return storedFields.filter(
-    (field) => record[field] !== stored[field] && !isDeepStrictEqual(record[field], stored[field]),
-  );
-}
-
-function parseValidRows(rows, plan, context) {
-  return rows.flatMap((row) => {
-    const { source, rowIndex, cells } = row;
-    if (context.isErased(cells[source.recordType.participantColumn])) {
-      context.report.erasedRowCount += 1;
-      return [];
-    }
-    const { record, references, errors } = parseRow(source, cells, context);
-    const rowErrors = [source.findRowError(rowIndex), plan.findDuplicateError(row), ...errors].filter(
-      Boolean,
-    );
-    if (rowErrors.length === 0) return { source, rowIndex, record, references };
-    plan.rejectRow(row, rowErrors);
-    return [];
-  });
-}
-
-/** Gives the fields that a row leaves open their stored value or, in a new record, their default. */
+/** Gives the fields that the rows leave open their stored value or, in a new record, their default. */
 function fillOmittedFields({ columns, derivedFields }, { record, stored }, context) {
   for (const { field, isStored, defaultValue = null } of columns) {
     if (!isStored || record[field] !== undefined) continue;
@@ -35,38 +11,27 @@ function fillOmittedFields({ columns, derivedFields }, { record, stored }, conte
   for (const field of derivedFields) record[field] = stored?.[field] ?? null;
 }
 
-function chooseAction(recordType, row) {
-  if (row.record.deleted) return row.stored && 'delete';
-  if (!row.stored) return 'create';
-  return listChangedFields(recordType, row).length > 0 ? 'update' : undefined;
-}
+/** Merges and validates the `groups` that loadGroups returned, and adds the outcome to `plan`. It runs no query. */
+export async function planBatch(recordType, groups, plan, context) {
+  for (const group of groups) {
+    const record = mergeRows(recordType, group, plan, context);
+    if (!record) continue;
+    // A change can outlive its batch, so it keeps the positions of its rows without their cells.
+    const rows = group.rows.map(({ source, rowIndex }) => ({ source, rowIndex }));
+    const change = { record, stored: group.stored, rows, isRejected: false };
 
-async function compareWithStoredRecords(recordType, rows, plan, context) {
-  const storedRecords = await listStoredRecords(
-    context.transaction,
-    recordType,
-    rows.map((row) => row.record),
-  );
-  for (const [index, row] of rows.entries()) {
-    const { source, rowIndex, record } = row;
-    row.stored = storedRecords[index];
     if (!record.deleted) {
-      fillOmittedFields(recordType, row, context);
-      await recordType.completeRecord?.(row, context);
-      const error = recordType.validateRecord?.(row, context);
+      group.record = record;
+      fillOmittedFields(recordType, group, context);
+      const completion = recordType.completeRecord?.(group, context);
+      if (completion) await completion;
+      const error = recordType.validateRecord?.(group, context);
       if (error) {
-        plan.rejectRow(row, [error]);
+        plan.rejectChange(change, error);
         continue;
       }
     }
-    const action = chooseAction(recordType, row);
-    if (action) plan.changes.push({ action, record, stored: row.stored, source, rowIndex });
+    if (chooseAction(recordType, change)) plan.changes.push(change);
     else plan.counts.unchangedCount += 1;
   }
-}
-
-/** Validates `rows`, compares them with the stored records and adds the outcome to `plan`, without writing. */
-export async function planBatch(recordType, rows, plan, context) {
-  await context.references.loadReferences(recordType, rows);
-  await compareWithStoredRecords(recordType, parseValidRows(rows, plan, context), plan, context);
 }

@@ -1,28 +1,48 @@
 import { listRecordsByField } from '../queries/importRecords.js';
-import { ImportRejectedError } from './importErrors.js';
 
-const MAX_ABSENT_COUNT = 10;
-const MAX_ABSENT_FRACTION = 0.1;
+// A snapshot is refused when its absent records exceed both figures of one limit.
+const ABSENCE_LIMITS = [
+  { maxCount: 10, maxFraction: 0.1 },
+  { maxCount: 100, maxFraction: 0.02 },
+];
 
-/** Adds to `plan` the removal of each record in `storedKeys` that no imported row lists. */
-export async function planSnapshot(recordType, storedKeys, plan, { transaction, options, report }) {
-  const { name, snapshot } = recordType;
-  const unlistedKeys = storedKeys.filter((keyCells) => !plan.hasRow(keyCells));
-  const absentKeys = unlistedKeys.filter((keyCells) => !plan.matchesRejectedRow(keyCells));
-  report.retainedRecordCount += unlistedKeys.length - absentKeys.length;
+/**
+ * Returns, for a snapshot of `recordType`, how many stored records it must list and the keys of those that it does
+ * not. It must run before the rows are written.
+ */
+export async function readSnapshotBaseline({ snapshot }, plan, { transaction, options }) {
+  if (!options.snapshot || !snapshot) return undefined;
+  const storedKeys = await snapshot.listStoredKeys(transaction);
+  return {
+    storedCount: storedKeys.length,
+    unlistedKeys: storedKeys.filter((keyCells) => !plan.hasRow(keyCells)),
+  };
+}
 
-  if (
-    !options.force &&
-    absentKeys.length > Math.max(MAX_ABSENT_COUNT, storedKeys.length * MAX_ABSENT_FRACTION)
-  ) {
+/** Adds to `plan` the removal of each record in `unlistedKeys`, except those that the record type keeps. */
+export async function planSnapshot(recordType, { storedCount, unlistedKeys }, plan, context) {
+  const { name, snapshot, formatKey } = recordType;
+  const { transaction, options, summary, errorLog } = context;
+
+  let absentKeys = [];
+  for (const keyCells of unlistedKeys) {
+    if (plan.matchesRejectedRow(keyCells)) summary.addRecord('retainedRecord', formatKey(keyCells));
+    else absentKeys.push(keyCells);
+  }
+  if (absentKeys.length === 0) return;
+  absentKeys = (await snapshot.selectRemovals?.(absentKeys, plan, context)) ?? absentKeys;
+
+  const isExceeded = ({ maxCount, maxFraction }) =>
+    absentKeys.length > Math.max(maxCount, storedCount * maxFraction);
+  if (!options.force && ABSENCE_LIMITS.some(isExceeded)) {
     const message =
-      `lacks ${absentKeys.length} of the ${storedKeys.length} stored ${name} of runs that have not ended, ` +
+      `lacks ${absentKeys.length} of the ${storedCount} stored ${name} of runs that have not ended, ` +
       'so the export may be truncated. Pass --force if it is complete';
-    throw new ImportRejectedError([...plan.errors, { file: name, message }]);
+    throw errorLog.createRejection({ file: name, message });
   }
 
   const absentIds = absentKeys.map(({ recordId }) => recordId);
   for (const stored of await listRecordsByField(transaction, recordType, 'id', absentIds)) {
-    plan.changes.push({ ...snapshot.removal, stored, record: { ...stored, ...snapshot.removal.record } });
+    plan.changes.push({ stored, record: { ...stored, ...snapshot.removedFields } });
   }
 }

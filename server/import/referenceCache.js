@@ -1,25 +1,31 @@
 import { listReferences } from '../queries/importRecords.js';
+import { IDENTIFIER } from './cells/columnTypes.js';
 
-/** Creates the lookup from a provider's identifier to the stored record, filled one batch at a time. */
+export const isIdentifier = (cell) => Boolean(cell) && IDENTIFIER.schema.safeParse(cell).success;
+
+/**
+ * Creates the lookup of referenced records (`{ id, externalId }` and what referring rows need) by `field`, which
+ * is 'externalId' or 'id'. It is filled one batch at a time.
+ */
 export function createReferenceCache(transaction) {
-  const referencesByType = new Map();
+  const indexesByType = new Map();
 
-  async function loadColumn({ name, type, references: referencedType }, rows) {
-    if (!referencesByType.has(referencedType)) referencesByType.set(referencedType, new Map());
-    const references = referencesByType.get(referencedType);
-    const missingIds = [...new Set(rows.map(({ cells }) => cells[name]))].filter(
-      (externalId) => !references.has(externalId) && type.schema.safeParse(externalId).success,
-    );
-    if (missingIds.length === 0) return;
-    for (const reference of await listReferences(transaction, referencedType, missingIds)) {
-      references.set(reference.externalId, reference);
+  function getIndex(referencedType, field) {
+    if (!indexesByType.has(referencedType)) {
+      indexesByType.set(referencedType, { externalId: new Map(), id: new Map() });
     }
+    return indexesByType.get(referencedType)[field];
   }
 
   return {
-    async loadReferences(recordType, rows) {
-      for (const column of recordType.columns) if (column.references) await loadColumn(column, rows);
+    async loadReferences(referencedType, field, values) {
+      const index = getIndex(referencedType, field);
+      const missingValues = [...new Set(values.filter((value) => !index.has(value)))].filter(isIdentifier);
+      if (missingValues.length === 0) return;
+      for (const reference of await listReferences(transaction, referencedType, field, missingValues)) {
+        index.set(reference[field], reference);
+      }
     },
-    findReference: (referencedType, externalId) => referencesByType.get(referencedType).get(externalId),
+    findReference: (referencedType, field, value) => getIndex(referencedType, field).get(value),
   };
 }

@@ -1,53 +1,57 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { deleteRecords, insertRecords, updateRecords } from '../queries/importRecords.js';
-import { listChangedFields } from './planBatch.js';
+import { BATCH_SIZE } from './groupRows.js';
 
-export const BATCH_SIZE = 5000;
+export const hasChangedField = ({ record, stored }, field) =>
+  record[field] !== stored[field] && !isDeepStrictEqual(record[field], stored[field]);
 
-function buildPatch(recordType, change) {
-  const entries = listChangedFields(recordType, change).map((field) => [field, change.record[field]]);
-  return { id: change.stored.id, ...Object.fromEntries(entries) };
+/** Returns 'create', 'update' or 'delete', or undefined when `change` leaves the database as it is. */
+export function chooseAction({ storedFields }, change) {
+  if (change.record.deleted) return change.stored && 'delete';
+  if (!change.stored) return 'create';
+  return storedFields.some((field) => hasChangedField(change, field)) ? 'update' : undefined;
 }
 
-const ACTION_WRITERS = [
-  {
-    action: 'delete',
-    countName: 'deletedCount',
-    writeBatch: deleteRecords,
-    getValue: (_, { stored }) => stored.id,
-  },
-  { action: 'update', countName: 'updatedCount', writeBatch: updateRecords, getValue: buildPatch },
-  {
-    action: 'create',
-    countName: 'createdCount',
-    writeBatch: insertRecords,
-    getValue: (_, { record }) => record,
-  },
-];
+function buildPatch({ storedFields }, change) {
+  const patch = { id: change.stored.id };
+  for (const field of storedFields) if (hasChangedField(change, field)) patch[field] = change.record[field];
+  return patch;
+}
 
-/** Writes and counts the changes in `plan`, and removes them from it. */
-export async function writeChanges(recordType, plan, context) {
-  const changes = plan.changes.splice(0).filter((change) => change.action !== 'reject');
-  if (changes.length === 0) return;
+const WRITERS_BY_ACTION = {
+  delete: { writeBatch: deleteRecords, getValue: (_, { stored }) => stored.id },
+  update: { writeBatch: updateRecords, getValue: buildPatch },
+  create: { writeBatch: insertRecords, getValue: (_, { record }) => record },
+};
+
+/**
+ * Writes those of `candidates` (`{ record, stored }`) that change something, and adds them to `context.changeSet`
+ * as `{ action, id, before, after }`. Every write of an import goes through here. Returns the added entries.
+ */
+export async function writeChanges(recordType, candidates, context) {
+  for (const change of candidates) change.action = chooseAction(recordType, change);
+  const changes = candidates.filter(({ action }) => action);
+  if (changes.length === 0) return [];
 
   await recordType.beforeWrite?.(changes, context);
-  for (const { action, record, stored } of changes) {
-    if (action === 'create') record.id = randomUUID();
-    context.changeSet[recordType.name].push({
-      action,
-      id: (stored ?? record).id,
-      before: stored ?? null,
-      after: action === 'delete' ? null : { ...stored, ...record },
-    });
-  }
-  for (const { action, countName, writeBatch, getValue } of ACTION_WRITERS) {
-    const values = changes
-      .filter((change) => change.action === action)
-      .map((change) => getValue(recordType, change));
-    for (let startIndex = 0; startIndex < values.length; startIndex += BATCH_SIZE) {
-      await writeBatch(context.transaction, recordType, values.slice(startIndex, startIndex + BATCH_SIZE));
+  const entries = changes.map(({ action, record, stored = null }) => {
+    record.id = stored?.id ?? randomUUID();
+    return { action, id: record.id, before: stored, after: action === 'delete' ? null : record };
+  });
+  for (const [action, { writeBatch, getValue }] of Object.entries(WRITERS_BY_ACTION)) {
+    const actionChanges = changes.filter((change) => change.action === action);
+    for (let startIndex = 0; startIndex < actionChanges.length; startIndex += BATCH_SIZE) {
+      const batch = actionChanges.slice(startIndex, startIndex + BATCH_SIZE);
+      await writeBatch(
+        context.transaction,
+        recordType,
+        batch.map((change) => getValue(recordType, change)),
+      );
     }
-    if (values.length > 0) plan.counts[countName] = (plan.counts[countName] ?? 0) + values.length;
   }
   await recordType.afterWrite?.(changes, context);
+
+  for (const entry of entries) context.changeSet[recordType.name].push(entry);
+  return entries;
 }

@@ -1,11 +1,19 @@
-/** Cancels the enrolments in `runIds` that are not completed, and returns them as they were. */
-export function cancelEnrolmentsOfRuns(database, runIds) {
-  return database.queryRows(
-    `UPDATE enrolment SET status = 'cancelled' FROM enrolment previous
-     WHERE previous.id = enrolment.id AND previous.run_id = ANY($1)
-       AND previous.status NOT IN ('cancelled', 'completed')
-     RETURNING previous.id, previous.participant_id AS "participantId", previous.run_id AS "runId",
-               previous.status, previous.completed_at AS "completedAt"`,
-    [runIds],
+/** Returns those of `enrolmentIds` whose participant has a certificate for the run. */
+export async function listCertifiedEnrolmentIds(database, enrolmentIds) {
+  const rows = await database.queryRows(
+    `SELECT enrolment.id FROM enrolment JOIN document USING (participant_id, run_id)
+     WHERE enrolment.id = ANY($1) AND kind = 'certificate'`,
+    [enrolmentIds],
   );
+  return rows.map((row) => row.id);
+}
+
+/** Returns the provider's ids of the certificates that belong to `enrolments` (`{ participantId, runId }`). */
+export async function listCertificateIds(database, enrolments) {
+  const rows = await database.queryRows(
+    `SELECT external_id FROM unnest($1::uuid[], $2::uuid[]) enrolment(participant_id, run_id)
+     JOIN document USING (participant_id, run_id) WHERE kind = 'certificate'`,
+    [enrolments.map(({ participantId }) => participantId), enrolments.map(({ runId }) => runId)],
+  );
+  return rows.map((row) => row.external_id);
 }

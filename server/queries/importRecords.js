@@ -2,6 +2,8 @@
 
 const convertToColumnName = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const formatColumnList = (fields) => fields.map(convertToColumnName).join(', ');
+const formatSelectList = (fields) =>
+  ['id', ...fields].map((field) => `stored.${convertToColumnName(field)} AS "${field}"`).join(', ');
 
 /** Returns `records` as objects that hold only `fields`, under their column names. */
 function convertToRows(records, fields) {
@@ -22,19 +24,43 @@ const REFERENCE_SOURCES = {
     FROM course_run JOIN venue ON venue.id = venue_id`,
 };
 
-export function listReferences(database, { table }, externalIds) {
+/** Returns the referenced records whose `field`, 'externalId' or 'id', is one of `values`. */
+export function listReferences(database, { table }, field, values) {
   const source = REFERENCE_SOURCES[table] ?? `SELECT external_id, id FROM ${table}`;
-  return database.queryRows(
-    `SELECT * FROM (${source}) reference("externalId") WHERE "externalId" = ANY($1)`,
-    [externalIds],
-  );
+  return database.queryRows(`SELECT * FROM (${source}) reference("externalId") WHERE "${field}" = ANY($1)`, [
+    values,
+  ]);
 }
 
-/** Returns an array that holds, at the index of each of `records`, the stored record with the same key. */
-export async function listStoredRecords(database, { table, keyFields, storedFields }, records) {
-  const selectList = storedFields.map((field) => `stored.${convertToColumnName(field)} AS "${field}"`);
+/** Returns the key cells of the stored records that differ from `keyCells` by a longer text in `columnName`. */
+export async function listKeyCompletions(database, { table, columns }, keyCells, columnName) {
+  const keyColumns = columns.filter(({ isKey }) => isKey);
+  const formatCell = ({ field, references }) =>
+    references
+      ? `(SELECT external_id FROM ${references.table} WHERE id = ${convertToColumnName(field)})`
+      : convertToColumnName(field);
+  const completion = formatCell(keyColumns.find(({ name }) => name === columnName));
+  const conditions = keyColumns.map(({ name, field, references }, index) => {
+    const parameter = `$${index + 1}`;
+    if (name === columnName) {
+      return `starts_with(${completion}, ${parameter}) AND ${completion} <> ${parameter}`;
+    }
+    const value = references
+      ? `(SELECT id FROM ${references.table} WHERE external_id = ${parameter})`
+      : parameter;
+    return `${convertToColumnName(field)} = ${value}`;
+  });
   const rows = await database.queryRows(
-    `SELECT ordinality::int, stored.id, ${selectList.join(', ')}
+    `SELECT ${completion} AS completion FROM ${table} WHERE ${conditions.join(' AND ')}`,
+    keyColumns.map(({ name }) => keyCells[name]),
+  );
+  return rows.map((row) => ({ ...keyCells, [columnName]: row.completion }));
+}
+
+/** Returns a sparse array that holds, at the index of each of `records`, the stored record with the same key. */
+export async function listStoredRecords(database, { table, keyFields, storedFields }, records) {
+  const rows = await database.queryRows(
+    `SELECT ordinality::int, ${formatSelectList(storedFields)}
      FROM json_populate_recordset(NULL::${table}, $1) WITH ORDINALITY AS imported
      JOIN ${table} stored USING (${formatColumnList(keyFields)})`,
     [JSON.stringify(convertToRows(records, keyFields))],
@@ -46,9 +72,8 @@ export async function listStoredRecords(database, { table, keyFields, storedFiel
 
 /** Returns the stored records whose `field` is one of `values`. */
 export function listRecordsByField(database, { table, storedFields }, field, values) {
-  const selectList = storedFields.map((name) => `${convertToColumnName(name)} AS "${name}"`);
   return database.queryRows(
-    `SELECT id, ${selectList.join(', ')} FROM ${table} WHERE ${convertToColumnName(field)} = ANY($1)`,
+    `SELECT ${formatSelectList(storedFields)} FROM ${table} stored WHERE ${convertToColumnName(field)} = ANY($1)`,
     [values],
   );
 }
@@ -66,8 +91,9 @@ export async function insertRecords(database, { table, storedFields }, records) 
  * Applies `patches`, each an `id` with the fields that change. Other columns keep their current values, so
  * a revocation that commits during the import is not overwritten.
  */
-export async function updateRecords(database, { table, storedFields }, patches) {
-  const columnList = formatColumnList(storedFields);
+export async function updateRecords(database, { table, keyFields, storedFields }, patches) {
+  // Naming a unique column would lock the row against inserts that reference it, such as a sign-in.
+  const columnList = formatColumnList(storedFields.filter((field) => !keyFields.includes(field)));
   await database.query(
     `UPDATE ${table} stored SET (${columnList}) = (SELECT ${columnList} FROM jsonb_populate_record(stored, patch))
      FROM jsonb_array_elements($1) AS patch

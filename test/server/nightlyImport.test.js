@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { listItems } from '../support/assertions.js';
-import { TEST_PASSWORD } from '../support/fixtures.js';
 import { buildInterval } from '../support/instants.js';
-import { extractPasswordToken, startTestServer } from '../support/startTestServer.js';
+import { acceptInvitation } from '../support/invitations.js';
+import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
 
 const server = await startTestServer();
@@ -37,13 +37,13 @@ const MAPPING = {
 const customerNumbers = Array.from({ length: 20 }, (_, index) => index + 1);
 const getEmail = (customerNumber) => `customer${customerNumber}@example.com`;
 
-function importNight({ eventsByCustomer, juneState = 'Open', extraCustomers = [] }) {
+function runNightlyImport({ eventsByCustomer, juneState = 'Open', extraCustomers = [] }) {
   const directory = createTemporaryDirectory({
     'mapping.json': JSON.stringify(MAPPING),
     'Customers.csv': [
       'Customer no;First name;Last name;Mail',
       ...extraCustomers,
-      ...customerNumbers.map((number) => `${number};Kim;Lee;${getEmail(number)}`),
+      ...customerNumbers.map((number) => `${number};Kim;Lee ${number};${getEmail(number)}`),
     ].join('\r\n'),
     'Events.csv': [
       'Event;Product;Site;Day;From;To;State',
@@ -66,13 +66,6 @@ function importNight({ eventsByCustomer, juneState = 'Open', extraCustomers = []
   );
 }
 
-async function acceptInvitation(customerNumber) {
-  const email = getEmail(customerNumber);
-  const token = extractPasswordToken((await server.listEmails(email))[0]);
-  await server.api.post('/auth/reset').send({ token, password: TEST_PASSWORD }).expect(204);
-  return server.signIn({ email });
-}
-
 async function describeView(participant) {
   const enrolments = await listItems(participant, '/me/enrolments');
   return [
@@ -90,26 +83,27 @@ test("participants follow a provider's nightly exports with one notice each", as
     ...Object.fromEntries(customerNumbers.map((number) => [number, 'April'])),
     3: 'June',
   };
-  assert.equal((await importNight({ eventsByCustomer })).exitCode, 0);
+  assert.equal((await runNightlyImport({ eventsByCustomer })).exitCode, 0);
   const participants = [];
-  for (const customerNumber of [1, 2, 3, 4, 20]) participants.push(await acceptInvitation(customerNumber));
+  for (const customerNumber of [1, 2, 3, 4, 20])
+    participants.push(await acceptInvitation(server, getEmail(customerNumber)));
 
-  // Customer 1 moves, 2 is deleted, 3's run is cancelled, and 21 is a colleague with the address of 4.
+  // Customer 1 moves, 2 is deleted, 3's run is cancelled, and 21 has an invalid address.
   const secondNight = {
     eventsByCustomer: { ...eventsByCustomer, 1: 'May', 21: 'April' },
     juneState: 'Called off',
-    extraCustomers: [`21;Col;League;${getEmail(4)}`],
+    extraCustomers: ['21;Ann;Ward;ann.example.com'],
   };
   delete secondNight.eventsByCustomer[2];
-  const { exitCode, stderr } = await importNight(secondNight);
+  const { exitCode, stderr } = await runNightlyImport(secondNight);
   assert.equal(exitCode, 2);
-  assert.match(stderr, /Customers.csv, row 2, column Mail: .* already the address of participant 4/);
+  assert.match(stderr, /Customers.csv, row 2, column Mail: .* must be one e-mail address/);
   assert.match(stderr, /row 21, column Customer no: "21" refers to a row of participants that was skipped/);
 
-  const truncatedNight = await importNight({ ...secondNight, eventsByCustomer: { 1: 'May' } });
+  const truncatedNight = await runNightlyImport({ ...secondNight, eventsByCustomer: { 1: 'May' } });
   assert.equal(truncatedNight.exitCode, 1);
   assert.match(truncatedNight.stderr, /lacks 17 of the 18 stored enrolments .* --force/);
-  await importNight(secondNight);
+  await runNightlyImport(secondNight);
 
   assert.deepEqual(await Promise.all(participants.map(describeView)), [
     ['2091-04-20 cancelled', '2091-05-18 confirmed', 'Booking moved'],
@@ -122,7 +116,7 @@ test("participants follow a provider's nightly exports with one notice each", as
   assert.equal(server.mailbox.emails.filter((email) => email.subject.startsWith('Booking')).length, 3);
 });
 
-test('a snapshot deletes absent sessions, and spares skipped rows and runs that have ended', async () => {
+test('a snapshot deletes absent sessions, and keeps the records of skipped rows and of runs that have ended', async () => {
   const { participant, run } = await server.insertEnrolment({
     sessions: [buildInterval(72, 73), buildInterval(74, 75)],
   });

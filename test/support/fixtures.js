@@ -13,6 +13,10 @@ const passwordHash = await hashPassword(TEST_PASSWORD);
 
 export const generateId = (prefix = 'id') => `${prefix}-${randomUUID().slice(0, 8)}`;
 
+export function buildParticipantRow({ id = generateId('participant'), ...fields } = {}) {
+  return { id, email: `${id}@example.com`, fullName: 'Test Person', ...fields };
+}
+
 /** Creates the functions that set up records. An `id` is the provider's identifier, a `uuid` the API's. */
 export function createFixtures(dependencies, url) {
   const { database } = dependencies;
@@ -36,8 +40,7 @@ export function createFixtures(dependencies, url) {
   }
 
   async function insertParticipant(fields) {
-    const id = generateId('participant');
-    const participant = { id, email: `${id}@example.com`, fullName: 'Test Person', ...fields };
+    const participant = buildParticipantRow(fields);
     await importRows({ participants: [participant] });
     const uuid = await findUuid('participant', participant.id);
     await database.query('UPDATE participant SET password_hash = $2 WHERE id = $1', [uuid, passwordHash]);

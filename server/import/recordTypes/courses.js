@@ -1,21 +1,26 @@
-import { foldText } from '../../foldText.js';
-import { FLAG, IDENTIFIER, LONG_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
+import { DESCRIPTION, FLAG, IDENTIFIER, NAME, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
+import { questions } from './questions.js';
 
 export const courses = defineRecordType({
   name: 'courses',
   table: 'course',
   columns: {
     id: { type: IDENTIFIER },
-    title: { type: SHORT_TEXT },
-    description: { type: LONG_TEXT, isOptional: true },
-    category: { type: SHORT_TEXT },
-    city: { type: SHORT_TEXT },
+    title: { type: NAME },
+    description: { type: DESCRIPTION, isOptional: true },
+    category: { type: NAME },
+    city: { type: NAME },
     bookable: { type: FLAG, isOptional: true, defaultValue: true },
     nextStart: { type: START_INSTANT, isOptional: true, field: 'announcedStart' },
+    evaluationFormId: { type: IDENTIFIER, references: questions, isOptional: true },
   },
-  derivedFields: ['searchText'],
+  derivedFields: ['descriptionHtml'],
   completeRecord({ record }) {
-    record.searchText = foldText(`${record.title}\n${record.description ?? ''}`);
+    // A parsed description is `{ text, html }`; a string is the stored one.
+    if (typeof record.description !== 'string') {
+      record.descriptionHtml = record.description?.html ?? null;
+      record.description = record.description?.text ?? null;
+    }
   },
 });

@@ -1,4 +1,5 @@
 import { FLAG } from '../cells/columnTypes.js';
+import { formatLocalInstant } from '../cells/parseInstant.js';
 
 export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: false, isStored: false };
 
@@ -7,46 +8,62 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  *
  * - `name`, `table`.
  * - `columns`: per column name, its `type` and optionally
- *   - `isOptional`: the column may be missing. An empty cell then clears the value, unless there is a
+ *   - `isOptional`: a new record can lack the column. An empty cell then clears the value, unless there is a
  *     `defaultValue` (or a function of the import context), in which case it keeps the stored value.
- *   - `allowsEmpty`: the column is required but its cells may be empty.
+ *   - `allowsEmpty`: a new record needs the column, but its cells may be empty.
+ *   - `isRequiredIn(row)`: overrides whether the row of a new record needs the column.
  *   - `references`: the record type that the value identifies.
  *   - `field`: the stored field, when its name differs. `isStored: false` for none.
- * - `keyColumns`: the columns that identify a row; `['id']` by default.
+ *   - `chooseSpelling(left, right)`: one of two different values that are no conflict, or undefined.
+ *   - `ignoresSupersededRows`: rows under an id that a merge has superseded do not set it.
+ *   - `allowsShortening`: a value shorter than the stored one is no sign of a truncated file.
+ * - `keyColumns`: the columns that identify a row; `['id']` by default. `formatKey(keyCells)` names a record.
  * - `derivedFields`: stored fields that have no column.
  * - `participantColumn`: the column that names the row's participant; `participantId` by default.
- * - `snapshot`: `listStoredKeys` gives the records that a snapshot must list, `removal` the change for an
- *   absent one.
+ * - `requiresEveryRow`: one invalid row rejects its record, whatever other rows with that key say.
+ * - `snapshot`: `listStoredKeys` gives the records that a snapshot must list, `selectRemovals` the absent ones
+ *   to remove, and `removedFields` what such a record becomes.
  *
- * Optional hooks, in the order they run. A `change` is `{ action, record, stored, source, rowIndex }`.
+ * Optional hooks, in the order they run. A `group` is `{ record, stored, rows, references, timeZone }`; a
+ * `change` is `{ record, stored, rows }`, with its `action` from `beforeWrite` on.
  *
- * - `completeRecord({ record, stored, references, source }, context)` edits `record`; it may be async.
- * - `validateRecord({ record, stored }, context)` returns `{ column, message }` for an invalid record.
- * - `reviewChanges(changes, context, plan)` checks across rows and calls `plan.rejectChange`.
+ * - `beforeRows(sources, context)`.
+ * - `selectRows(parsedRows)` returns those of several rows with one key that are merged.
+ * - `completeRecord(group, context)` edits `record`. It may be async, but runs no query.
+ * - `validateRecord(group, context)` returns `{ column, message }` for an invalid record.
+ * - `reviewChanges(changes, context, plan)` edits records or calls `plan.rejectChange`. It gets one batch at a
+ *   time, or every change at once with `reviewsAllChanges`.
  * - `beforeWrite(changes, context)` and `afterWrite(changes, context)` can run several times in one import.
+ * - `afterRows(plan, context)`.
  */
 export function defineRecordType({ columns, keyColumns = ['id'], derivedFields = [], ...description }) {
   const columnList = Object.entries(columns).map(([name, column]) => ({
     name,
     field: name === 'id' ? 'externalId' : name,
     isStored: true,
+    isKey: keyColumns.includes(name),
     ...column,
   }));
-  const listFields = (predicate) => columnList.filter(predicate).map((column) => column.field);
+  const listFields = (isIncluded) => columnList.filter(isIncluded).map((column) => column.field);
   return {
     participantColumn: 'participantId',
+    formatKey: ({ id }) => id,
     ...description,
     columns: columnList,
     keyColumns,
     derivedFields,
-    keyFields: listFields((column) => keyColumns.includes(column.name)),
+    keyFields: listFields((column) => column.isKey),
     storedFields: [...listFields((column) => column.isStored), ...derivedFields],
   };
 }
 
+export const hasFilledCell = ({ rows }, columnName) => rows.some(({ cells }) => cells[columnName]);
+
 /** Returns the `validateRecord` result for a `record` whose `endField` must follow its `startField`. */
-export function validateInterval(record, startField, endField) {
+export function validateInterval({ record, rows, timeZone }, startField, endField) {
   if (record[endField] > record[startField]) return undefined;
-  const [start, end] = [record[startField].toISOString(), record[endField].toISOString()];
-  return { column: endField, message: `(${end}) must be later than ${startField} (${start})` };
+  const [start, end] = [startField, endField].map((field) => formatLocalInstant(record[field], timeZone));
+  return hasFilledCell({ rows }, endField)
+    ? { column: endField, message: `(${end}) must be later than ${startField} (${start})` }
+    : { column: startField, message: `(${start}) must be earlier than the stored ${endField} (${end})` };
 }

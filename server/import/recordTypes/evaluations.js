@@ -1,25 +1,24 @@
 import { listAnsweredEvaluationIds } from '../../queries/evaluations.js';
 import { suspendSubmissions } from '../../services/evaluations.js';
-import { END_INSTANT, IDENTIFIER, START_INSTANT } from '../cells/columnTypes.js';
-import { defineRecordType, validateInterval } from './defineRecordType.js';
+import { END_INSTANT, IDENTIFIER, NAME, START_INSTANT } from '../cells/columnTypes.js';
+import { defineRecordType, DELETED_COLUMN, validateInterval } from './defineRecordType.js';
 import { questions } from './questions.js';
 import { runs } from './runs.js';
 
-const findMovedColumn = ({ record, stored }) =>
-  stored && ['runId', 'formId'].find((name) => record[name] !== stored[name]);
+/** Returns the column by which `change` would separate an evaluation from its responses. */
+function findDetachingColumn({ record, stored }) {
+  if (!stored) return undefined;
+  return record.deleted ? 'deleted' : ['runId', 'formId'].find((name) => record[name] !== stored[name]);
+}
 
-async function rejectMovedResponses(changes, { transaction }, plan) {
-  const moves = changes.filter(findMovedColumn);
-  if (moves.length === 0) return;
+/** Returns those of `changes` that delete an evaluation with responses, or give it another run or form. */
+export async function listDetachingChanges(changes, transaction) {
+  const candidates = changes.filter(findDetachingColumn);
+  if (candidates.length === 0) return [];
   await suspendSubmissions(transaction);
-  const answeredIds = await listAnsweredEvaluationIds(
-    transaction,
-    moves.map(({ stored }) => stored.id),
-  );
-  for (const change of moves.filter(({ stored }) => answeredIds.includes(stored.id))) {
-    const message = 'cannot replace the stored value, because the evaluation has responses. Give it a new id';
-    plan.rejectChange(change, { column: findMovedColumn(change), message });
-  }
+  const candidateIds = candidates.map(({ stored }) => stored.id);
+  const answeredIds = new Set(await listAnsweredEvaluationIds(transaction, candidateIds));
+  return candidates.filter(({ stored }) => answeredIds.has(stored.id));
 }
 
 export const evaluations = defineRecordType({
@@ -31,7 +30,16 @@ export const evaluations = defineRecordType({
     formId: { type: IDENTIFIER, references: questions },
     opensAt: { type: START_INSTANT },
     closesAt: { type: END_INSTANT },
+    title: { type: NAME, isOptional: true },
+    deleted: DELETED_COLUMN,
   },
-  validateRecord: ({ record }) => validateInterval(record, 'opensAt', 'closesAt'),
-  reviewChanges: rejectMovedResponses,
+  validateRecord: (group) => validateInterval(group, 'opensAt', 'closesAt'),
+  async reviewChanges(changes, { transaction }, plan) {
+    for (const change of await listDetachingChanges(changes, transaction)) {
+      const message = change.record.deleted
+        ? 'cannot be applied, because the evaluation has responses. Close it with closesAt'
+        : 'cannot replace the stored value, because the evaluation has responses. Give it a new id';
+      plan.rejectChange(change, { column: findDetachingColumn(change), message });
+    }
+  },
 });

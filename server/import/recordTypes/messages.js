@@ -2,8 +2,8 @@ import { enqueueJobs } from '../../queries/jobs.js';
 import {
   createEnumerationType,
   IDENTIFIER,
-  LONG_TEXT,
-  SHORT_TEXT,
+  MESSAGE_BODY,
+  NAME,
   START_INSTANT,
 } from '../cells/columnTypes.js';
 import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
@@ -33,6 +33,11 @@ function validateSentAt({ record, stored }, { now }) {
   return isPostponed && { column: 'sentAt', message: 'is in the future, but the message has been sent' };
 }
 
+// Version 1.0.0 stored entities and tags as they were, so the stored text is parsed before it is compared.
+function hasNewText({ record, stored }, field, { schema }) {
+  return record[field] !== stored[field] && record[field] !== schema.safeParse(stored[field]).data;
+}
+
 export const messages = defineRecordType({
   name: 'messages',
   table: 'message',
@@ -41,13 +46,20 @@ export const messages = defineRecordType({
     audience: { type: createEnumerationType(['participant', 'run', 'all', 'marketing']) },
     participantId: { type: IDENTIFIER, references: participants, isOptional: true },
     runId: { type: IDENTIFIER, references: runs, isOptional: true },
-    title: { type: SHORT_TEXT },
-    body: { type: LONG_TEXT },
+    title: { type: NAME },
+    body: { type: MESSAGE_BODY },
     sentAt: { type: START_INSTANT, isOptional: true, defaultValue: ({ now }) => now },
     deleted: DELETED_COLUMN,
   },
-  derivedFields: ['deliveredAt'],
-  validateRecord: (row, context) => validateRecipient(row) ?? validateSentAt(row, context),
+  derivedFields: ['deliveredAt', 'editedAt'],
+  requiresEveryRow: true,
+  completeRecord(group, { now }) {
+    const isEdited =
+      group.stored?.deliveredAt &&
+      (hasNewText(group, 'title', NAME) || hasNewText(group, 'body', MESSAGE_BODY));
+    if (isEdited) group.record.editedAt = now;
+  },
+  validateRecord: (group, context) => validateRecipient(group) ?? validateSentAt(group, context),
   async afterWrite(changes, { transaction, now }) {
     const scheduledRecords = changes.map(({ record }) => record).filter(({ sentAt }) => sentAt > now);
     for (const runAt of new Set(scheduledRecords.map(({ sentAt }) => sentAt.toISOString()))) {

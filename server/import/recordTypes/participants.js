@@ -1,35 +1,19 @@
-import { listEmailOwners, replaceCredentials, setInvitedAt } from '../../queries/participants.js';
-import { createEnumerationType, EMAIL, IDENTIFIER, SHORT_TEXT } from '../cells/columnTypes.js';
+import { replaceCredentials, setInvitedAt } from '../../queries/participants.js';
+import { createEnumerationType, EMAIL, IDENTIFIER, LANGUAGE_TAG, NAME } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
+import { reportMissingAddress, reviewAddresses } from './participantAddresses.js';
+import { addCaseAliases, storeCaseAliases } from './participantIds.js';
+import { chooseCapitalisation } from './participantNames.js';
 
-const hasNewEmail = ({ record, stored }) => record.email !== stored?.email;
+const hasChangedEmail = ({ record, stored }) => stored && record.email !== stored.email;
 
-/** Rejects the rows that would give one e-mail address to a second participant. */
-async function rejectSharedEmails(changes, { transaction }, plan) {
-  let emailChanges = changes.filter(hasNewEmail);
-  const storedOwners = await listEmailOwners(
-    transaction,
-    emailChanges.map(({ record }) => record.email),
-  );
-
-  // A rejected participant keeps the stored address, which can invalidate another change.
-  for (let previousCount; previousCount !== emailChanges.length;) {
-    previousCount = emailChanges.length;
-    const changingIds = new Set(emailChanges.map(({ record }) => record.externalId));
-    const ownersByEmail = new Map(
-      storedOwners
-        .filter((owner) => !changingIds.has(owner.externalId))
-        .map((record) => [record.email, { record }]),
-    );
-    emailChanges = emailChanges.filter((change) => {
-      const owner = ownersByEmail.get(change.record.email);
-      if (!owner) return ownersByEmail.set(change.record.email, change);
-      const location = owner.source ? ` (row ${owner.source.getRowNumber(owner.rowIndex)})` : '';
-      const message = `is already the address of participant ${owner.record.externalId}${location}. Each participant needs their own`;
-      plan.rejectChange(change, { column: 'email', message });
-      return false;
-    });
+/** A revocation under either id of a merged participant applies, whatever the row of the other id says. */
+function spreadRevocation(parsedRows) {
+  const isMerged = parsedRows.some(({ row }) => row.isSuperseded);
+  if (isMerged && parsedRows.some(({ values }) => values.accessStatus === 'revoked')) {
+    for (const { values } of parsedRows) values.accessStatus = 'revoked';
   }
+  return parsedRows;
 }
 
 export const participants = defineRecordType({
@@ -38,25 +22,59 @@ export const participants = defineRecordType({
   participantColumn: 'id',
   columns: {
     id: { type: IDENTIFIER },
-    email: { type: EMAIL },
-    fullName: { type: SHORT_TEXT },
+    email: {
+      type: EMAIL,
+      isOptional: true,
+      defaultValue: null,
+      // Otherwise an unmapped header would import everyone without an address.
+      isRequiredIn: ({ source }) => source.hasHeader,
+      ignoresSupersededRows: true,
+    },
+    fullName: { type: NAME, chooseSpelling: chooseCapitalisation, ignoresSupersededRows: true },
     accessStatus: {
       type: createEnumerationType(['active', 'revoked']),
       isOptional: true,
       defaultValue: 'active',
     },
+    locale: { type: LANGUAGE_TAG, isOptional: true, ignoresSupersededRows: true, allowsShortening: true },
   },
-  completeRecord({ record, stored }) {
+  derivedFields: ['sharedEmail', 'previousEmails', 'hasChosenLocale'],
+
+  beforeRows: addCaseAliases,
+  selectRows: spreadRevocation,
+  completeRecord({ record, stored, rows }, { options, summary }) {
     // Only an explicit reinstatement restores access; a stale export must not.
     if (stored?.accessStatus === 'revoked') record.accessStatus = 'revoked';
+    record.hasChosenLocale ??= false;
+    if (record.hasChosenLocale) record.locale = stored.locale;
+    if (record.email) return;
+    // Clearing a shared address can hand it, and so an account, to the last participant who has it.
+    if (
+      options.forceAddresses &&
+      rows.some(({ cells, isSuperseded }) => cells.email === '' && !isSuperseded)
+    ) {
+      record.sharedEmail = null;
+    }
+    reportMissingAddress(record, summary);
   },
-  reviewChanges: rejectSharedEmails,
+
+  reviewsAllChanges: true,
+  reviewChanges: reviewAddresses,
+  beforeWrite(changes, { summary }) {
+    for (const { record, stored } of changes.filter(hasChangedEmail)) {
+      const { externalId: id, fullName, email } = record;
+      record.previousEmails = [...(stored.previousEmails ?? []), stored.email].filter(
+        (previousEmail) => previousEmail && previousEmail !== email,
+      );
+      summary.report.addressChanges.push({ id, fullName, previousEmail: stored.email, email });
+    }
+  },
   async afterWrite(changes, { transaction }) {
     // The previous address may have been a stranger's.
-    const participantIds = changes
-      .filter((change) => change.stored && hasNewEmail(change))
-      .map(({ stored }) => stored.id);
+    const participantIds = changes.filter(hasChangedEmail).map(({ stored }) => stored.id);
+    if (participantIds.length === 0) return;
     await replaceCredentials(transaction, participantIds, null);
     await setInvitedAt(transaction, participantIds, null);
   },
+  afterRows: (_, context) => storeCaseAliases(context),
 });

@@ -13,12 +13,12 @@ import { venues } from './venues.js';
 export const RECORD_TYPES = [
   participants,
   venues,
+  questions,
   courses,
   runs,
   courseSessions,
   enrolments,
   documents,
   messages,
-  questions,
   evaluations,
 ];

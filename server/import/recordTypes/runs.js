@@ -1,9 +1,55 @@
-import { cancelEnrolmentsOfRuns } from '../../queries/importEnrolments.js';
-import { listRunSchedules } from '../../queries/schedules.js';
-import { END_INSTANT, FLAG, IDENTIFIER, RICH_TEXT, SHORT_TEXT, START_INSTANT } from '../cells/columnTypes.js';
+import { DAY_MS } from '../../../utils/domain/durations.js';
+import { listDetachedCourseSessions } from '../../queries/importSchedules.js';
+import {
+  END_INSTANT,
+  FLAG,
+  IDENTIFIER,
+  LINK,
+  NAME,
+  RICH_TEXT,
+  SESSION_DAYS,
+  START_INSTANT,
+} from '../cells/columnTypes.js';
+import { listImportedIds } from '../groupRows.js';
+import { hasChangedField } from '../writeChanges.js';
 import { courses } from './courses.js';
 import { defineRecordType, validateInterval } from './defineRecordType.js';
 import { venues } from './venues.js';
+
+const MAX_GENERATED_DAY_COUNT = 1500;
+
+function validateSessionDays({ record: { sessionDays, startsAt, endsAt } }) {
+  const isTooLong = sessionDays && endsAt - startsAt > MAX_GENERATED_DAY_COUNT * DAY_MS;
+  return (
+    isTooLong && { column: 'sessionDays', message: `needs a run of at most ${MAX_GENERATED_DAY_COUNT} days` }
+  );
+}
+
+const findMovedColumn = (change) =>
+  change.stored && ['startsAt', 'endsAt'].find((field) => hasChangedField(change, field));
+
+/** Rejects a run that moves away from all its stored course sessions, which would keep it on their dates. */
+async function rejectDetachedRuns(changes, { transaction, options, sourcesByType }, plan) {
+  const moves = changes.filter((change) => findMovedColumn(change) && !change.record.cancelled);
+  if (moves.length === 0) return;
+  const movesByRunId = new Map(moves.map((change) => [change.stored.id, change]));
+  const detachedSchedules = await listDetachedCourseSessions(
+    transaction,
+    moves.map(({ stored: { id }, record: { startsAt, endsAt } }) => ({ id, startsAt, endsAt })),
+  );
+  if (detachedSchedules.length === 0) return;
+
+  const importedIds = new Set(await listImportedIds(sourcesByType.sessions));
+  const removesAbsentSessions = options.snapshot && sourcesByType.sessions.length > 0;
+  for (const { runId, externalIds } of detachedSchedules) {
+    if (removesAbsentSessions || externalIds.some((externalId) => importedIds.has(externalId))) continue;
+    const change = movesByRunId.get(runId);
+    plan.rejectChange(change, {
+      column: findMovedColumn(change),
+      message: `moves the run away from all its sessions, such as ${externalIds[0]}. Move or delete them in the same import`,
+    });
+  }
+}
 
 export const runs = defineRecordType({
   name: 'runs',
@@ -14,7 +60,10 @@ export const runs = defineRecordType({
     venueId: { type: IDENTIFIER, references: venues },
     startsAt: { type: START_INSTANT },
     endsAt: { type: END_INSTANT },
-    instructor: { type: SHORT_TEXT, isOptional: true },
+    sessionDays: { type: SESSION_DAYS, isOptional: true },
+    room: { type: NAME, isOptional: true },
+    joinUrl: { type: LINK, isOptional: true },
+    instructor: { type: NAME, isOptional: true },
     practicalInfo: { type: RICH_TEXT, isOptional: true },
     documentsEnabled: { type: FLAG, isOptional: true, defaultValue: true },
     evaluationEnabled: { type: FLAG, isOptional: true, defaultValue: true },
@@ -22,26 +71,6 @@ export const runs = defineRecordType({
     bookable: { type: FLAG, isOptional: true, defaultValue: true },
     cancelled: { type: FLAG, isOptional: true, defaultValue: false },
   },
-  validateRecord: ({ record }) => validateInterval(record, 'startsAt', 'endsAt'),
-  async beforeWrite(changes, { transaction, now, previousState }) {
-    // A run that had ended and is now postponed is not among the runs read before the import.
-    const postponedRuns = changes.filter(
-      ({ record, stored }) => stored?.endsAt < now && record.endsAt >= now,
-    );
-    previousState.runs.push(
-      ...(await listRunSchedules(
-        transaction,
-        postponedRuns.map(({ stored }) => stored.id),
-      )),
-    );
-  },
-  async afterWrite(changes, { transaction, changeSet }) {
-    const runIds = changes
-      .filter(({ record, stored }) => stored && record.cancelled)
-      .map(({ stored }) => stored.id);
-    for (const before of await cancelEnrolmentsOfRuns(transaction, runIds)) {
-      const after = { ...before, status: 'cancelled' };
-      changeSet.enrolments.push({ action: 'update', id: before.id, before, after });
-    }
-  },
+  validateRecord: (group) => validateInterval(group, 'startsAt', 'endsAt') ?? validateSessionDays(group),
+  reviewChanges: rejectDetachedRuns,
 });

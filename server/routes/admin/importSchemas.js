@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NAMED_RECORD_COUNT, SUMMARY_LABELS } from '../../import/createSummary.js';
 import { RECORD_TYPES } from '../../import/recordTypes/recordTypes.js';
 
 const createPerTypeShape = (createSchema) =>
@@ -15,7 +16,11 @@ export function createRowSchema({ columns }) {
 }
 
 export const rowsByTypeSchema = z.object(
-  createPerTypeShape((recordType) => z.array(createRowSchema(recordType))),
+  createPerTypeShape((recordType) =>
+    z
+      .array(createRowSchema(recordType))
+      .describe('A stored record needs only its key and the columns that change'),
+  ),
 );
 
 // "?dryRun" without a value means true.
@@ -42,16 +47,31 @@ const countsSchema = z.object({
   deletedCount: z.int().optional(),
 });
 
+const summarySubjects = Object.entries(SUMMARY_LABELS);
+const recordNamesSchema = z.array(z.string());
+
 export const reportSchema = z.object({
   ...createPerTypeShape(() => countsSchema),
-  invitationCount: z.int(),
-  changeNoticeCount: z.int(),
-  certificateNoticeCount: z.int(),
-  deliveredMessageCount: z.int(),
-  hiddenCertificateCount: z.int().optional(),
-  outOfRangeSessionCount: z.int().optional(),
-  retainedRecordCount: z.int(),
-  erasedRowCount: z.int(),
+  ...Object.fromEntries(
+    summarySubjects.map(([subject, label]) => [`${subject}Count`, z.int().describe(label)]),
+  ),
+  records: z
+    .object({
+      ...createPerTypeShape(() =>
+        z.object({ created: recordNamesSchema, updated: recordNamesSchema, deleted: recordNamesSchema }),
+      ),
+      ...Object.fromEntries(summarySubjects.map(([subject]) => [subject, recordNamesSchema.optional()])),
+    })
+    .describe(`The first ${MAX_NAMED_RECORD_COUNT} records behind each count`),
+  addressChanges: z.array(
+    z.object({
+      id: z.string(),
+      fullName: z.string(),
+      previousEmail: z.string().nullable(),
+      email: z.string().nullable(),
+    }),
+  ),
+  errorCount: z.int(),
   skippedRowCount: z.int(),
   errors: z.array(z.looseObject({ file: z.string(), row: z.int(), message: z.string() })),
   ignoredColumns: z.array(z.object({ file: z.string(), columns: z.array(z.string()) })),

@@ -1,0 +1,15 @@
+/** Returns the ids of the updated records in `entries`, part of a change set, whose `field` has changed. */
+export function listIdsWithChangedField(entries, field) {
+  return entries
+    .filter(({ action, before, after }) => action === 'update' && before[field] !== after[field])
+    .map(({ id }) => id);
+}
+
+/** Returns the ids of the runs in `changeSet`, and of those that its records of `typeNames` belong or belonged to. */
+export function listAffectedRunIds(changeSet, typeNames) {
+  const runIds = new Set(changeSet.runs.map(({ id }) => id));
+  for (const { before, after } of typeNames.flatMap((typeName) => changeSet[typeName])) {
+    for (const record of [before, after]) if (record) runIds.add(record.runId);
+  }
+  return [...runIds];
+}
