@@ -1,5 +1,6 @@
 import { listParticipantAliases } from '../queries/importParticipants.js';
 import { getTransactionTime } from '../queries/importRecords.js';
+import { publishChangeSet } from '../realtime/publishChangeSet.js';
 import { refreshCatalogue } from '../services/catalogue.js';
 import { loadErasureCheck } from '../services/erasure.js';
 import { runExclusiveTransaction } from '../services/exclusiveTransactions.js';
@@ -66,7 +67,9 @@ async function applyImport(context) {
   await generateCourseSessions(context);
   await generateCourseEvaluations(context);
   await refreshCatalogue(transaction, config.providerTimeZone);
-  return buildReport(await notifyParticipants(changeSet, context), context);
+  const notifications = await notifyParticipants(changeSet, context);
+  await publishChangeSet(transaction, changeSet);
+  return buildReport(notifications, context);
 }
 
 /**

@@ -17,25 +17,6 @@ function summariseNotices(notices) {
   });
 }
 
-function buildReport(
-  { invitations = [], changeNotices = [], certificateNotices = [], deliveredMessageCount },
-  options,
-) {
-  const outgoing = [...invitations, ...changeNotices, ...certificateNotices];
-  return {
-    invitations,
-    changeNotices,
-    certificateNotices,
-    invitationCount: invitations.length,
-    changeNoticeCount: changeNotices.length,
-    certificateNoticeCount: certificateNotices.length,
-    deliveredMessageCount,
-    ...(options.dryRun && {
-      outgoing: outgoing.map(({ email, title = 'Invitation' }) => ({ email, title })),
-    }),
-  };
-}
-
 /** Stores the invitations, notices and messages that follow from `changeSet`, and returns them. */
 export async function notifyParticipants(changeSet, context) {
   const { transaction, options, config } = context;
@@ -45,10 +26,8 @@ export async function notifyParticipants(changeSet, context) {
   if (options.notify === false) {
     // What is claimed and dropped here would otherwise be sent by the periodic jobs.
     await claimDueEvaluationPushes(transaction);
-    return buildReport(
-      { deliveredMessageCount: await deliverDueMessages(transaction, { sendsPush: false }) },
-      options,
-    );
+    const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: false });
+    return { invitations: [], changeNotices: [], certificateNotices: [], deliveredMessageCount };
   }
 
   // A participant's invitation precedes their other e-mail.
@@ -62,13 +41,10 @@ export async function notifyParticipants(changeSet, context) {
   await insertNotices(transaction, dueWishlistNotices);
   await deliverDueMessages(transaction, { sendsPush: true });
 
-  return buildReport(
-    {
-      invitations,
-      changeNotices: summariseNotices(changeNotices),
-      certificateNotices: summariseNotices(certificateNotices),
-      deliveredMessageCount,
-    },
-    options,
-  );
+  return {
+    invitations,
+    changeNotices: summariseNotices(changeNotices),
+    certificateNotices: summariseNotices(certificateNotices),
+    deliveredMessageCount,
+  };
 }
