@@ -41,15 +41,6 @@ export function findVisibleDocument(database, participantId, documentId) {
   );
 }
 
-/** Counts the certificates whose participant has no completed enrolment in their run. */
-export async function countHiddenCertificates(database) {
-  const { count } = await database.queryRow(
-    `SELECT count(*)::int FROM document LEFT JOIN enrolment USING (participant_id, run_id)
-     WHERE kind = 'certificate' AND status IS DISTINCT FROM 'completed'`,
-  );
-  return count;
-}
-
 /** Marks as announced, and returns, the visible certificates whose current content has not been announced. */
 export function claimUnannouncedCertificates(database) {
   return database.queryRows(
