@@ -1,0 +1,109 @@
+import { DateTime } from 'luxon';
+import { formatImportError } from './formatImportReport.js';
+
+const PROBLEM_TEXTS = {
+  last_import_failed: 'PROBLEM: The last import was not applied.',
+  email_stuck: 'PROBLEM: E-mail is stuck. Check that the server is running and that SMTP_URL works.',
+};
+
+// Provider data and SMTP replies must not be able to send escape sequences to the terminal.
+const removeControlCharacters = (line) => line.replace(/\p{Control}+/gu, ' ');
+const indentLines = (lines) => lines.map((line) => `  ${line}`);
+const formatSection = (heading, lines) => (lines.length > 0 ? ['', heading, ...indentLines(lines)] : []);
+
+/** Returns `lines`, followed by the number of the `totalCount` items that they leave out. */
+function addRemainder(lines, totalCount) {
+  return totalCount > lines.length ? [...lines, `(${totalCount - lines.length} not shown)`] : lines;
+}
+
+function formatChangeCounts({ counts, skippedRowCount }) {
+  const sumCounts = (name) =>
+    Object.values(counts).reduce((sum, entry) => sum + (entry[`${name}Count`] ?? 0), 0);
+  return [
+    ...['created', 'updated', 'deleted', 'unchanged'].map((name) => [sumCounts(name), name]),
+    [skippedRowCount, 'skipped'],
+  ]
+    .filter(([count]) => count > 0)
+    .map((entry) => entry.join(' '));
+}
+
+function formatAttempt(attempt, timeZone) {
+  const { startedAt, origin, isSnapshot, isDryRun, outcome } = attempt;
+  const time = DateTime.fromJSDate(startedAt, { zone: timeZone }).toFormat('yyyy-MM-dd HH:mm');
+  const kind = [origin, isSnapshot && 'snapshot', isDryRun && 'dry run'].filter(Boolean).join(', ');
+  const isApplied = ['applied', 'skipped_rows'].includes(outcome);
+  const result = isApplied ? (isDryRun ? 'checked' : 'applied') : outcome;
+  return `${time} (${kind}): ${[result, ...formatChangeCounts(attempt)].join(', ')}`;
+}
+
+function formatImports({ imports, lastImport, lastSnapshot }, timeZone) {
+  const detailedAttempts = [lastImport, lastSnapshot].filter(Boolean);
+  const attempts = [
+    ...new Map([...imports, ...detailedAttempts].map((attempt) => [attempt.id, attempt])).values(),
+  ];
+  const formatErrors = ({ errors, errorCount }) =>
+    addRemainder(
+      errors.map((error) => (error.file ? formatImportError(error) : error.message)),
+      errorCount,
+    );
+  const lines = attempts.flatMap((attempt) => [
+    formatAttempt(attempt, timeZone),
+    ...(detailedAttempts.some(({ id }) => id === attempt.id) ? indentLines(formatErrors(attempt)) : []),
+  ]);
+  return lines.length > 0 ? lines : ['None recorded'];
+}
+
+function formatEmailStatus({ backlogCount, oldestAgeSeconds, stuckCount, expiredCount, lastError }) {
+  return [
+    `Waiting: ${backlogCount}`,
+    backlogCount > 0 && `Longest wait: ${Math.floor(oldestAgeSeconds / 60)} min`,
+    stuckCount > 0 && `Stuck: ${stuckCount}`,
+    expiredCount > 0 && `Given up in the last 30 days: ${expiredCount}`,
+    lastError && `Last error: ${lastError}`,
+  ].filter(Boolean);
+}
+
+function formatUndeliverableAddress({ email, participantId, reason }) {
+  return `${email}${participantId ? ` (participant ${participantId})` : ''}: ${reason}`;
+}
+
+function formatUnreachedRecords({ type, count, records }) {
+  return addRemainder(
+    records.map(({ id, reason }) => `${type} ${id}: ${reason}`),
+    count,
+  );
+}
+
+function formatParticipantsWithoutAddress({ count, records }) {
+  const lines = records.map(
+    ({ id, fullName, sharedEmail }) =>
+      `${id} ${fullName}: ${sharedEmail ? `shares ${sharedEmail}` : 'no address'}`,
+  );
+  return addRemainder(lines, count);
+}
+
+function formatDuplicate({ id, otherId, fullName, runIds }) {
+  return `${fullName} in ${runIds.join(', ')}. If this is one person, run: merge ${id} ${otherId}`;
+}
+
+export function formatStatus(status, timeZone) {
+  return [
+    ...(status.isHealthy
+      ? ['Imports and e-mail are working.']
+      : status.problems.map((code) => PROBLEM_TEXTS[code])),
+    ...formatSection('Recent imports', formatImports(status, timeZone)),
+    ...formatSection('E-mail', formatEmailStatus(status.email)),
+    ...formatSection(
+      'Undeliverable addresses',
+      status.undeliverableAddresses.map(formatUndeliverableAddress),
+    ),
+    ...formatSection(
+      'Participants who cannot sign in',
+      formatParticipantsWithoutAddress(status.participantsWithoutAddress),
+    ),
+    ...formatSection('Reaches nobody', status.unreachedRecords.flatMap(formatUnreachedRecords)),
+    ...formatSection('One name under two ids', status.duplicateParticipants.map(formatDuplicate)),
+  ]
+    .map(removeControlCharacters)
+    .join('\n');
+}
