@@ -51,7 +51,7 @@ export async function startServer({ config, logger, pushSender }) {
   );
   const closeDatabases = () => Promise.all(databases.map((database) => database.close()));
   const metrics = createMetrics({
-    database: jobDependencies.database,
+    database: outboxDependencies.database,
     pools: databases.flatMap((database) => database.pools),
     countSockets: () => realtime.countSockets(),
   });

@@ -89,7 +89,7 @@ function formatDuplicate({ id, otherId, fullName, runIds }) {
 export function formatStatus(status, timeZone) {
   return [
     ...(status.isHealthy
-      ? ['Imports and e-mail are working.']
+      ? ['No problem with imports or e-mail.']
       : status.problems.map((code) => PROBLEM_TEXTS[code])),
     ...formatSection('Recent imports', formatImports(status, timeZone)),
     ...formatSection('E-mail', formatEmailStatus(status.email)),

@@ -16,8 +16,10 @@ export function convertToApiError(error) {
 export function createErrorHandler({ config, logger }) {
   // Express recognises an error handler by its four parameters.
   return (error, request, response, _next) => {
-    // The client has disconnected, and its queued work was dropped.
-    if (error.name === 'AbortError' && response.destroyed) return;
+    // The client has disconnected, which dropped its queued work or ended its download.
+    if (response.destroyed && (error.name === 'AbortError' || error.code === 'ERR_STREAM_PREMATURE_CLOSE')) {
+      return;
+    }
     const apiError = convertToApiError(error);
     if (apiError.status >= 500) logger.error({ error, route: request.route?.path }, 'request failed');
     if (response.headersSent) return response.destroy();

@@ -7,8 +7,8 @@ const IS_IN_RUN =
 const EXPORT_QUERIES = {
   // Responses are numbered by their random ids: the time or order of submission could identify a respondent.
   evaluations: `
-    SELECT course_run.external_id AS "runId", title AS course,
-           to_char(starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS "runDate", instructor,
+    SELECT course_run.external_id AS "runId", course.title AS course,
+           to_char(served_starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS "runDate", instructor,
            coalesce(evaluation.external_id, evaluation.form_id) AS "evaluationId",
            dense_rank() OVER (PARTITION BY evaluation.id ORDER BY response.id)::int AS "responseNumber",
            question.external_id AS "questionId", type, label AS question, answers ->> question.external_id AS answer
@@ -19,7 +19,7 @@ const EXPORT_QUERIES = {
     JOIN course ON course.id = course_id
     JOIN venue ON venue.id = venue_id
     WHERE $1::uuid IS NULL OR run_id = $1
-    ORDER BY starts_at, evaluation.external_id, evaluation.id, response.id, sort_order`,
+    ORDER BY served_starts_at, evaluation.external_id, evaluation.id, response.id, sort_order`,
   consents: `
     SELECT external_id AS "participantId", email, full_name AS "fullName", opted_in AS "marketingOptIn",
            changed_at AS "changedAt", source,
@@ -40,14 +40,17 @@ const EXPORT_QUERIES = {
 
 export const EXPORT_NAMES = Object.keys(EXPORT_QUERIES);
 
-/** Yields the column names of `exportName` and then its rows, as arrays, through a cursor. */
-export async function* readExportRows(transaction, exportName, runId) {
+/** Runs `exportName` and returns an iterator over its column names and then its rows, as arrays. */
+export async function openExportCursor(transaction, exportName, runId) {
   await transaction.query(`DECLARE export_cursor NO SCROLL CURSOR FOR ${EXPORT_QUERIES[exportName]}`, [
     runId,
   ]);
   const fetchBatch = () =>
     transaction.query({ text: `FETCH ${FETCH_SIZE} FROM export_cursor`, rowMode: 'array' });
-  let batch = await fetchBatch();
-  yield batch.fields.map((field) => field.name);
-  for (; batch.rows.length > 0; batch = await fetchBatch()) yield* batch.rows;
+
+  async function* readRows(batch) {
+    yield batch.fields.map((field) => field.name);
+    for (; batch.rows.length > 0; batch = await fetchBatch()) yield* batch.rows;
+  }
+  return readRows(await fetchBatch());
 }

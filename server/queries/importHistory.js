@@ -7,7 +7,7 @@ const CURRENT_OUTCOME = `
        ELSE outcome END`;
 
 const ATTEMPT_FIELDS = `
-  started_at AS "startedAt", finished_at AS "finishedAt", origin, is_snapshot AS "isSnapshot",
+  id, started_at AS "startedAt", finished_at AS "finishedAt", origin, is_snapshot AS "isSnapshot",
   is_dry_run AS "isDryRun", ${CURRENT_OUTCOME} AS outcome, counts, skipped_row_count AS "skippedRowCount",
   error_count AS "errorCount", errors`;
 
@@ -24,7 +24,7 @@ export function completeImportAttempt(database, id, result) {
   return database.queryRow(
     `UPDATE import_attempt
      SET finished_at = now(), outcome = $2, counts = $3, skipped_row_count = $4, error_count = $5, errors = $6
-     WHERE id = $1 RETURNING id, ${ATTEMPT_FIELDS}`,
+     WHERE id = $1 RETURNING ${ATTEMPT_FIELDS}`,
     [id, outcome, counts, skippedRowCount, errorCount, JSON.stringify(errors)],
   );
 }
@@ -33,7 +33,7 @@ export function completeImportAttempt(database, id, result) {
 export function completeInterruptedAttempts(transaction) {
   return transaction.queryRows(
     `UPDATE import_attempt SET outcome = 'interrupted'
-     WHERE outcome = 'running' AND ${CURRENT_OUTCOME} = 'interrupted' RETURNING id, ${ATTEMPT_FIELDS}`,
+     WHERE outcome = 'running' AND ${CURRENT_OUTCOME} = 'interrupted' RETURNING ${ATTEMPT_FIELDS}`,
   );
 }
 

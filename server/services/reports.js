@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 import { RATING_VALUES } from '../../utils/domain/evaluations.js';
 import { requireRecord } from '../errors.js';
-import { readExportRows } from '../queries/exports.js';
+import { openExportCursor } from '../queries/exports.js';
 import { findRunByExternalId, listEvaluationResults, listMessageReadCounts } from '../queries/reports.js';
 import { createWorkQueue } from '../workQueue.js';
 
@@ -29,8 +29,13 @@ async function requireRun(database, externalRunId) {
 /** Streams `exportName` as CSV to the stream that `openOutput` returns. `runId` is the provider's, or undefined. */
 export async function writeExport(database, { exportName, runId, signal }, openOutput) {
   const run = runId === undefined ? undefined : await requireRun(database, runId);
-  const streamRows = (transaction) =>
-    pipeline(readExportRows(transaction, exportName, run?.id), stringify(CSV_OPTIONS), openOutput());
+
+  async function streamRows(transaction) {
+    // A failure of the query can still be answered with an error, because the output is opened afterwards.
+    const rows = await openExportCursor(transaction, exportName, run?.id);
+    signal?.throwIfAborted();
+    await pipeline(rows, stringify(CSV_OPTIONS), openOutput());
+  }
   await runQueued(() => database.runTransaction(streamRows), signal);
 }
 

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import supertest from 'supertest';
 import { listItems } from '../support/assertions.js';
 import { createImage } from '../support/images.js';
+import { runWhileWriteIsBlocked } from '../support/locks.js';
 import { startScript, startServerProcess } from '../support/processes.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
@@ -11,14 +12,9 @@ import { waitUntil } from '../support/waitUntil.js';
 const server = await startTestServer();
 after(server.stop);
 
-/** Makes each transaction that inserts into or updates `table` wait, uncommitted, while `interruptWork` runs. */
+/** Calls `interruptWork` once the work has stored a file and waits, uncommitted, to write to `table`. */
 function interruptWriteTo(table, startWork, interruptWork) {
-  return server.database.runTransaction(async (transaction) => {
-    await transaction.query(`LOCK ${table} IN SHARE MODE`);
-    const work = startWork();
-    await waitUntil(() =>
-      server.database.queryRow('SELECT FROM pg_locks WHERE relation = $1::regclass AND NOT granted', [table]),
-    );
+  return runWhileWriteIsBlocked(server, table, startWork, async (work) => {
     await waitUntil(async () =>
       (await server.listStoredPaths()).some((storedPath) => storedPath.startsWith('files/')),
     );
@@ -103,17 +99,18 @@ test('a killed import applies nothing and leaves no orphan file, while a running
 });
 
 test('a job that a killed worker had locked runs after five minutes', async () => {
-  const { uuid, email } = await server.insertParticipant();
-  await server.database.runTransaction(async (transaction) => {
-    const { id } = await transaction.queryRow(
-      "SELECT id FROM graphile_worker.add_job('sendInvitation', $1)",
-      [{ participantId: uuid }],
-    );
+  const jobId = await server.database.runTransaction(async (transaction) => {
+    const { id } = await transaction.queryRow("SELECT id FROM graphile_worker.add_job('pruneTables')");
     await transaction.query(
       "UPDATE graphile_worker._private_jobs SET locked_by = 'killed', locked_at = now() - interval '6 minutes' WHERE id = $1",
       [id],
     );
+    return id;
   });
   await server.runPeriodicTask('unlockAbandonedJobs');
-  assert.equal((await server.listEmails(email)).length, 1);
+  await server.waitForJobs();
+  assert.equal(
+    await server.database.queryRow('SELECT FROM graphile_worker.jobs WHERE id = $1', [jobId]),
+    undefined,
+  );
 });

@@ -3,10 +3,9 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import supertest from 'supertest';
 import { assertApiError } from '../support/assertions.js';
-import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { TEST_PASSWORD } from '../support/fixtures.js';
 import { createImage } from '../support/images.js';
-import { startServerProcess } from '../support/processes.js';
+import { startProxiedProcess } from '../support/proxiedServer.js';
 import { connectSocket } from '../support/sockets.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
@@ -22,11 +21,7 @@ for (const outageMode of ['refuse', 'discard']) {
   test(`a database outage (${outageMode}) gives 503, and requests, jobs and realtime recover without a restart`, async (context) => {
     const server = await startOwnServer(context);
     const participant = await server.insertParticipant();
-    // From here on, only the process behind the proxy serves requests and runs jobs.
-    await server.stopServing();
-    const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
-    const serverProcess = await startServerProcess({ ...server.environment, DATABASE_URL: proxy.url });
-    context.after(() => serverProcess.stopProcess('SIGKILL').then(proxy.stop));
+    const { proxy, serverProcess } = await startProxiedProcess(context, server);
     const api = supertest
       .agent(serverProcess.url)
       .auth(participant.accessToken, { type: 'bearer' })

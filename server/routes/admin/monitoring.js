@@ -4,6 +4,7 @@ import { getProviderStatus } from '../../services/providerStatus.js';
 import { instantSchema } from '../schemas.js';
 
 const importAttemptSchema = z.object({
+  id: z.uuid(),
   startedAt: instantSchema,
   finishedAt: instantSchema.nullable(),
   origin: z.string(),

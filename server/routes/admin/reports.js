@@ -26,6 +26,7 @@ const runReportSchema = z.object({
   evaluations: z.array(
     z.object({
       id: z.string(),
+      title: z.string().nullable(),
       responseCount: z.int(),
       eligibleCount: z.int(),
       responseRate: z.number(),
