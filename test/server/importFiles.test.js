@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { stringify } from 'csv-stringify/sync';
 import { getImportErrors } from '../support/assertions.js';
+import { listCells, readSources } from '../support/sources.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
 
@@ -56,6 +58,11 @@ const MALFORMED_FILES = [
     { 'documents.csv': 'id,runId,kind,name,file,participantId\nD,R,material,N,a.pdf', 'a.pdf': 'a' },
     /has 5 cells/,
   ],
+  [
+    'an endless row',
+    { 'courses.csv': `${COURSE_HEADER}\n${','.repeat(3_000_000)}` },
+    /more than 2,000,000 characters/,
+  ],
   ['no content', { 'courses.csv': '' }, /no header row/],
   ['an unknown name', { 'export.csv': COURSE_HEADER }, /--type/],
   ['text under an xlsx name', { 'courses.xlsx': COURSE_HEADER }, /not a readable xlsx/],
@@ -79,4 +86,18 @@ test('mapped values keep their sign', async () => {
     { mapping: { courses: { values: { bookable: { 1: true, '-1': false } } } } },
   );
   assert.equal((await server.findRow('course', 'Signed')).bookable, true);
+});
+
+test('an unclosed quote is reported at its row, counting the title rows', async () => {
+  const csv = `"Spring\nterm, Århus"\r\n\r\n${COURSE_HEADER}\r\nA,B,C,D,\r\nE,"F,G,H,\r\n`;
+  assert.equal((await getImportErrors(server.importFiles({ 'courses.csv': csv })))[0].row, 5);
+});
+
+test('characters and line ends survive the chunk boundaries of a large file', async () => {
+  const expectedCells = Array.from({ length: 30_000 }, (_, index) => ({
+    id: String(index),
+    name: '😀é\n€"',
+  }));
+  const csv = stringify(expectedCells, { header: true, record_delimiter: 'windows', quoted: true });
+  assert.deepEqual(listCells((await readSources({ 'venues.csv': csv })).venues), expectedCells);
 });

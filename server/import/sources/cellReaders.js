@@ -1,5 +1,8 @@
 import { normaliseCell } from '../cells/normaliseCell.js';
 
+// Databases export a date column with a time of midnight, also when the next column has the real time.
+const MIDNIGHT_PATTERN = /(?<=\d)[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
+
 // Punctuation is significant, except between words: "-1" is not "1", but "No-show" is "no show".
 export const buildValueKey = (value) =>
   normaliseCell(String(value))
@@ -21,6 +24,12 @@ export function buildConstantCells(recordType, { constants = {} } = {}) {
   );
 }
 
+function joinCells(column, row, indexes) {
+  const cells = indexes.map((index) => convertToCell(column, row[index]));
+  if (column.type.isInstant) cells[0] = cells[0].replace(MIDNIGHT_PATTERN, '');
+  return cells.filter(Boolean).join(' ');
+}
+
 /** Creates the function that reads the cell of one header match from a `row` and its `hyperlinks`. */
 export function createCellReader({ column, indexes }, { values } = {}) {
   const { applyHyperlink } = column.type;
@@ -32,12 +41,7 @@ export function createCellReader({ column, indexes }, { values } = {}) {
   );
   return (row, hyperlinks) => {
     const text =
-      indexes.length === 1
-        ? convertToCell(column, row[indexes[0]])
-        : indexes
-            .map((index) => convertToCell(column, row[index]))
-            .filter(Boolean)
-            .join(' ');
+      indexes.length === 1 ? convertToCell(column, row[indexes[0]]) : joinCells(column, row, indexes);
     const mappedValue = mappedValues.size > 0 ? mappedValues.get(buildValueKey(text)) : undefined;
     const target = hyperlinks && applyHyperlink && indexes.map((index) => hyperlinks[index]).find(Boolean);
     // Excel keeps the hyperlink of a cell whose text was cleared.

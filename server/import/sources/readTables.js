@@ -2,8 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { SourceError } from '../importErrors.js';
 import { readCsvTable } from './readCsvTable.js';
-import { readWorksheets } from './readWorksheets.js';
 import { assignWorkbookTypes, selectRecordTypes } from './selectRecordTypes.js';
+import { readWorksheets } from './workbooks/readWorksheets.js';
 
 export const MAX_CSV_MEGABYTES = 200;
 export const MAX_XLSX_MEGABYTES = 20;
@@ -18,7 +18,7 @@ async function readBytes(filePath, maxMegabytes) {
 /**
  * Returns the tables in `filePath`. Each has its `name`, the `recordTypes` that read it and, unless there are
  * none, its packed `rows`, whose index + 1 is the row number that a spreadsheet shows. A CSV table adds
- * `isDelimited` and `isUnterminated`; a worksheet adds `hyperlinksByRow`.
+ * `isDelimited` and `isUnterminated`; a worksheet adds `mergedRanges` and `hyperlinksByRow`.
  */
 export async function readTables(filePath, options) {
   const { base, name: baseName, ext } = path.parse(filePath);

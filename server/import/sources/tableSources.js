@@ -7,6 +7,7 @@ import { createDateTimeRules } from './dateTimeColumns.js';
 import { findHeader } from './findHeader.js';
 import { hasContent, unpackRow } from './packedRows.js';
 import { listDataRowIndexes, selectRowIndexes } from './selectRows.js';
+import { fillMergedRanges } from './workbooks/fillMergedRanges.js';
 
 function assertUsableHeader({ rowIndex, matches, missingHeaders }) {
   if (rowIndex === -1) {
@@ -71,6 +72,7 @@ function describeSource(table, layout, recordType, rowIndexes, typeMapping) {
 export function createTableSources(table, { mapping, dateOrder, openFile }) {
   const header = findHeader(table.rows, table.recordTypes, mapping);
   assertUsableHeader(header);
+  fillMergedRanges(table, header);
   const headerRow = unpackRow(table.rows[header.rowIndex]);
   const usedIndexes = new Set(header.matches.flatMap((match) => match.indexes));
   const ignoredIndexes = [...headerRow.keys()].filter(
