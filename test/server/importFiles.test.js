@@ -101,3 +101,16 @@ test('characters and line ends survive the chunk boundaries of a large file', as
   const csv = stringify(expectedCells, { header: true, record_delimiter: 'windows', quoted: true });
   assert.deepEqual(listCells((await readSources({ 'venues.csv': csv })).venues), expectedCells);
 });
+
+test('a session from 21:00 to 01:00 is stored overnight, and a reversed one is refused in local time', async () => {
+  const run = await server.insertRun();
+  const importTimes = (times) =>
+    server.importFiles(
+      { 'sessions.csv': `id,runId,Day,From,To\nNight,${run.id},2090-07-01,${times}\n` },
+      { mapping: { sessions: { columns: { startsAt: ['Day', 'From'], endsAt: ['Day', 'To'] } } } },
+    );
+  await importTimes('21:00,01:00');
+  assert.deepEqual((await server.findRow('course_session', 'Night')).ends_at, new Date('2090-07-02T00:00Z'));
+  const [error] = await getImportErrors(importTimes('16:00,09:00'));
+  assert.match(error.message, /2090-07-01 09:00.*2090-07-01 16:00/);
+});

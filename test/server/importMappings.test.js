@@ -55,16 +55,16 @@ test('a missing skipRows header rejects the file instead of importing the rows t
   assert.equal(errors.length, 1);
 });
 
-test("a header that is mapped to a booking's status does not cancel its run", async () => {
-  const enrolments = {
-    file: 'Bookings',
-    columns: { participantId: 'Customer', runId: 'Event', status: 'Cancelled' },
-  };
-  const sources = await readSources(
-    { 'Bookings.csv': 'Customer,Event,Cancelled\n1,E1,yes\n' },
-    { mapping: { runs: { file: 'Bookings', columns: { id: 'Event' } }, enrolments } },
-  );
-  assert.deepEqual(listCells(sources.runs), [{ id: 'E1' }]);
+test('Cancelled in a table of bookings cancels the run only when it is mapped to it', async () => {
+  const enrolments = { file: 'Bookings', columns: { participantId: 'Customer', runId: 'Event' } };
+  async function readRuns(columns) {
+    const mapping = { runs: { file: 'Bookings', columns }, enrolments };
+    return listCells(
+      (await readSources({ 'Bookings.csv': 'Customer,Event,Cancelled\n1,E1,yes\n' }, { mapping })).runs,
+    );
+  }
+  assert.deepEqual(await readRuns({ id: 'Event' }), [{ id: 'E1' }]);
+  assert.deepEqual(await readRuns({ id: 'Event', cancelled: 'Cancelled' }), [{ id: 'E1', cancelled: 'yes' }]);
 });
 
 for (const file of ['Bookings', undefined]) {

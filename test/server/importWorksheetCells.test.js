@@ -152,3 +152,17 @@ test('a workbook that unpacks to more than the limit is rejected before it is pa
   const [error] = await getImportErrors(readCells(workbook));
   assert.match(error.message, /unpacks to more than \d+ MB/);
 });
+
+test("joinUrl is its hyperlink's target, and practical information keeps both text and target", async () => {
+  const rows = [
+    ['id', 'joinUrl', 'practicalInfo'],
+    [
+      'R',
+      buildLinkCell('Join', 'https://meet.example.com/1'),
+      buildLinkCell('Parking', 'https://example.com/p'),
+    ],
+  ];
+  assert.deepEqual(await readCells(buildWorkbook('runs', rows)), [
+    { id: 'R', joinUrl: 'https://meet.example.com/1', practicalInfo: 'Parking\nhttps://example.com/p' },
+  ]);
+});

@@ -2,6 +2,7 @@ import { normaliseName } from '../normaliseName.js';
 import { unpackRow } from './packedRows.js';
 
 export const MAX_HEADER_ROW_NUMBER = 50;
+const REMOVAL_COLUMNS = ['cancelled', 'deleted'];
 
 function matchHeaders(headerNames, expectedHeaders) {
   const indexes = expectedHeaders.map((header) => headerNames.indexOf(normaliseName(header)));
@@ -14,24 +15,14 @@ function matchHeaders(headerNames, expectedHeaders) {
   };
 }
 
-/** Returns whether `typeMapping` gives the header `columnName` a meaning other than that column. */
-function redefinesHeader({ columns = {}, skipRows = {} } = {}, columnName) {
-  const headers = Object.entries(columns).flatMap(([name, header]) => (name === columnName ? [] : header));
-  return [...headers, ...Object.keys(skipRows)].map(normaliseName).includes(normaliseName(columnName));
-}
-
 /** Lists the headers that `recordType` can read from a table that it shares with the rest of `recordTypes`. */
 function listExpectedColumns(recordType, recordTypes, mapping = {}) {
   const { columns = {}, constants = {}, skipRows = {} } = mapping[recordType.name] ?? {};
-  // A booking's "Cancelled", mapped to its status, must not also cancel its run.
-  const isRedefined = ({ name, isOptional }) =>
-    isOptional &&
-    recordTypes.some(
-      (otherType) => otherType !== recordType && redefinesHeader(mapping[otherType.name], name),
-    );
+  // Unless it is mapped, "Cancelled" in a table of bookings is about the booking and must not cancel its run.
+  const isForeign = ({ name }) => REMOVAL_COLUMNS.includes(name) && recordType !== recordTypes.at(-1);
   return [
     ...recordType.columns
-      .filter((column) => column.name in columns || !(column.name in constants || isRedefined(column)))
+      .filter((column) => column.name in columns || !(column.name in constants || isForeign(column)))
       .map((column) => ({
         column,
         name: column.name,

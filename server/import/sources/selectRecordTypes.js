@@ -2,6 +2,9 @@ import { normaliseName } from '../normaliseName.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
 import { findHeader } from './findHeader.js';
 
+// A worksheet with only an id and a name is a lookup table.
+const MIN_COLUMN_COUNT = 3;
+
 const normaliseTableName = (name) =>
   normaliseName(name.replace(/\.(csv|tsv|xlsx)$/i, '')).replace('enrollment', 'enrolment');
 // Lets "Participants (2)" and "participants-2031-03-27" match.
@@ -41,7 +44,9 @@ export function assignWorkbookTypes(tables, recordTypes, mapping) {
     const headers = untypedTables
       .map((table) => ({ table, ...findHeader(table.rows, [recordType], mapping) }))
       .sort((left, right) => right.matches.length - left.matches.length);
-    const selectedHeaders = headers.filter(({ isPartial, matches }) => !isPartial && matches.length > 0);
+    const selectedHeaders = headers.filter(
+      ({ isPartial, matches }) => !isPartial && matches.length >= MIN_COLUMN_COUNT,
+    );
     if (selectedHeaders.length === 0 && untypedTables.length === tables.length) {
       selectedHeaders.push(headers[0]);
     }
