@@ -114,3 +114,14 @@ test('a session from 21:00 to 01:00 is stored overnight, and a reversed one is r
   const [error] = await getImportErrors(importTimes('16:00,09:00'));
   assert.match(error.message, /2090-07-01 09:00.*2090-07-01 16:00/);
 });
+
+test('the semicolon of an unquoted entity separates cells only where the row has no surplus', async () => {
+  const csv =
+    'id;name;address\nA;Tea &amp; Caf&eacute;;Dun&#39;s Lane\nB;Open am&pm;Mill Lane\nC;R&D;Mill;Lane\n';
+  const { venues } = await readSources({ 'venues.csv': csv });
+  assert.deepEqual(listCells(venues).slice(0, 2), [
+    { id: 'A', name: 'Tea &amp; Caf&eacute;', address: 'Dun&#39;s Lane' },
+    { id: 'B', name: 'Open am&pm', address: 'Mill Lane' },
+  ]);
+  assert.match(venues.findRowError(2).message, /has 4 cells/);
+});

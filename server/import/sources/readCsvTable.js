@@ -5,6 +5,7 @@ import { SourceError } from '../importErrors.js';
 import { CHUNK_BYTES, decodeText } from './decodeText.js';
 import { findHeader, MAX_HEADER_ROW_NUMBER } from './findHeader.js';
 import { MAX_LINE_COUNT, packRow, ROW_LIMIT_MESSAGE } from './packedRows.js';
+import { rejoinEntities } from './rejoinEntities.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const SEPARATOR_LINE_PATTERN = /^"?sep=([^\r\n])"?[,;\t]*(?:\r\n|\n|\r)/i;
@@ -41,6 +42,7 @@ function locateHeader(firstChunk, recordTypes, mapping) {
     return {
       delimiter,
       matchCount: matches.length,
+      headerCellCount: records[rowIndex]?.record.length ?? 0,
       titleRows: rows.slice(0, Math.max(rowIndex, 0)),
       remainingText: sample.subarray(records[rowIndex - 1]?.info.bytes).toString(),
     };
@@ -49,7 +51,7 @@ function locateHeader(firstChunk, recordTypes, mapping) {
 }
 
 async function parseChunks(chunks, recordTypes, mapping) {
-  const { delimiter, titleRows, remainingText } = locateHeader(
+  const { delimiter, headerCellCount, titleRows, remainingText } = locateHeader(
     chunks.next().value ?? '',
     recordTypes,
     mapping,
@@ -69,7 +71,9 @@ async function parseChunks(chunks, recordTypes, mapping) {
     }
   }
 
-  const parser = createParser({ ...PARSER_OPTIONS, delimiter }).on('data', (cells) => {
+  const splitsEntities = delimiter === ';';
+  const parser = createParser({ ...PARSER_OPTIONS, delimiter, raw: splitsEntities }).on('data', (data) => {
+    const cells = splitsEntities ? rejoinEntities(data.record, data.raw, headerCellCount) : data;
     pendingLength = 0;
     if (rows.push(packRow(cells)) > MAX_LINE_COUNT) parser.destroy(new SourceError(ROW_LIMIT_MESSAGE));
   });
