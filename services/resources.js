@@ -20,6 +20,13 @@ const addScheduleFields = ({ run, ...enrolment }) => ({
   },
 });
 
+const addEvaluationFields = (evaluation) => ({
+  ...evaluation,
+  title: null,
+  isSmallGroup: null,
+  questions: evaluation.questions.map((question) => ({ ...question, lowLabel: null, highLabel: null })),
+});
+
 /**
  * The server data that is available offline. `isValid` checks a stored copy. When a shape changes, append to
  * `migrations` a function from the previous shape: the first start after an update may be offline.
@@ -30,7 +37,7 @@ export const RESOURCES = {
   evaluations: {
     path: '/evaluations',
     isValid: isList,
-    migrations: [migrateItems((evaluation) => ({ ...evaluation, title: null }))],
+    migrations: [migrateItems(addEvaluationFields)],
   },
   messages: {
     path: `/messages?limit=${SYNCED_MESSAGE_COUNT}`,

@@ -10,9 +10,11 @@ import { normaliseAvatar, replaceAvatar } from '../services/avatars.js';
 import { fileFieldSchema, idParamsSchema, participantSchema } from './schemas.js';
 import { sendVersionedJson } from './sendJsonList.js';
 import { sendStoredFile } from './sendStoredFile.js';
+import { createVersionsRoute } from './versions.js';
 
-export function createProfileRoutes({ database, storage }) {
+export function createProfileRoutes({ config, database, pushSender, storage }) {
   return [
+    createVersionsRoute({ config, database, pushSender }),
     {
       method: 'get',
       path: '/me',

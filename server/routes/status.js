@@ -1,5 +1,14 @@
 import { z } from 'zod';
 import { pingDatabase } from '../queries/health.js';
+import { sendVersionedJson } from './sendJsonList.js';
+
+export function buildProviderBody({ config, pushSender }) {
+  return {
+    ...config.provider,
+    privacyPolicyUrl: config.privacyPolicyUrl,
+    remotePushEnabled: Boolean(pushSender),
+  };
+}
 
 export function createStatusRoutes({ config, database, pushSender }) {
   return [
@@ -29,11 +38,7 @@ export function createStatusRoutes({ config, database, pushSender }) {
         }),
       },
       handle(input, response) {
-        response.json({
-          ...config.provider,
-          privacyPolicyUrl: config.privacyPolicyUrl,
-          remotePushEnabled: Boolean(pushSender),
-        });
+        sendVersionedJson(response, buildProviderBody({ config, pushSender }));
       },
     },
   ];

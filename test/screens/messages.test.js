@@ -12,7 +12,7 @@ import {
   setAirplaneMode,
 } from '../support/app/renderApp';
 import { formatHoursFromNow } from '../support/instants';
-import { buildEnrolment, buildMessage } from '../support/records';
+import { buildCourse, buildEnrolment, buildMessage } from '../support/records';
 
 const getTabLabel = () => getControl(/^Messages/, 'tab').props.accessibilityLabel;
 const emitEvent = ({ sockets }, event) =>
@@ -174,4 +174,16 @@ test('a corrected message is unread again and marked as edited', async () => {
   await pressControl(/^Welcome, unread, edited/);
   expect(screen.getByText('Edited · Monday 1 March, 08:40')).toBeOnTheScreen();
   expect(message.readAt).not.toBeNull();
+});
+
+test('a notice about a course without a run links to the catalogue', async () => {
+  const course = buildCourse({ description: 'Arc and gas welding.' });
+  const phone = await openInbox({
+    messages: [buildMessage({ catalogueCourseId: course.id })],
+    wishlist: [{ courseId: course.id, course }],
+  });
+  phone.server.courses = [course];
+  await pressControl(/^Welcome,/);
+  await pressControl('About this course');
+  expect(screen.getByText('Arc and gas welding.')).toBeOnTheScreen();
 });

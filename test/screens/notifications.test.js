@@ -5,6 +5,7 @@ import {
   renderApp,
   renderSignedInApp,
   runAndSettle,
+  submitSignIn,
 } from '../support/app/renderApp';
 import { buildInterval, formatHoursFromNow } from '../support/instants';
 import { buildEnrolment, buildEvaluation, buildMessage } from '../support/records';
@@ -82,3 +83,56 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test("denying the permission on a second phone leaves the first phone's reminders on", async () => {
+  const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] }, ({ account, state }) => {
+    account.prefs.pushReminders = true;
+    state.setState({ notificationPermission: 'willDeny' });
+  });
+  await pressControl('Turn on reminders');
+  expect(screen.getByText('Notification access is off.')).toBeOnTheScreen();
+  expect(phone.account.prefs.pushReminders).toBe(true);
+});
+
+test('an offer that a denial has blocked returns once the permission is granted in the settings', async () => {
+  const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
+  phone.state.setState({ notificationPermission: 'willDeny' });
+  await pressControl('Turn on reminders');
+  expect(screen.queryByText('Turn on reminders')).toBeNull();
+  phone.state.setState({ notificationPermission: 'granted' });
+  await runAndSettle(() => phone.setForeground(true));
+  await pressControl('Turn on reminders');
+  expect(listTriggerTimes(phone)).toHaveLength(1);
+});
+
+test('reminders are offered to the next person who signs in on the phone', async () => {
+  const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
+  await pressControl('No thanks');
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  phone.server.revoked.participant.accessStatus = 'active';
+  phone.server.revoked.enrolments = [buildEnrolment()];
+  await submitSignIn('revoked@example.com');
+  expect(screen.getByText('Turn on reminders')).toBeOnTheScreen();
+});
+
+test('switching reminders on 14 hours before a course shows one reminder, at once', async () => {
+  const phone = await renderSignedInApp({ enrolments: [buildEnrolment(buildInterval(14))] });
+  await pressControl('Profile', 'tab');
+  for (let pressCount = 0; pressCount < 3; pressCount += 1) await pressControl('Course reminders', 'switch');
+  await renderApp(phone);
+  expect(phone.state.getState().shownNotifications).toMatchObject([{ title: 'Reminder: First Aid' }]);
+});
+
+test('the e-mail switch is saved without a notification permission or its banner', async () => {
+  const phone = await renderSignedInApp();
+  await pressControl('Profile', 'tab');
+  await pressControl('Unread messages by e-mail', 'switch');
+  expect(phone.account.prefs.emailMessages).toBe(false);
+  await pressControl('Unread messages by e-mail', 'switch');
+  expect([phone.account.prefs.emailMessages, phone.state.getState().notificationPermission]).toEqual([
+    true,
+    'willGrant',
+  ]);
+  expect(screen.queryByText('Notifications are off.')).toBeNull();
+});

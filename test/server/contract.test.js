@@ -113,6 +113,14 @@ const CONTRACT_CASES = {
     assert.equal(await sendRequest('POST', '/auth/refresh', { refreshToken }), '401 invalid_refresh_token');
   },
 
+  async 'a version changes only with its resource'({ sendRequest }) {
+    const versions = await sendRequest('GET', '/me/versions');
+    await sendRequest('PUT', '/me/prefs', { pushMessages: true });
+    const { prefs, ...otherVersions } = await sendRequest('GET', '/me/versions');
+    assert.notEqual(prefs, versions.prefs);
+    assert.deepEqual({ ...otherVersions, prefs: versions.prefs }, versions);
+  },
+
   async 'revocation refuses requests, refresh and sign-in, but not public routes'({
     sendRequest,
     credentials,

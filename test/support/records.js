@@ -92,7 +92,8 @@ export function buildEvaluation({ runId }, fields) {
     runId,
     title: null,
     ...dates,
-    questions: TEST_QUESTIONS,
+    isSmallGroup: false,
+    questions: TEST_QUESTIONS.map((question) => ({ lowLabel: null, highLabel: null, ...question })),
     response: null,
     ...fields,
   };

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { requireRecord } from '../errors.js';
+import { findVersionSources } from '../queries/versions.js';
+import { buildMessagePageBody } from './messages.js';
+import { getVersion } from './sendJsonList.js';
+import { buildProviderBody } from './status.js';
+
+const RESOURCE_NAMES = [
+  'enrolments',
+  'documents',
+  'evaluations',
+  'messages',
+  'prefs',
+  'wishlist',
+  'participant',
+  'provider',
+];
+
+export function createVersionsRoute({ config, database, pushSender }) {
+  const providerVersion = getVersion(buildProviderBody({ config, pushSender }));
+  return {
+    method: 'get',
+    path: '/me/versions',
+    summary: 'Get the ETag, without quotes, of each resource; that of messages is for limit=200',
+    access: 'participant',
+    responses: { 200: z.object(Object.fromEntries(RESOURCE_NAMES.map((name) => [name, z.string()]))) },
+    async handle({ auth }, response) {
+      const { listVersions, messagePage, prefs, participant } = requireRecord(
+        await findVersionSources(database, auth.participantId),
+      );
+      response.json({
+        ...listVersions,
+        messages: getVersion(buildMessagePageBody(messagePage)),
+        prefs: getVersion(prefs),
+        participant: getVersion(participant),
+        provider: providerVersion,
+      });
+    },
+  };
+}
