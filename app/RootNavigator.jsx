@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BRAND } from '@/brand';
 import { useTheme } from '@/hooks/useTheme';
 import CatalogueCourseScreen from './catalogue-course';
+import CertificateScreen from './certificate';
 import CertificatesScreen from './certificates';
 import CourseScreen from './course';
 import CourseMessagesScreen from './course-messages';
@@ -31,6 +32,7 @@ const SIGNED_IN_SCREENS = {
   Message: MessageScreen,
   CourseMessages: CourseMessagesScreen,
   Evaluation: EvaluationScreen,
+  Certificate: CertificateScreen,
   Certificates: CertificatesScreen,
   Documents: DocumentsScreen,
   Course: CourseScreen,

@@ -4,14 +4,18 @@ import QueryList from '@/components/QueryList';
 import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useNow } from '@/hooks/useNow';
+import { sortCertificates } from '@/utils/documentOrder';
+import { isCertificate } from '@/utils/domain/documents';
 
 export default function CertificatesScreen() {
-  const certificatesQuery = useDocuments((document) => document.kind === 'certificate');
+  const certificatesQuery = useDocuments(isCertificate);
+  const nowMs = useNow();
   return (
     <Screen title="Certificates">
       <QueryList
         query={certificatesQuery}
-        items={[...(certificatesQuery.data ?? [])].reverse()}
+        items={sortCertificates(certificatesQuery.data ?? [], nowMs)}
         renderItem={({ item }) => (
           <RowGroup edgeColor="warning">
             <DocumentRow document={item} hasCourseTitle />

@@ -1,13 +1,16 @@
 import AppText from '@/components/AppText';
 import DocumentRow from '@/components/documents/DocumentRow';
+import DownloadAllButton from '@/components/documents/DownloadAllButton';
 import EmptyState from '@/components/EmptyState';
 import QueryContent from '@/components/QueryContent';
 import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
-import TextButton from '@/components/TextButton';
-import { useDocuments, useDownloads } from '@/hooks/useDocuments';
+import { useDocuments } from '@/hooks/useDocuments';
 import { useCourseTitle } from '@/hooks/useEnrolments';
+import { useNow } from '@/hooks/useNow';
+import { sortByName, sortCertificates } from '@/utils/documentOrder';
+import { isCertificate } from '@/utils/domain/documents';
 
 function DocumentSection({ title, documents, edgeColor }) {
   if (documents.length === 0) return null;
@@ -27,17 +30,13 @@ export default function DocumentsScreen({ route }) {
   const courseTitle = useCourseTitle(runId);
   const documentsQuery = useDocuments((document) => document.runId === runId);
   const documents = documentsQuery.data ?? [];
-  const { availableDocuments, downloadDocuments } = useDownloads(documents);
-  const filterByKind = (kind) => documents.filter((document) => document.kind === kind);
+  const certificates = sortCertificates(documents.filter(isCertificate), useNow());
+  const materials = sortByName(documents.filter((document) => !isCertificate(document)));
 
   return (
     <Screen
       title="Documents"
-      headerAction={
-        availableDocuments.length < documents.length && (
-          <TextButton label="Download all" onPress={() => downloadDocuments(documents)} />
-        )
-      }
+      headerAction={<DownloadAllButton documents={[...certificates, ...materials]} />}
     >
       <QueryContent query={documentsQuery}>
         {() => (
@@ -46,11 +45,11 @@ export default function DocumentsScreen({ route }) {
               {courseTitle}
             </AppText>
             <DocumentSection
-              title="Certificate"
+              title={certificates.length > 1 ? 'Certificates' : 'Certificate'}
               edgeColor="warning"
-              documents={filterByKind('certificate')}
+              documents={certificates}
             />
-            <DocumentSection title="Course material" documents={filterByKind('material')} />
+            <DocumentSection title="Course material" documents={materials} />
             {documents.length === 0 && (
               <EmptyState
                 icon="document-text-outline"

@@ -19,7 +19,7 @@ export default function Button({
   variant = 'primary',
   isBusy = false,
   isDisabled = false,
-  onPress,
+  ...touchableProps
 }) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
@@ -28,8 +28,8 @@ export default function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}
+      {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={foreground} size={18} />}

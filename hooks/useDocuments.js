@@ -1,62 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
-import { getDownloadFraction, getDownloadStatus, getFileKey } from '@/services/DocumentService';
-import { CancelledError } from '@/utils/errors';
+import { findCurrentFile, getDocumentId } from '@/utils/documentFiles';
+import { DOWNLOAD_FAILURE_MESSAGE, OUTDATED_FILE_MESSAGE } from '@/utils/documentText';
+import { isCertificate } from '@/utils/domain/documents';
+import { describeError, isRejection } from '@/utils/errors';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useResource } from './useResource';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
 
+const sumSizes = (files) => files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+
 /** Returns the query whose data is the array of documents that satisfy `predicate`. */
 export function useDocuments(predicate) {
   return useResource('documents', ({ items }) => items.filter(predicate));
 }
 
-/** Returns those of `documents` that are available offline, with the actions on several documents. */
-export function useDownloads(documents) {
-  const { store, downloadDocuments, removeDownloads } = useAccount().documents;
+/** Returns the size of the documents on the device, previous versions included, and of the removable part. */
+export function useStoredSizes() {
+  const { store, removeDownloads } = useAccount().documents;
   const { toasts } = useServices();
-  const pathsByKey = useStore(store, (state) => state.pathsByKey);
+  const { storedFiles } = useStore(store);
+  const materials = useDocuments((document) => !isCertificate(document)).data ?? [];
+  const materialIds = new Set(materials.map(({ id }) => id));
   return {
-    availableDocuments: documents.filter((document) => pathsByKey[getFileKey(document)]),
-    downloadDocuments,
-    removeDownloads: (removedDocuments) => removeDownloads(removedDocuments).catch(toasts.showError),
+    totalBytes: sumSizes(storedFiles),
+    materialBytes: sumSizes(storedFiles.filter((file) => materialIds.has(getDocumentId(file)))),
+    removeMaterials: () => removeDownloads(materials).catch(toasts.showError),
   };
 }
 
-/** Returns the download state of `document` and its actions, which download it first when necessary. */
-export function useDocument(document) {
-  const { documents, sync } = useAccount();
-  const { toasts } = useServices();
-  const navigation = useNavigation();
+/** Returns the download state of `documents` as a whole, with the actions on all of them. */
+export function useDownloads(documents) {
+  const { store, transferStore, queueDownloads, cancelDownloads } = useAccount().documents;
+  const listActiveDocuments = (transfers) =>
+    documents.filter(({ id }) => transfers[id] && transfers[id].status !== 'failed');
+  return {
+    areAllAvailable: useStore(store, ({ storedFiles }) =>
+      documents.every((document) => findCurrentFile(storedFiles, document)),
+    ),
+    isDownloading: useStore(transferStore, (transfers) => listActiveDocuments(transfers).length > 0),
+    downloadAll: () => queueDownloads(documents),
+    cancelAll: () => cancelDownloads(listActiveDocuments(transferStore.getState())),
+  };
+}
 
-  const { runAction: downloadAndPresent } = useAction(async (presentDocument) => {
+/**
+ * Returns the `status` of `document` ('available', 'queued', 'downloading', 'failed' or 'remote') and its
+ * actions, which download it first when necessary.
+ */
+export function useDocument(document) {
+  const { documents } = useAccount();
+  const { device, toasts } = useServices();
+  const navigation = useNavigation();
+  const isAvailable = useStore(documents.store, ({ storedFiles }) =>
+    Boolean(findCurrentFile(storedFiles, document)),
+  );
+  const transfer = useStore(documents.transferStore, (transfers) => transfers[document.id]);
+
+  const { runAction: presentDocument } = useAction(async (presentFile) => {
     try {
-      await documents.downloadDocument(document).catch((error) => {
-        if (error instanceof CancelledError || !documents.hasAnyVersion(document)) throw error;
-        toasts.showToast({
-          message: 'This is an earlier version. Go online to get the new one.',
-          tone: 'warning',
-        });
-      });
-      if (navigation.isFocused()) await presentDocument(document);
+      const { path, mimeType, isOutdated } = await documents.obtainFile(document.id);
+      if (!navigation.isFocused()) return;
+      if (isOutdated) {
+        toasts.showToast({ message: OUTDATED_FILE_MESSAGE, tone: 'warning' });
+      }
+      await presentFile(path, mimeType);
     } catch (error) {
       toasts.showError(
         error,
         undefined,
-        'Could not get this document. Check your connection and free space.',
+        isRejection(error) ? describeError(error) : DOWNLOAD_FAILURE_MESSAGE,
       );
-      // The document may have been replaced or withdrawn since the last sync.
-      sync.fetchResources(['documents']);
     }
   });
 
+  const canShow =
+    device.FileView &&
+    isCertificate(document) &&
+    /^(application\/pdf|image\/(png|jpeg))$/.test(document.mimeType);
+  const showCertificate = () => navigation.navigate('Certificate', { documentId: document.id });
+
   return {
-    status: useStore(documents.store, (state) => getDownloadStatus(state, document)),
-    downloadFraction: useStore(documents.store, (state) => getDownloadFraction(state, document)),
-    openDocument: () => downloadAndPresent(documents.viewDocument),
-    shareDocument: () => downloadAndPresent(documents.shareDocument),
-    downloadDocument: () => documents.downloadDocuments([document]),
-    cancelDownload: () => documents.cancelDownload(document),
+    status: isAvailable ? 'available' : (transfer?.status ?? 'remote'),
+    downloadFraction: transfer?.fraction,
+    openDocument: () => presentDocument(device.files.viewFile),
+    shareDocument: () => presentDocument(device.files.shareFile),
+    /** Undefined unless the app itself can show the document. */
+    showDocument: canShow ? () => presentDocument(showCertificate) : undefined,
+    downloadDocument: () => documents.downloadDocument(document),
+    cancelDownload: () => documents.cancelDownloads([document]),
   };
 }

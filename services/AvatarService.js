@@ -1,27 +1,36 @@
-import { coalesceCalls, ignoreError } from '@/utils/concurrency';
+import { coalesceCalls } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
-import { MAX_AVATAR_BYTES, MAX_AVATAR_SIDE_PIXELS } from '@/utils/domain/limits';
-import { RefusalError } from '@/utils/errors';
+import { compressPhoto } from './compressPhoto';
 import { createFileCache } from './FileCache';
 
-// Android's picker cannot convert the camera's own HEIF photos as iOS's does, so they are converted here.
-const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
-const JPEG_QUALITIES = [0.85, 0.6, 0.35];
+/**
+ * Changes the profile photo and keeps a copy on the device, at `fileUri`, so that it shows offline. Its actions
+ * show their failures as toasts.
+ */
+export function createAvatarService({
+  api,
+  apiUrl,
+  cache,
+  device,
+  pendingChanges,
+  reportError,
+  signal,
+  toasts,
+}) {
+  const { files, lifecycle, photos } = device;
+  const fileCache = createFileCache({ api, apiUrl, device, reportError }, 'avatar');
+  const store = createStore({ avatarKey: undefined, fileUri: null, isUpdating: false });
+  // The compressed photo that the server has yet to accept, kept for Retry.
+  let unsentUri = null;
 
-/** Changes the profile photo and keeps a copy on the device, at `fileUri`, so that it shows offline. */
-export function createAvatarService({ api, apiUrl, cache, device, signal, toasts }) {
-  const { files, photos } = device;
-  const fileCache = createFileCache({ api, apiUrl, device }, 'avatar');
-  const store = createStore({ avatarKey: undefined, fileUri: null });
-
-  const syncAvatar = coalesceCalls(async () => {
+  const refreshAvatar = coalesceCalls(async () => {
     const participant = cache.getResource('participant');
     const avatarKey = participant?.avatarUrl?.split('/').pop() ?? null;
     if (!participant || avatarKey === store.getState().avatarKey) return;
 
     store.setState({ avatarKey: undefined, fileUri: null });
-    const storedKeys = Object.keys(await fileCache.listPathsByKey());
-    if (avatarKey && !storedKeys.includes(avatarKey)) {
+    const findFile = async () => (await fileCache.listStoredFiles()).find(({ key }) => key === avatarKey);
+    if (avatarKey && !(await findFile())) {
       await fileCache.downloadFile({
         key: avatarKey,
         fileName: 'photo.jpg',
@@ -29,59 +38,86 @@ export function createAvatarService({ api, apiUrl, cache, device, signal, toasts
         signal,
       });
     }
-    store.setState({
-      avatarKey,
-      fileUri: avatarKey && (await files.getFileUri((await fileCache.listPathsByKey())[avatarKey])),
-    });
-    for (const storedKey of storedKeys) if (storedKey !== avatarKey) await fileCache.deleteFile(storedKey);
+    store.setState({ avatarKey, fileUri: avatarKey && (await files.getFileUri((await findFile()).path)) });
+    for (const { key } of await fileCache.listStoredFiles()) {
+      if (key !== avatarKey) await fileCache.deleteFile(key);
+    }
   });
-  // The initials stay until the next sync repeats a failed download.
-  const refreshAvatar = () => syncAvatar().catch(ignoreError);
+
+  function replaceUnsentPhoto(uri) {
+    if (unsentUri) files.deleteTemporaryFile(unsentUri).catch(reportError);
+    unsentUri = uri;
+  }
+
+  /** Runs `update` unless another is running, and shows its failure with `onRetry`. */
+  async function runUpdate(update, onRetry) {
+    if (store.getState().isUpdating) return;
+    store.setState({ isUpdating: true });
+    [resendPhoto, removePhoto].forEach(toasts.dismissToast);
+    await pendingChanges
+      .runChange({ resourceName: 'participant' }, update)
+      .catch((error) => toasts.showError(error, onRetry));
+    store.setState({ isUpdating: false });
+    if (signal.aborted) replaceUnsentPhoto(null);
+  }
 
   async function sendAvatarRequest(options) {
     cache.updateResource('participant', await api.sendRequest('/me/avatar', options));
-    await syncAvatar().catch((error) =>
-      toasts.showError(error, refreshAvatar, 'Your photo is saved but could not be shown.'),
+    replaceUnsentPhoto(null);
+    await refreshAvatar().catch((error) =>
+      toasts.showError(
+        error,
+        () => toasts.runWithRetry(refreshAvatar),
+        'Your photo is saved but could not be shown.',
+      ),
     );
   }
 
-  async function uploadPhoto({ uri, mimeType }, temporaryUris) {
-    if (mimeType && !ACCEPTED_MIME_TYPES.includes(mimeType)) throw new RefusalError('unsupported_media_type');
-    for (const quality of JPEG_QUALITIES) {
-      const jpegUri = await photos
-        .saveAsJpeg(uri, { maxSidePixels: MAX_AVATAR_SIDE_PIXELS, quality })
-        .catch(() => {
-          throw new RefusalError('unsupported_media_type');
-        });
-      temporaryUris.push(jpegUri);
-      const file = await files.openTemporaryFile(jpegUri);
-      if (file.size > MAX_AVATAR_BYTES) continue;
-      const formData = new FormData();
-      formData.append('avatar', file);
-      return sendAvatarRequest({ method: 'PUT', formData });
-    }
-    throw new RefusalError('payload_too_large');
+  async function sendUnsentPhoto() {
+    if (!unsentUri) return;
+    const formData = new FormData();
+    formData.append('avatar', await files.openTemporaryFile(unsentUri));
+    await sendAvatarRequest({ method: 'PUT', formData }).catch((error) =>
+      toasts.showError(error, resendPhoto),
+    );
+  }
+
+  async function uploadPhoto(photo) {
+    if (!photo) return;
+    await runUpdate(async () => {
+      replaceUnsentPhoto(await compressPhoto(device, photo));
+      await sendUnsentPhoto();
+    });
+    await files.deleteTemporaryFile(photo.uri);
   }
 
   /** Lets the participant take or choose a photo, as `source` ('camera' or 'gallery') says, and uploads it. */
   async function changePhoto(source) {
     if (source === 'camera' && !(await photos.requestCameraPermission())) {
-      return toasts.showPermissionDenial('Camera');
-    }
-    const photo = await photos.pickPhoto(source);
-    if (!photo) return;
-    const temporaryUris = [photo.uri];
-    try {
-      await uploadPhoto(photo, temporaryUris);
-    } finally {
-      await Promise.allSettled(temporaryUris.map(files.deleteTemporaryFile));
-    }
+      toasts.showPermissionDenial('Camera');
+    } else await uploadPhoto(await photos.pickPhoto(source));
   }
+
+  const resendPhoto = () => runUpdate(sendUnsentPhoto);
+  const removePhoto = () => runUpdate(() => sendAvatarRequest({ method: 'DELETE' }), removePhoto);
+  const uploadPendingPhoto = () => photos.getPendingPhoto().then(uploadPhoto).catch(toasts.showError);
 
   function startService() {
-    refreshAvatar();
-    return [cache.subscribeToResource('participant', refreshAvatar)];
+    const showCurrentAvatar = () => refreshAvatar().catch(reportError);
+    showCurrentAvatar();
+    uploadPendingPhoto();
+    return [
+      cache.subscribeToResource('participant', showCurrentAvatar),
+      lifecycle.subscribe((isForeground) => isForeground && uploadPendingPhoto()),
+      () => replaceUnsentPhoto(null),
+    ];
   }
 
-  return { store, startService, changePhoto, removePhoto: () => sendAvatarRequest({ method: 'DELETE' }) };
+  return {
+    store,
+    startService,
+    refreshAvatar,
+    changePhoto: (source) => changePhoto(source).catch(toasts.showError),
+    removePhoto,
+  };
 }

@@ -1,132 +1,125 @@
-import { coalesceCalls, createLinkedController, ignoreError } from '@/utils/concurrency';
+import pLimit from 'p-limit';
+import { coalesceCalls } from '@/utils/concurrency';
 import { createStore } from '@/utils/createStore';
-import { buildDocumentFileName } from '@/utils/domain/documents';
-import { CancelledError } from '@/utils/errors';
+import { findAnyFile, findCurrentFile, getDocumentId, getFileKey } from '@/utils/documentFiles';
+import { buildDocumentFileName, isCertificate } from '@/utils/domain/documents';
+import { CancelledError, ResponseError } from '@/utils/errors';
+import { createDownloadManager } from './DownloadManager';
 import { createFileCache } from './FileCache';
 
-export const getFileKey = ({ id, storageKey }) => `${id}_${storageKey}`;
-const getDocumentId = (fileKey) => fileKey.split('_')[0];
-
-/** Returns 'available', 'downloading', 'failed' or 'remote' for `document` in the service's `state`. */
-export function getDownloadStatus(state, document) {
-  const fileKey = getFileKey(document);
-  return state.pathsByKey[fileKey] ? 'available' : (state.transfersByKey[fileKey]?.status ?? 'remote');
-}
-
-export function getDownloadFraction(state, document) {
-  return (state.transfersByKey[getFileKey(document)]?.byteCount ?? 0) / document.sizeBytes;
-}
-
 /** Downloads documents. Whether one is available offline is read from the file system, never remembered. */
-export function createDocumentService({ api, apiUrl, cache, connectivity, device, signal, sync }) {
-  const fileCache = createFileCache({ api, apiUrl, device }, 'documents');
-  const store = createStore({ pathsByKey: {}, transfersByKey: {} });
-  const activeDownloads = new Map();
+export function createDocumentService({ api, apiUrl, cache, connectivity, device, reportError, signal }) {
+  const fileCache = createFileCache({ api, apiUrl, device, reportError }, 'documents');
+  const store = createStore({ storedFiles: [] });
+  const downloads = createDownloadManager({ signal, transferFile: transferLatestVersion });
+  // A certificate never waits behind course material, which can be large.
+  const queuesByKind = { certificate: pLimit(1), material: pLimit(1) };
   const cancelledKeys = new Set();
 
-  const isAvailable = (document) => getDownloadStatus(store.getState(), document) === 'available';
+  const findDocument = (documentId) =>
+    cache.getResource('documents').items.find(({ id }) => id === documentId);
+  const isAvailable = (document) => Boolean(findCurrentFile(store.getState().storedFiles, document));
+  const findFile = (document) => findAnyFile(store.getState().storedFiles, document);
+  const isOffline = () => connectivity.store.getState().isOffline;
 
   const readStoredFiles = coalesceCalls(async () =>
-    store.setState({ pathsByKey: await fileCache.listPathsByKey() }),
+    store.setState({ storedFiles: await fileCache.listStoredFiles() }),
   );
 
-  /** Returns the path of `document` or, while its replacement is missing, of its previous version. */
-  function getFilePath(document) {
-    const { pathsByKey } = store.getState();
-    const anyVersionKey = Object.keys(pathsByKey).find((fileKey) => getDocumentId(fileKey) === document.id);
-    return pathsByKey[getFileKey(document)] ?? pathsByKey[anyVersionKey];
+  async function deleteFiles(shouldDelete) {
+    const deletedFiles = store.getState().storedFiles.filter(shouldDelete);
+    for (const { key } of deletedFiles) await fileCache.deleteFile(key);
+    if (deletedFiles.length > 0) await readStoredFiles();
   }
 
-  async function runDownload(document, downloadSignal) {
-    const key = getFileKey(document);
-    const setTransfer = (transfer) =>
-      store.setState({ transfersByKey: { ...store.getState().transfersByKey, [key]: transfer } });
-    setTransfer({ status: 'downloading' });
+  // The previous version of a replaced document stays until the new one has arrived.
+  async function deleteObsoleteFiles() {
+    await readStoredFiles();
+    await deleteFiles((file) => {
+      const document = findDocument(getDocumentId(file));
+      return !document || (file.key !== getFileKey(document) && isAvailable(document));
+    });
+  }
+
+  async function transferLatestVersion(documentId, transfer) {
+    const document = findDocument(documentId);
+    if (!document) throw new ResponseError(404, 'not_found');
     try {
       await fileCache.downloadFile({
-        key,
+        key: getFileKey(document),
         fileName: buildDocumentFileName(document),
-        urlPath: `/documents/${document.id}/file`,
+        urlPath: `/documents/${documentId}/file`,
         expectedSize: document.sizeBytes,
-        signal: downloadSignal,
-        onProgress: (byteCount) => setTransfer({ status: 'downloading', byteCount }),
+        signal: transfer.signal,
+        onProgress: (byteCount) => transfer.onProgress(byteCount / document.sizeBytes),
       });
-      await readStoredFiles();
-      setTransfer(undefined);
     } catch (error) {
-      setTransfer(error instanceof CancelledError ? undefined : { status: 'failed' });
-      throw error;
+      if (error instanceof CancelledError || isOffline()) throw error;
+      // The document may have been replaced or withdrawn since the list was fetched.
+      await cache.fetchResource('documents');
+      if (findDocument(documentId)?.storageKey === document.storageKey) throw error;
+    }
+    await deleteObsoleteFiles();
+    if (findDocument(documentId)?.storageKey !== document.storageKey) {
+      await transferLatestVersion(documentId, transfer);
     }
   }
 
-  /** Resolves when `document` is available offline. Concurrent calls share one download. */
-  async function downloadDocument(document) {
-    if (isAvailable(document)) return;
-    const fileKey = getFileKey(document);
-    if (!activeDownloads.has(fileKey)) {
-      const { controller, unlinkController } = createLinkedController(signal);
-      const completion = runDownload(document, controller.signal).finally(() => {
-        activeDownloads.delete(fileKey);
-        unlinkController();
-      });
-      activeDownloads.set(fileKey, { controller, completion });
-    }
-    await activeDownloads.get(fileKey).completion;
-  }
-
-  /** Downloads `documents` one at a time. A failure shows in that document's status. */
-  async function downloadDocuments(documents) {
-    for (const document of documents) await downloadDocument(document).catch(ignoreError);
-  }
-
-  async function deleteFiles(shouldDelete) {
-    const fileKeys = Object.keys(store.getState().pathsByKey).filter(shouldDelete);
-    for (const fileKey of fileKeys) await fileCache.deleteFile(fileKey);
-    if (fileKeys.length > 0) await readStoredFiles();
-  }
-
-  const reconcileFiles = coalesceCalls(async () => {
-    await readStoredFiles();
-    const documents = cache.getResource('documents')?.items;
-    if (!documents) return;
-    const documentsById = new Map(documents.map((document) => [document.id, document]));
-    // The previous version of a replaced document stays until the new one has arrived, so a failed download is repeated.
-    const isObsolete = (fileKey) => {
-      const document = documentsById.get(getDocumentId(fileKey));
-      return !document || (fileKey !== getFileKey(document) && isAvailable(document));
-    };
-    await deleteFiles(isObsolete);
-    if (connectivity.store.getState().isOffline) return;
-
-    const storedKeys = Object.keys(store.getState().pathsByKey);
-    const storedIds = new Set(storedKeys.map(getDocumentId));
-    await downloadDocuments(
+  /** Downloads those of `documents` that are missing, in turn. A failure shows in that document's status. */
+  async function queueDownloads(documents) {
+    await Promise.all(
       documents
-        .filter(({ id, kind }) => kind === 'certificate' || storedIds.has(id))
-        .filter((document) => !cancelledKeys.has(getFileKey(document))),
+        .filter((document) => !isAvailable(document))
+        .map(({ id, kind }) => downloads.downloadFile(id, queuesByKind[kind]).catch(reportError)),
     );
-    await deleteFiles((fileKey) => storedKeys.includes(fileKey) && isObsolete(fileKey));
+  }
+
+  /** Deletes withdrawn files, and downloads certificates and replacements. Only the certificates are awaited. */
+  const reconcileFiles = coalesceCalls(async () => {
+    if (!cache.getResource('documents')) return;
+    await deleteObsoleteFiles();
+    if (isOffline()) return;
+    const documents = cache
+      .getResource('documents')
+      .items.filter((document) => !cancelledKeys.has(getFileKey(document)));
+    queueDownloads(documents.filter((document) => !isCertificate(document) && findFile(document)));
+    await queueDownloads(documents.filter(isCertificate));
   });
 
-  function startService() {
-    readStoredFiles().catch(ignoreError);
-    return sync?.subscribeToSyncs ? [sync.subscribeToSyncs(() => reconcileFiles().catch(ignoreError))] : [];
+  function cancelDownloads(documents) {
+    for (const document of documents) cancelledKeys.add(getFileKey(document));
+    return downloads.cancelDownloads(documents.map(({ id }) => id));
+  }
+
+  async function removeDownloads(documents) {
+    await cancelDownloads(documents);
+    await deleteFiles((file) => documents.some(({ id }) => id === getDocumentId(file)));
+  }
+
+  /** Downloads `documentId` if necessary, and resolves with `{ path, mimeType, isOutdated }` of its file. */
+  async function obtainFile(documentId) {
+    try {
+      if (!isAvailable(findDocument(documentId))) await downloads.downloadFile(documentId);
+    } catch (error) {
+      const document = findDocument(documentId);
+      if (error instanceof CancelledError || !document || !findFile(document)) throw error;
+    }
+    const document = findDocument(documentId);
+    const { path } = findFile(document);
+    // A previous version can be of another type, which the system then takes from its name.
+    const mimeType = path.at(-1).endsWith(document.fileExtension) ? document.mimeType : undefined;
+    return { path, mimeType, isOutdated: !isAvailable(document) };
   }
 
   return {
     store,
-    startService,
+    transferStore: downloads.store,
+    restoreState: () => readStoredFiles().catch(reportError),
     reconcileFiles,
-    downloadDocument,
-    downloadDocuments,
-    hasAnyVersion: (document) => Boolean(getFilePath(document)),
-    cancelDownload(document) {
-      cancelledKeys.add(getFileKey(document));
-      activeDownloads.get(getFileKey(document))?.controller.abort();
-    },
-    removeDownloads: (documents) =>
-      deleteFiles((fileKey) => documents.some(({ id }) => id === getDocumentId(fileKey))),
-    viewDocument: (document) => device.files.viewFile(getFilePath(document), document.mimeType),
-    shareDocument: (document) => device.files.shareFile(getFilePath(document), document.mimeType),
+    obtainFile,
+    downloadDocument: ({ id }) => downloads.downloadFile(id).catch(reportError),
+    queueDownloads,
+    cancelDownloads,
+    removeDownloads,
   };
 }

@@ -1,5 +1,4 @@
-import { createLinkedController, ignoreError } from '@/utils/concurrency';
-import { CancelledError } from '@/utils/errors';
+import { CancelledError, NetworkError, rethrowAsStorageError } from '@/utils/errors';
 
 export const ACCOUNT_DIRECTORY = 'account';
 const STALL_TIMEOUT_MS = 30_000;
@@ -7,28 +6,37 @@ const STALL_TIMEOUT_MS = 30_000;
 let downloadCount = 0;
 
 /** Keeps downloaded files in `directoryName`, each alone in a directory named after its key. */
-export function createFileCache({ api, apiUrl, device: { files } }, directoryName) {
+export function createFileCache({ api, apiUrl, device: { files, lifecycle }, reportError }, directoryName) {
   const directoryPath = [ACCOUNT_DIRECTORY, directoryName];
   const incomingPath = [ACCOUNT_DIRECTORY, `${directoryName}-incoming`];
-  const previousDownloadCleanup = files.deleteDirectory(incomingPath).catch(ignoreError);
+  const previousDownloadCleanup = files.deleteDirectory(incomingPath).catch(reportError);
 
   async function transferFile({ urlPath, signal, onProgress }, targetPath, accessToken) {
-    const { controller, unlinkController } = createLinkedController(signal);
-    const startTimeout = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-    let timeoutId = startTimeout();
+    const controller = new AbortController();
+    let timeoutId;
+    // iOS continues the transfer for a suspended app and reports no progress, so only the foreground counts.
+    function restartStallTimeout() {
+      clearTimeout(timeoutId);
+      if (lifecycle.isForeground()) timeoutId = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+    }
+    const unsubscribe = lifecycle.subscribe(restartStallTimeout);
+    restartStallTimeout();
     try {
       return await files.downloadFile(apiUrl + urlPath, targetPath, {
         headers: { Authorization: `Bearer ${accessToken}` },
-        signal: controller.signal,
+        signal: AbortSignal.any([signal, controller.signal]),
         onProgress(byteCount) {
-          clearTimeout(timeoutId);
-          timeoutId = startTimeout();
+          restartStallTimeout();
           onProgress?.(byteCount);
         },
       });
+    } catch {
+      throw new NetworkError({ isIntercepted: false });
     } finally {
       clearTimeout(timeoutId);
-      unlinkController();
+      unsubscribe();
+      // Removes the listener that AbortSignal.any has added to `signal`.
+      controller.abort();
     }
   }
 
@@ -50,29 +58,32 @@ export function createFileCache({ api, apiUrl, device: { files } }, directoryNam
     const temporaryPath = [...incomingPath, String(++downloadCount), 'file'];
     await previousDownloadCleanup;
     try {
-      const size = await transferWithValidToken(download, temporaryPath);
+      await transferWithValidToken(download, temporaryPath);
+      const size = await files.getFileSize(temporaryPath);
       if (signal.aborted) throw new CancelledError();
-      if (size !== (expectedSize ?? size)) {
-        throw new Error(`received ${size} bytes, expectedSize is ${expectedSize}`);
-      }
-      await files.moveFile(temporaryPath, [...directoryPath, key, fileName]);
+      if (size !== (expectedSize ?? size)) throw new NetworkError({ isIntercepted: true });
+      await files.moveFile(temporaryPath, [...directoryPath, key, fileName]).catch(rethrowAsStorageError);
     } catch (error) {
       throw signal.aborted ? new CancelledError() : error;
     } finally {
-      await files.deleteDirectory(temporaryPath.slice(0, -1)).catch(ignoreError);
+      await files.deleteDirectory(temporaryPath.slice(0, -1)).catch(reportError);
     }
   }
 
-  async function listPathsByKey() {
+  /** Resolves with `{ key, path, sizeBytes }` for each stored file. */
+  async function listStoredFiles() {
     const relativePaths = await files.listFiles(directoryPath);
-    return Object.fromEntries(
-      relativePaths.map((relativePath) => [relativePath[0], [...directoryPath, ...relativePath]]),
+    return Promise.all(
+      relativePaths.map(async (relativePath) => {
+        const path = [...directoryPath, ...relativePath];
+        return { key: relativePath[0], path, sizeBytes: await files.getFileSize(path) };
+      }),
     );
   }
 
   return {
     downloadFile,
-    listPathsByKey,
+    listStoredFiles,
     deleteFile: (key) => files.deleteDirectory([...directoryPath, key]),
   };
 }

@@ -2,6 +2,9 @@ import { countDaysUntil, formatDay } from './scheduleText';
 
 const EXPIRY_WARNING_DAYS = 60;
 
+export const DOWNLOAD_FAILURE_MESSAGE = 'Could not get this document. Check your connection and free space.';
+export const OUTDATED_FILE_MESSAGE = 'This is an earlier version. Go online to get the new one.';
+
 const FILE_TYPES = [
   { pattern: /^(docx?|odt|rtf)$/, icon: 'document-text-outline', label: 'Word' },
   { pattern: /^(pptx?|odp)$/, icon: 'easel-outline', label: 'PowerPoint' },

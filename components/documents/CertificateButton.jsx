@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import IconButton from '@/components/IconButton';
 import { useDocument, useDocuments } from '@/hooks/useDocuments';
+import { isCertificate } from '@/utils/domain/documents';
 
 function OpenButton({ certificate, label }) {
   const { status, openDocument } = useDocument(certificate);
@@ -7,9 +9,23 @@ function OpenButton({ certificate, label }) {
   return <IconButton hasTile icon={icon} color="warning" label={label} onPress={openDocument} />;
 }
 
+/** Opens the certificate `certificateId`, or lists the documents of its run when that has several certificates. */
 export default function CertificateButton({ certificateId, courseTitle }) {
-  const [certificate] = useDocuments(({ id }) => id === certificateId).data ?? [];
+  const navigation = useNavigation();
+  const certificates = useDocuments(isCertificate).data ?? [];
+  const certificate = certificates.find(({ id }) => id === certificateId);
+  if (!certificate) return null;
+  const { runId } = certificate;
+  if (certificates.filter((other) => other.runId === runId).length === 1) {
+    return <OpenButton certificate={certificate} label={`Open certificate for ${courseTitle}`} />;
+  }
   return (
-    certificate && <OpenButton certificate={certificate} label={`Open certificate for ${courseTitle}`} />
+    <IconButton
+      hasTile
+      icon="ribbon"
+      color="warning"
+      label={`Open certificates for ${courseTitle}`}
+      onPress={() => navigation.navigate('Documents', { runId })}
+    />
   );
 }

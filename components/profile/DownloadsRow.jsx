@@ -1,34 +1,29 @@
 import { useState } from 'react';
 import ConfirmDialog from '@/components/ConfirmDialog';
 import ListRow from '@/components/ListRow';
-import { useDocuments, useDownloads } from '@/hooks/useDocuments';
+import { useStoredSizes } from '@/hooks/useDocuments';
 import { formatFileSize } from '@/utils/documentText';
 
-const formatTotalSize = (documents) =>
-  formatFileSize(documents.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
-
 export default function DownloadsRow() {
-  const { availableDocuments, removeDownloads } = useDownloads(useDocuments(Boolean).data ?? []);
+  const { totalBytes, materialBytes, removeMaterials } = useStoredSizes();
   const [isConfirming, setIsConfirming] = useState(false);
-  const materials = availableDocuments.filter((document) => document.kind === 'material');
-  const canFreeSpace = materials.length > 0;
+  const totalSize = formatFileSize(totalBytes);
+  const canFreeSpace = materialBytes > 0;
 
   return (
     <>
       <ListRow
         icon="download-outline"
         title="Downloads"
-        details={[
-          `${formatTotalSize(availableDocuments)} on this phone${canFreeSpace ? ' · Free up space' : ''}`,
-        ]}
+        details={[canFreeSpace ? `${totalSize} on this phone · Free up space` : `${totalSize} on this phone`]}
         onPress={canFreeSpace ? () => setIsConfirming(true) : undefined}
       />
       <ConfirmDialog
         isVisible={isConfirming}
         title="Free up space?"
-        message={`This removes ${formatTotalSize(materials)} of course material, which you can download again. Your certificates stay on this phone.`}
+        message={`This removes ${formatFileSize(materialBytes)} of course material, which you can download again. Your certificates stay on this phone.`}
         confirmLabel="Remove downloads"
-        onConfirm={() => removeDownloads(materials)}
+        onConfirm={removeMaterials}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -4,6 +4,7 @@ import AppText from '@/components/AppText';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
+import ConfirmDialog from '@/components/ConfirmDialog';
 import Dialog from '@/components/Dialog';
 import { SPACING } from '@/constants/theme';
 import { useAvatar } from '@/hooks/useAvatar';
@@ -16,12 +17,13 @@ export default function IdentityCard({ participant: { fullName, email, avatarUrl
   const { fileUri, isUpdating, changePhoto, removePhoto } = useAvatar();
   const isOffline = useIsOffline();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [deferredAction, setDeferredAction] = useState(null);
   const closeDialog = () => setIsDialogOpen(false);
 
   function chooseAction(updatePhoto) {
     closeDialog();
-    // iOS cannot present the picker until the dialog has finished closing.
+    // iOS cannot present the picker or another dialog until this one has finished closing.
     if (Platform.OS === 'ios') setDeferredAction(() => updatePhoto);
     else updatePhoto();
   }
@@ -61,8 +63,16 @@ export default function IdentityCard({ participant: { fullName, email, avatarUrl
         )}
         {renderAction('camera-outline', 'Take a photo', () => changePhoto('camera'))}
         {renderAction('images-outline', 'Choose from gallery', () => changePhoto('gallery'))}
-        {avatarUrl && renderAction('trash-outline', 'Remove photo', removePhoto)}
+        {avatarUrl && renderAction('trash-outline', 'Remove photo', () => setIsConfirmingRemoval(true))}
       </Dialog>
+      <ConfirmDialog
+        isVisible={isConfirmingRemoval}
+        title="Remove your photo?"
+        message="Your initials will be shown instead."
+        confirmLabel="Remove"
+        onConfirm={removePhoto}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
     </Card>
   );
 }

@@ -32,13 +32,13 @@ export function createFilesStandIn(phone, network) {
     await (
       await openCache()
     ).put(buildCacheKey(path), new Response(response.body.pipeThrough(progressStream, { signal }), response));
-    return byteCount;
   }
 
   return {
     listFiles,
     downloadFile,
     getFileUri,
+    getFileSize: async (path) => (await (await readResponse(path))?.blob())?.size ?? 0,
     async moveFile(sourcePath, targetPath) {
       const cache = await openCache();
       await cache.put(buildCacheKey(targetPath), await readResponse(sourcePath));

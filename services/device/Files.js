@@ -31,16 +31,22 @@ export const Files = {
     return directory.exists ? listDescendantFiles(directory) : [];
   },
 
-  /** Resolves with the size of the downloaded file. A failure can leave a partial file. */
+  getFileSize: async (path) => getFile(path).size ?? 0,
+
+  /** Continues on iOS while the app is suspended. A failure can leave a partial file. */
   async downloadFile(url, path, { headers, signal, onProgress }) {
     createParentDirectory(path);
-    const options = {
+    const task = File.createDownloadTask(url, getFile(path), {
       headers,
       signal,
-      idempotent: true,
+      sessionType: 'background',
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    };
-    return (await File.downloadFileAsync(url, getFile(path), options)).size;
+    });
+    await new Promise((resolve, reject) => {
+      task.downloadAsync().then(resolve, reject);
+      // Android never settles a task that is cancelled between two reads.
+      signal.addEventListener('abort', () => reject(new Error(`the download of ${url} was aborted`)));
+    });
   },
 
   async moveFile(sourcePath, targetPath) {

@@ -1,6 +1,7 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   CameraType,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -24,8 +25,11 @@ export const Photos = {
     return result.canceled ? null : result.assets[0];
   },
 
-  /** Saves `uri` as a JPEG of `quality` (0 to 1) within `maxSidePixels`, and resolves with the new file's URI. */
-  async saveAsJpeg(uri, { maxSidePixels, quality }) {
+  /** Resolves, once, with the photo of a picker behind which Android destroyed the app's activity, or null. */
+  getPendingPhoto: async () => (await getPendingResultAsync())?.assets?.[0] ?? null,
+
+  /** Saves `uri` in `format` ('jpeg' or 'png') and `quality` (0 to 1), and resolves with the new file's URI. */
+  async savePhoto(uri, { format, maxSidePixels, quality }) {
     const context = ImageManipulator.manipulate(uri);
     // The decoded image is upright, whereas the picker can report its dimensions before rotation.
     const original = await context.renderAsync();
@@ -34,7 +38,7 @@ export const Photos = {
       .resize({ [longSide]: Math.min(original[longSide], maxSidePixels) })
       .renderAsync();
     try {
-      return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
+      return (await resized.saveAsync({ format, compress: quality })).uri;
     } finally {
       for (const nativeObject of [original, resized, context]) nativeObject.release();
     }

@@ -1,40 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { dropRequest, failRequest, stallRequest } from '../support/app/createTestPhone';
+import { listFileNames, openDocuments } from '../support/app/openDocuments';
 import {
   advanceTime,
   getControl,
   pressControl,
   pullToRefresh,
   renderApp,
-  renderSignedInApp,
   runAndSettle,
   setAirplaneMode,
 } from '../support/app/renderApp';
 import { formatHoursFromNow } from '../support/instants';
-import { buildDocument, buildEnrolment } from '../support/records';
-
-const listFileNames = ({ device }) =>
-  [...device.files.contentsByPath.keys()].map((path) => path.split('/').slice(3).join('/'));
-
-async function openDocuments(...documentFields) {
-  const enrolment = buildEnrolment();
-  const documents = documentFields.map((fields) => buildDocument(enrolment, fields));
-  const phone = await renderSignedInApp({ enrolments: [enrolment], documents });
-  await pressControl(/^First Aid,/);
-  await pressControl('Documents');
-  return phone;
-}
 
 test('documents with unsafe or equal names are stored apart and each opens', async () => {
   const names = ['Day 1/2: Q&A #3.pdf', '../x', 'Slides.pdf', 'Slides.pdf', 'Kursbevis – Åse.pdf'];
   const phone = await openDocuments(...names.map((name) => ({ name })));
   await pressControl('Download all');
   expect(listFileNames(phone)).toEqual([
-    'Day 1_2_ Q&A _3.pdf',
     '_x.pdf',
-    'Slides.pdf',
-    'Slides.pdf',
+    'Day 1_2_ Q&A _3.pdf',
     'Kursbevis – Åse.pdf',
+    'Slides.pdf',
+    'Slides.pdf',
   ]);
 
   await setAirplaneMode(phone, true);
@@ -106,7 +93,7 @@ test('certificates download by themselves, show their expiry, and stay when spac
 
   await pressControl('Certificates');
   const expiryTexts = screen.getAllByText(/^(Valid|Expire)/).map((element) => element.props.children);
-  expect(expiryTexts).toEqual(['Valid until 4 April 2028', 'Expires in 30 days', 'Expired 28 February 2027']);
+  expect(expiryTexts).toEqual(['Expires in 30 days', 'Valid until 4 April 2028', 'Expired 28 February 2027']);
   await pressControl('Share C30');
   expect(phone.device.files.shareFile).toHaveBeenCalledWith(
     expect.arrayContaining(['C30.pdf']),

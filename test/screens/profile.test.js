@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
-import { stallRequest } from '../support/app/createTestPhone';
+import { failRequest, stallRequest } from '../support/app/createTestPhone';
 import {
   advanceTime,
   getControl,
@@ -28,13 +28,17 @@ async function pressPhotoAction(label) {
   if (Platform.OS === 'ios') await runAndSettle(screen.UNSAFE_getAllByType(Modal)[0].props.onDismiss);
 }
 
-test('a replaced photo shows at once, and removing it shows the initials', async () => {
+test('a replaced photo shows at once, and removing it asks first', async () => {
   const phone = await openProfile();
   for (const label of ['Choose from gallery', 'Take a photo']) {
     await pressPhotoAction(label);
     expect(queryPhotoUri()).toContain(phone.account.participant.avatarUrl.split('/').pop());
   }
   await pressPhotoAction('Remove photo');
+  await pressControl('Cancel');
+  expect(phone.requests).not.toContain('DELETE /me/avatar');
+  await pressPhotoAction('Remove photo');
+  await pressControl('Remove');
   expect(screen.getByText('AE')).toBeOnTheScreen();
   expect(phone.device.files.contentsByPath.size).toBe(0);
 });
@@ -43,9 +47,35 @@ test('the quality is lowered until the photo is within 1 MB', async () => {
   const { device } = await openProfile();
   device.files.openTemporaryFile.mockResolvedValueOnce(OVERSIZED_PHOTO);
   await pressPhotoAction('Choose from gallery');
-  expect(device.photos.saveAsJpeg.mock.calls.map(([, { quality }]) => quality)).toEqual([0.85, 0.6]);
+  expect(device.photos.savePhoto.mock.calls.map(([, { quality }]) => quality)).toEqual([0.85, 0.6]);
   expect(queryPhotoUri()).toBeDefined();
   expect(device.files.deleteTemporaryFile).toHaveBeenCalledTimes(3);
+});
+
+test('a PNG keeps its transparency, and is made smaller until it is within 1 MB', async () => {
+  const { device } = await openProfile();
+  device.photos.pickPhoto.mockResolvedValue({ uri: 'file:///logo', mimeType: 'image/png' });
+  device.files.openTemporaryFile.mockResolvedValueOnce(OVERSIZED_PHOTO);
+  await pressPhotoAction('Choose from gallery');
+  expect(device.photos.savePhoto.mock.calls.map(([, encoding]) => encoding)).toMatchObject([
+    { format: 'png', maxSidePixels: 1024 },
+    { format: 'png', maxSidePixels: 720 },
+  ]);
+  expect(queryPhotoUri()).toBeDefined();
+});
+
+test('Retry after a failed upload sends the same photo without opening the camera', async () => {
+  const phone = await openProfile();
+  const { files, photos } = phone.device;
+  phone.interceptRequests(/^PUT \/me\/avatar/, failRequest);
+  await pressPhotoAction('Take a photo');
+  await pressControl('Retry');
+  expect(files.deleteTemporaryFile.mock.calls).toEqual([['file:///picked']]);
+  phone.interceptRequests();
+  await pressControl('Retry');
+  expect(queryPhotoUri()).toBeDefined();
+  expect(photos.pickPhoto).toHaveBeenCalledTimes(1);
+  expect(files.deleteTemporaryFile).toHaveBeenLastCalledWith('file:///compressed');
 });
 
 test.each([

@@ -9,3 +9,7 @@ export function buildDocumentFileName({ name, fileExtension }) {
     .replace(/^[.\s]+/, '');
   return `${[...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'document'}${fileExtension}`;
 }
+
+export function isCertificate({ kind }) {
+  return kind === 'certificate';
+}

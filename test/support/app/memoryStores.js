@@ -23,12 +23,13 @@ export function createMemoryFiles(network) {
     deleteDirectory: async (directoryPath) =>
       listPaths(directoryPath).forEach((path) => contentsByPath.delete(path)),
     getFileUri: async (path) => `file:///${path.join('/')}`,
+    getFileSize: async (path) => contentsByPath.get(path.join('/'))?.length ?? 0,
     async downloadFile(url, path, { headers, signal }) {
       // Android leaves the partial file of a failed download.
       contentsByPath.set(path.join('/'), 'partial');
       const response = await network.fetch(url, { method: 'GET', headers, signal });
       if (!response.ok) throw new Error(`response has status: ${response.status}`);
-      return contentsByPath.set(path.join('/'), await response.text()).get(path.join('/')).length;
+      contentsByPath.set(path.join('/'), await response.text());
     },
     async moveFile(sourcePath, targetPath) {
       contentsByPath
@@ -38,7 +39,7 @@ export function createMemoryFiles(network) {
     viewFile: jest.fn(),
     shareFile: jest.fn(),
     openTemporaryFile: jest.fn(async () => new Blob(['photo'])),
-    deleteTemporaryFile: jest.fn(),
+    deleteTemporaryFile: jest.fn(async () => {}),
   };
 }
 
@@ -48,6 +49,6 @@ export function createMemoryPhotos() {
     requestCameraPermission: jest.fn(async () => true),
     pickPhoto: jest.fn(async () => ({ uri: 'file:///picked', mimeType: 'image/jpeg' })),
     getPendingPhoto: jest.fn(async () => null),
-    saveAsJpeg: jest.fn(async () => 'file:///compressed'),
+    savePhoto: jest.fn(async () => 'file:///compressed'),
   };
 }
