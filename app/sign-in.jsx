@@ -17,7 +17,7 @@ import { useSignIn } from '@/hooks/useSignIn';
 import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
 
 export default function SignInScreen({ navigation }) {
-  const { signIn, isSigningIn, refusalMessage } = useSignIn();
+  const { signIn, isSigningIn, refusalMessage, canSignInAgain } = useSignIn();
   const { provider } = useProvider();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [email, setEmail] = useState('');
@@ -66,6 +66,11 @@ export default function SignInScreen({ navigation }) {
             onSubmitEditing={submitForm}
           />
           {refusalMessage && <Banner message={refusalMessage} />}
+          {canSignInAgain && (
+            <AppText variant="detail" color="textSecondary">
+              If your password or e-mail address has changed, sign in again.
+            </AppText>
+          )}
           <Button label="Sign in" isBusy={isSigningIn} onPress={submitForm} />
           <TextButton
             label="Forgot password?"
