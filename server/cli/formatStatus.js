@@ -1,13 +1,12 @@
 import { DateTime } from 'luxon';
 import { formatImportError } from './formatImportReport.js';
+import { joinTerminalLines } from './terminalText.js';
 
 const PROBLEM_TEXTS = {
   last_import_failed: 'PROBLEM: The last import was not applied.',
   email_stuck: 'PROBLEM: E-mail is stuck. Check that the server is running and that SMTP_URL works.',
 };
 
-// Provider data and SMTP replies must not be able to send escape sequences to the terminal.
-const removeControlCharacters = (line) => line.replace(/\p{Control}+/gu, ' ');
 const indentLines = (lines) => lines.map((line) => `  ${line}`);
 const formatSection = (heading, lines) => (lines.length > 0 ? ['', heading, ...indentLines(lines)] : []);
 
@@ -87,7 +86,7 @@ function formatDuplicate({ id, otherId, fullName, runIds }) {
 }
 
 export function formatStatus(status, timeZone) {
-  return [
+  return joinTerminalLines([
     ...(status.isHealthy
       ? ['No problem with imports or e-mail.']
       : status.problems.map((code) => PROBLEM_TEXTS[code])),
@@ -103,7 +102,5 @@ export function formatStatus(status, timeZone) {
     ),
     ...formatSection('Reaches nobody', status.unreachedRecords.flatMap(formatUnreachedRecords)),
     ...formatSection('One name under two ids', status.duplicateParticipants.map(formatDuplicate)),
-  ]
-    .map(removeControlCharacters)
-    .join('\n');
+  ]);
 }

@@ -7,6 +7,7 @@ import { addImportCommand } from './importCommand.js';
 import { addInviteCommand } from './inviteCommand.js';
 import { addParticipantCommands } from './participantCommands.js';
 import { addReportCommands } from './reportCommands.js';
+import { addStatusCommand } from './statusCommand.js';
 
 /** Runs the command in `process.argv`. `loadConfig` is called only by commands, so help needs no settings. */
 export async function runCli(loadConfig) {
@@ -29,6 +30,7 @@ export async function runCli(loadConfig) {
     .showHelpAfterError();
   for (const addCommands of [
     addImportCommand,
+    addStatusCommand,
     addReportCommands,
     addInviteCommand,
     addParticipantCommands,

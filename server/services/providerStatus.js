@@ -1,9 +1,11 @@
+import { listDuplicateParticipants } from '../queries/duplicateEnrolments.js';
 import {
   FAILURE_OUTCOMES,
   findLastImportAttempt,
   listRecentImportAttempts,
 } from '../queries/importHistory.js';
 import { getOutboxStatus, listUndeliverableAddresses } from '../queries/outboxStatus.js';
+import { listParticipantsWithoutAddress, listUnreachedRecords } from '../queries/unreachedRecords.js';
 
 const RECENT_IMPORT_COUNT = 10;
 
@@ -25,5 +27,8 @@ export async function getProviderStatus(database) {
     lastSnapshot: (await findLastImportAttempt(database, { isSnapshot: true })) ?? null,
     email,
     undeliverableAddresses: await listUndeliverableAddresses(database),
+    participantsWithoutAddress: await listParticipantsWithoutAddress(database),
+    unreachedRecords: await listUnreachedRecords(database),
+    duplicateParticipants: await listDuplicateParticipants(database),
   };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
+import { acquireTransactionLock, IMPORT_LOCK_NAME } from '../../server/queries/locks.js';
 import { replaceCredentials } from '../../server/queries/participants.js';
 import { createApiKey } from '../../server/services/apiKeys.js';
 import { assertApiError } from '../support/assertions.js';
@@ -116,10 +117,11 @@ test('a write behind a lock succeeds when the lock is released in time', async (
   assert.deepEqual([status, body.marketingOptIn], [200, true]);
 });
 
-test('ten erasures wait for an import on one connection, and then succeed', async () => {
+test('ten erasures wait for the import of another process on one connection, and then succeed', async () => {
   const participants = await insertParticipants(10);
   let erasures;
-  await runDuringImport([], {}, async () => {
+  await server.database.runTransaction(async (transaction) => {
+    await acquireTransactionLock(transaction, IMPORT_LOCK_NAME);
     erasures = Promise.all(
       participants.map(({ id }) => adminApi.delete(`/admin/participants/${id}`).expect(204)),
     );

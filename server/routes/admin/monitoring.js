@@ -17,6 +17,9 @@ const importAttemptSchema = z.object({
   errors: z.array(z.looseObject({ message: z.string() })),
 });
 
+const createSampleSchema = (recordShape) =>
+  z.object({ count: z.int(), records: z.array(z.object(recordShape)).describe('The first 20') });
+
 const statusSchema = z.object({
   isHealthy: z.boolean(),
   problems: z.array(z.enum(['last_import_failed', 'email_stuck'])),
@@ -37,6 +40,17 @@ const statusSchema = z.object({
       reason: z.string(),
       rejectedAt: instantSchema,
     }),
+  ),
+  participantsWithoutAddress: createSampleSchema({
+    id: z.string(),
+    fullName: z.string(),
+    sharedEmail: z.string().nullable(),
+  }),
+  unreachedRecords: z.array(
+    createSampleSchema({ id: z.string(), reason: z.string() }).extend({ type: z.string() }),
+  ),
+  duplicateParticipants: z.array(
+    z.object({ id: z.string(), otherId: z.string(), fullName: z.string(), runIds: z.array(z.string()) }),
   ),
 });
 
