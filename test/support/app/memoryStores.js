@@ -12,7 +12,7 @@ export function createMemoryKeyValueStore() {
 }
 
 /** A Files adapter that keeps file contents in `contentsByPath`. */
-export function createMemoryFiles(network) {
+export function createMemoryFiles(network, createSpy = jest.fn) {
   const contentsByPath = new Map();
   const listPaths = (directoryPath) =>
     [...contentsByPath.keys()].filter((path) => path.startsWith(`${directoryPath.join('/')}/`));
@@ -36,10 +36,10 @@ export function createMemoryFiles(network) {
         .set(targetPath.join('/'), contentsByPath.get(sourcePath.join('/')))
         .delete(sourcePath.join('/'));
     },
-    viewFile: jest.fn(),
-    shareFile: jest.fn(),
-    openTemporaryFile: jest.fn(async () => new Blob(['photo'])),
-    deleteTemporaryFile: jest.fn(async () => {}),
+    viewFile: createSpy(),
+    shareFile: createSpy(),
+    openTemporaryFile: createSpy(async () => new Blob(['photo'])),
+    deleteTemporaryFile: createSpy(async () => {}),
   };
 }
 
