@@ -1,6 +1,5 @@
+import { RENEWAL_PERIOD_DAYS } from './domain/limits';
 import { countDaysUntil, formatDay } from './scheduleText';
-
-const EXPIRY_WARNING_DAYS = 60;
 
 export const DOWNLOAD_FAILURE_MESSAGE = 'Could not get this document. Check your connection and free space.';
 export const OUTDATED_FILE_MESSAGE = 'This is an earlier version. Go online to get the new one.';
@@ -33,6 +32,6 @@ export function describeExpiry(expiresAt, nowMs, timeZone) {
   const day = formatDay(expiresAt, nowMs, { timeZone, omittedYear: null });
   if (Date.parse(expiresAt) < nowMs) return { text: `Expired ${day}`, color: 'error' };
   const dayCount = countDaysUntil(expiresAt, nowMs, timeZone);
-  if (dayCount > EXPIRY_WARNING_DAYS) return { text: `Valid until ${day}`, color: 'textSecondary' };
+  if (dayCount > RENEWAL_PERIOD_DAYS) return { text: `Valid until ${day}`, color: 'textSecondary' };
   return { text: `Expires ${['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`, color: 'warning' };
 }
