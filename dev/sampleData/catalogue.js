@@ -5,12 +5,22 @@ export const SAMPLE_VENUES = [
     id: 'harbour',
     name: 'Harbour Training Centre',
     address: '12 Quay Street, Bristol',
+    city: 'Bristol',
     lat: 51.4545,
     lng: -2.5879,
   },
-  { id: 'northgate', name: 'Northgate House', address: '3 Northgate Row, Leeds', lat: 53.8008, lng: -1.5491 },
-  { id: 'riverside', name: 'Riverside Yard', address: 'Unit 4, Ferry Road, Cardiff' },
+  {
+    id: 'northgate',
+    name: 'Northgate House',
+    address: '3 Northgate Row, Leeds',
+    city: 'Leeds',
+    lat: 53.8008,
+    lng: -1.5491,
+  },
+  { id: 'riverside', name: 'Riverside Yard', address: 'Unit 4, Ferry Road, Cardiff', city: 'Cardiff' },
+  { id: 'boatyard', name: 'The Old Boatyard', address: '7 Malpas Road, Truro', city: 'Truro' },
   { id: 'online', name: 'Online classroom', address: 'https://meet.example.com/northgate' },
+  { id: 'video-call', name: 'Video call', online: true },
 ];
 
 // id, title, category, city, days until the announced start (null for none), description.
@@ -36,8 +46,10 @@ const COURSE_ROWS = [
     'Working at Height',
     'Safety',
     'Cardiff',
-    55,
-    'Ladders, towers and harnesses, with a rescue drill in our training yard.',
+    null,
+    `<p>One day on ladders, towers and harnesses. Our <b>mobile training rig</b> tours Wales and the South West.</p>
+<ul><li>Inspect and fit a harness</li><li>Choose an anchor point</li><li>Take part in a rescue drill</li></ul>
+<p>Read the <a href="https://example.com/medical">medical requirements</a> before you book.</p>`,
   ],
   [
     'confined-spaces',

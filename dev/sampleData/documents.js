@@ -6,7 +6,7 @@ import { formatRelativeDate } from './relativeDates.js';
 
 const MATERIALS = [
   {
-    runId: 'first-aid',
+    courseId: 'first-aid',
     name: 'Course handbook',
     text: 'Check for danger, check for a response, call for help.',
   },

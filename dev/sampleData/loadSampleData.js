@@ -10,7 +10,7 @@ import { buildSampleCourses, SAMPLE_VENUES } from './catalogue.js';
 import { buildSampleDocuments } from './documents.js';
 import { buildSampleEvaluations, SAMPLE_QUESTIONS, SAMPLE_RESPONSE } from './evaluations.js';
 import { buildSampleMessages } from './messages.js';
-import { buildSampleSchedule } from './schedule.js';
+import { buildMovedSession, buildSampleSchedule } from './schedule.js';
 
 const PARTICIPANTS = [
   { id: 'active', email: TEST_ACCOUNTS.active.email, fullName: 'Alex Morgan' },
@@ -26,7 +26,10 @@ export async function loadSampleData(dependencies) {
   await importRecords(dependencies, createJsonSources({ participants: PARTICIPANTS }));
   for (const { email, password } of Object.values(TEST_ACCOUNTS)) {
     const account = await findAccountByEmail(database, email);
-    await replaceCredentials(database, [account.id], await hashPassword(password));
+    const passwordHash = await hashPassword(password);
+    await database.runTransaction((transaction) =>
+      replaceCredentials(transaction, [account.id], passwordHash),
+    );
   }
 
   const [participant] = PARTICIPANTS;
@@ -41,6 +44,7 @@ export async function loadSampleData(dependencies) {
     evaluations: buildSampleEvaluations(),
   };
   await importRecords(dependencies, createJsonSources(records, { openFile }), { notify: false });
+  await importRecords(dependencies, createJsonSources({ sessions: [buildMovedSession()] }));
 
   // An import cannot write for a participant, and this evaluation has closed.
   const [evaluation] = await listReferences(database, evaluations, [SAMPLE_RESPONSE.evaluationId]);

@@ -10,7 +10,8 @@ const RUNS = [
     venueId: 'harbour',
     status: 'confirmed',
     firstDay: 1,
-    rooms: ['2.14', '2.14', 'Hall B'],
+    room: '2.14',
+    sessions: [{ day: 1 }, { day: 2 }, { day: 3, title: 'Practical assessment', room: 'Hall B' }],
     instructor: 'Sam Okafor',
     practicalInfo: FIRST_AID_INFORMATION,
   },
@@ -19,7 +20,19 @@ const RUNS = [
     venueId: 'northgate',
     status: 'confirmed',
     firstDay: 37,
-    rooms: ['Boardroom', 'Boardroom'],
+    room: 'Boardroom',
+    sessions: [
+      { day: 37, title: 'Opening workshop' },
+      {
+        day: 44,
+        title: 'Giving feedback',
+        hours: ['14:00', '15:30'],
+        joinUrl: 'https://meet.example.com/feedback',
+      },
+      // Overlaps the run of 'excel'.
+      { day: 56, title: 'Group coaching', hours: ['10:00', '11:30'], venueId: 'video-call' },
+      { day: 63, title: 'Closing day', venueId: 'harbour', room: 'Hall B' },
+    ],
     instructor: 'Priya Nair',
     practicalInfo: 'Bring an example from your own team.\nCoffee is served from 08:30.',
   },
@@ -49,34 +62,37 @@ const RUNS = [
   },
   { courseId: 'risk', venueId: 'harbour', status: 'no_show', firstDay: -500 },
   { courseId: 'manual-handling', venueId: 'riverside', status: 'completed', firstDay: -800 },
+  { id: 'heights-truro', courseId: 'heights', venueId: 'boatyard', firstDay: 12 },
+  { id: 'heights-bristol', courseId: 'heights', venueId: 'harbour', firstDay: 24 },
+  { id: 'heights-cardiff', courseId: 'heights', venueId: 'riverside', firstDay: 55 },
 ];
 
-/** Builds one run per element of RUNS, identified by its courseId, with an enrolment of `participantId`. */
+function buildSession(runId, { day, hours: [startTime, endTime] = ['09:00', '15:30'], ...fields }) {
+  const [startsAt, endsAt] = [formatRelativeDate(day, startTime), formatRelativeDate(day, endTime)];
+  return { id: `${runId}-${day}`, runId, startsAt, endsAt, ...fields };
+}
+
+/** Builds one run per element of RUNS, and an enrolment of `participantId` in each that has a status. */
 export function buildSampleSchedule(participantId) {
   const schedule = { runs: [], sessions: [], enrolments: [] };
-  for (const { status, firstDay, lastDay, rooms = [], ...runFields } of RUNS) {
-    const runId = runFields.courseId;
+  for (const { status, firstDay, lastDay, sessions = [], ...runFields } of RUNS) {
+    const runId = runFields.id ?? runFields.courseId;
     // A run with a lastDay spans whole days.
     const startsAt = formatRelativeDate(firstDay, lastDay ? undefined : '09:00');
     const endsAt = lastDay
       ? formatRelativeDate(lastDay)
-      : formatRelativeDate(firstDay + Math.max(rooms.length - 1, 0), '15:30');
+      : formatRelativeDate(sessions.at(-1)?.day ?? firstDay, '15:30');
     schedule.runs.push({ id: runId, startsAt, endsAt, ...runFields });
-    schedule.enrolments.push({
-      participantId,
-      runId,
-      status,
-      completedAt: status === 'completed' ? endsAt : null,
-    });
-    schedule.sessions.push(
-      ...rooms.map((room, index) => ({
-        id: `${runId}-${index + 1}`,
-        runId,
-        room,
-        startsAt: formatRelativeDate(firstDay + index, '09:00'),
-        endsAt: formatRelativeDate(firstDay + index, '15:30'),
-      })),
-    );
+    schedule.sessions.push(...sessions.map((fields) => buildSession(runId, fields)));
+    if (status) {
+      const completedAt = status === 'completed' ? endsAt : null;
+      schedule.enrolments.push({ participantId, runId, status, completedAt });
+    }
   }
   return schedule;
+}
+
+/** Builds the row that moves the second day of 'first-aid' by an hour. Importing it makes a notice. */
+export function buildMovedSession() {
+  return buildSession('first-aid', { day: 2, hours: ['10:00', '16:30'] });
 }
