@@ -20,9 +20,14 @@ const MESSAGE_FIELDS = `
     WHERE course_run.id = message.run_id AND course.bookable
   ) ELSE message.course_id END AS "catalogueCourseId"`;
 
-const READ_AT_FIELD = `(
+// An edit also reaches those who have left the run since, and must not give them its new link.
+const VIEWER_FIELDS = `(
   SELECT format_instant(read_at) FROM message_read WHERE participant_id = $1 AND message_id = message.id
-) AS "readAt"`;
+) AS "readAt",
+  CASE WHEN audience = 'run' AND edited_at IS NOT NULL THEN (
+    SELECT edited_at >= active_until AND NOT cancelled FROM enrolment JOIN course_run ON course_run.id = run_id
+    WHERE participant_id = $1 AND run_id = message.run_id
+  ) END AS "hidesLinks"`;
 
 const IS_UNREAD = 'id NOT IN (SELECT message_id FROM message_read WHERE participant_id = $1)';
 
@@ -38,7 +43,7 @@ export const LIST_MESSAGES = {
     )
     SELECT array_to_json(ARRAY(
              SELECT (SELECT item FROM (
-               SELECT ${MESSAGE_FIELDS}, ${READ_AT_FIELD} FROM message WHERE id = page.id
+               SELECT ${MESSAGE_FIELDS}, ${VIEWER_FIELDS} FROM message WHERE id = page.id
              ) item)
              FROM page LIMIT $5
            )) AS items,
@@ -57,7 +62,7 @@ export async function findVisibleMessage(database, participantId, messageId) {
     {
       name: 'find_visible_message',
       text: `
-        SELECT ${MESSAGE_FIELDS}, ${READ_AT_FIELD} FROM message
+        SELECT ${MESSAGE_FIELDS}, ${VIEWER_FIELDS} FROM message
         WHERE id = $2 AND EXISTS (SELECT FROM visible_message WHERE viewer_id = $1 AND id = $2)`,
     },
     [participantId, messageId],

@@ -64,6 +64,3 @@ export function listNoticeRecipients(database, runIds) {
     [runIds, ACTIVE_ENROLMENT_STATUSES],
   );
 }
-
-export const listRunSchedules = () => [];
-export const countOutOfRangeCourseSessions = () => 0;

@@ -102,7 +102,9 @@ test('nextStart is the earliest future start of a bookable, uncancelled run, and
   const getNextStart = async () => (await participant.api.get(`/courses/${run.course.uuid}`)).body.nextStart;
   assert.equal(await getNextStart(), '2091-03-01T00:00:00.000Z');
 
-  await server.database.query('UPDATE course_run SET starts_at = now() WHERE id = $1', [run.uuid]);
+  await server.database.query("UPDATE course_run SET starts_at = '2020-01-01 09:00Z' WHERE id = $1", [
+    run.uuid,
+  ]);
   await waitUntil(async () => {
     await server.runPeriodicTask('refreshNextStarts');
     return (await getNextStart()) === '2091-12-01T00:00:00.000Z';

@@ -114,3 +114,21 @@ test('PUT /messages/read leaves messages newer than upToMessageId unread', async
   await participant.api.put('/messages/read').send({ upToMessageId: uuid }).expect(204);
   assert.deepEqual((await listItems(participant, '/messages', 'readAt')).map(Boolean), [false, true, true]);
 });
+
+test('a delivered message with a new body is unread again and has editedAt', async () => {
+  const participant = await server.insertParticipant();
+  const { uuid, ...message } = await server.insertMessage({ participantId: participant.id });
+  await participant.api.put(`/messages/${uuid}/read`).expect(204);
+  await server.insertMessage(message);
+  assert.deepEqual(
+    [await getUnreadCount(participant), await listItems(participant, '/messages', 'editedAt')],
+    [0, [null]],
+  );
+
+  await server.insertMessage({ ...message, body: 'Corrected' });
+  const [{ body, readAt, editedAt, sentAt }] = await listItems(participant, '/messages');
+  assert.deepEqual(
+    [body, readAt, editedAt > sentAt, await getUnreadCount(participant)],
+    ['Corrected', null, true, 1],
+  );
+});
