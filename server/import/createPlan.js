@@ -25,10 +25,10 @@ export function createPlan(recordType, hasRow, context) {
     /** The last line of a file, when it has no line end and is invalid. */
     invalidUnterminatedRow: undefined,
 
-    /** Leaves out `rows` because of `errors`, each `{ row, column, message, isDependant, otherRow }`. */
+    /** Leaves out `rows` because of `errors`, each `{ row, column, message }` and the flags of parseRow. */
     skipRows(rows, errors) {
       for (const row of rows) errorLog.addSkippedRow(row);
-      for (const error of errors) {
+      for (const error of errors.filter(({ isUnreported }) => !isUnreported)) {
         // When the whole import is rejected, the dependants of an invalid row only repeat its error.
         if (options.skipInvalid || !error.isDependant) errorLog.addRowError(error);
         if (error.isDependant) continue;

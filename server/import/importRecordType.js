@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { analyseTable } from '../queries/importRecords.js';
 import { createPlan } from './createPlan.js';
 import { BATCH_SIZE, groupRows } from './groupRows.js';
@@ -21,6 +22,28 @@ async function applyPlan(recordType, plan, context) {
   }
 }
 
+/** Plans each of `batches`, and reads the next one, while PostgreSQL writes the previous one. */
+async function importBatches(recordType, batches, plan, context) {
+  let batch = batches.next().value;
+  async function planLoadedBatch(groups) {
+    await yieldToEventLoop();
+    await planBatch(recordType, groups, plan, context);
+    context.advanceProgress(batch.rowCount);
+    batch = batches.next().value;
+  }
+
+  while (batch) {
+    const groups = await loadGroups(recordType, batch.groups, context);
+    const steps = [
+      recordType.reviewsAllChanges || applyPlan(recordType, plan, context),
+      planLoadedBatch(groups),
+    ];
+    // A failure must not roll the transaction back while the write can still send a statement.
+    await Promise.all(steps).finally(() => Promise.allSettled(steps));
+  }
+  await applyPlan(recordType, plan, context);
+}
+
 /**
  * Imports the `sources` of one record type and returns its counts. Valid rows are written even when the import
  * will be rejected, so that the types that reference them can be checked.
@@ -32,12 +55,7 @@ export async function importRecordType(recordType, sources, context) {
   for (const source of sources) await rejectShortenedLastLine(source, plan, context);
   const snapshotBaseline = await readSnapshotBaseline(recordType, plan, context);
 
-  for (const { groups, rowCount } of readBatches()) {
-    await planBatch(recordType, await loadGroups(recordType, groups, context), plan, context);
-    if (!recordType.reviewsAllChanges) await applyPlan(recordType, plan, context);
-    context.advanceProgress(rowCount);
-  }
-  await applyPlan(recordType, plan, context);
+  await importBatches(recordType, readBatches(), plan, context);
   rejectInvalidLastLine(plan, context);
 
   if (snapshotBaseline) {

@@ -59,6 +59,9 @@ export function parseRow(row, timeZone, context) {
   // Deleting a record takes only its key.
   if (values.deleted) errors = errors.filter(({ column }) => keyColumns.includes(column));
   const rowError = source.findRowError(rowIndex);
-  if (rowError) errors.unshift({ row, ...rowError });
+  if (rowError) {
+    // The cells of a row that is malformed as a whole may have shifted, so their own errors would mislead.
+    errors = [{ row, ...rowError }, ...errors.map((error) => ({ ...error, isUnreported: !rowError.column }))];
+  }
   return { row, values: values.deleted ? { deleted: true } : values, errors };
 }

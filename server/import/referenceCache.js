@@ -26,6 +26,9 @@ export function createReferenceCache(transaction) {
         index.set(reference[field], reference);
       }
     },
+    /** Returns the ids of the records of `referencedType` that imported rows have named. */
+    listNamedIds: (referencedType) =>
+      [...getIndex(referencedType, 'externalId').values()].map(({ id }) => id),
     findReference: (referencedType, field, value) => getIndex(referencedType, field).get(value),
   };
 }

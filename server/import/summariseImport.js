@@ -9,6 +9,7 @@ import { abbreviateValue } from './createErrorLog.js';
 import { MAX_NAMED_RECORD_COUNT } from './createSummary.js';
 import { listAffectedRunIds } from './derived/changedRecords.js';
 import { listImportedIds } from './groupRows.js';
+import { runs } from './recordTypes/runs.js';
 
 const MAX_IGNORED_COLUMN_COUNT = 100;
 
@@ -41,7 +42,7 @@ export async function summariseRecordType(recordType, counts, context) {
 }
 
 /** Covers only what the import lists or affects, so that its cost does not grow with the stored records. */
-async function summariseUnreachedRecords({ transaction, sourcesByType, changeSet, summary }) {
+async function summariseUnreachedRecords({ transaction, sourcesByType, changeSet, references, summary }) {
   const addRecords = (subject, records) =>
     records.forEach(({ id, reason }) => summary.addRecord(subject, `${id}: ${reason}`));
 
@@ -50,9 +51,9 @@ async function summariseUnreachedRecords({ transaction, sourcesByType, changeSet
     addRecords('unreachedMessage', await listUnreachedMessages(transaction, messageIds));
   }
 
-  if (changeSet.evaluations.length + sourcesByType.evaluations.length + sourcesByType.enrolments.length > 0) {
-    addRecords('unreachedEvaluation', await listUnreachedEvaluations(transaction));
-  }
+  const runIds = [...listAffectedRunIds(changeSet, ['evaluations']), ...references.listNamedIds(runs)];
+  if (runIds.length > 0)
+    addRecords('unreachedEvaluation', await listUnreachedEvaluations(transaction, runIds));
 
   const undoneEnrolments = changeSet.enrolments
     .filter(({ before, after }) => before?.status === 'completed' && after?.status !== 'completed')

@@ -39,8 +39,14 @@ export async function writeChanges(recordType, candidates, context) {
     record.id = stored?.id ?? randomUUID();
     return { action, id: record.id, before: stored, after: action === 'delete' ? null : record };
   });
-  for (const [action, { writeBatch, getValue }] of Object.entries(WRITERS_BY_ACTION)) {
-    const actionChanges = changes.filter((change) => change.action === action);
+  // The caller plans its next batch during the first statement, so that should be the longest.
+  const writes = Object.entries(WRITERS_BY_ACTION)
+    .map(([action, writer]) => ({
+      ...writer,
+      actionChanges: changes.filter((change) => change.action === action),
+    }))
+    .sort((left, right) => right.actionChanges.length - left.actionChanges.length);
+  for (const { writeBatch, getValue, actionChanges } of writes) {
     for (let startIndex = 0; startIndex < actionChanges.length; startIndex += BATCH_SIZE) {
       const batch = actionChanges.slice(startIndex, startIndex + BATCH_SIZE);
       await writeBatch(

@@ -1,13 +1,14 @@
 import { MAX_NAMED_RECORD_COUNT } from '../import/createSummary.js';
 
 // The first three functions return `{ id, reason }` for each record that reaches nobody, under the provider's id.
-// `externalIds` restricts them to those records.
+// Their second parameter restricts them to those records or runs.
 
 const CAN_SIGN_IN = "email IS NOT NULL AND access_status = 'active'";
 
+// OFFSET 0 keeps the planner from hashing every enrolment, when the first one of a run nearly always decides.
 const hasNoReachableEnrolment = (condition) => `NOT EXISTS (
   SELECT FROM enrolment JOIN participant ON participant.id = enrolment.participant_id
-  WHERE ${CAN_SIGN_IN} AND ${condition}
+  WHERE ${CAN_SIGN_IN} AND ${condition} OFFSET 0
 )`;
 
 const selectUnreached = (candidates) =>
@@ -38,7 +39,7 @@ export function listUnreachedMessages(database, externalIds = null) {
 }
 
 /** Covers the evaluations that have not closed. One from a course's form counts only if its run has participants. */
-export function listUnreachedEvaluations(database) {
+export function listUnreachedEvaluations(database, runIds = null) {
   const isEligible = "get_served_status(status, run_id) IN ('attending', 'completed')";
   return database.queryRows(
     selectUnreached(`
@@ -50,7 +51,9 @@ export function listUnreachedEvaluations(database) {
         WHEN opens_at <= now() AND ${hasNoReachableEnrolment(`run_id = course_run.id AND ${isEligible}`)}
           THEN 'no enrolment is attending or completed (see ASSUME_ATTENDANCE)'
       END AS reason
-      FROM evaluation JOIN course_run ON course_run.id = run_id WHERE closes_at > now()`),
+      FROM evaluation JOIN course_run ON course_run.id = run_id
+      WHERE closes_at > now() AND ($1::uuid[] IS NULL OR run_id = ANY($1))`),
+    [runIds],
   );
 }
 
