@@ -1,93 +1,81 @@
-import { buildCalendarEvents, parseEventLink, parseEventNotes } from '@/utils/calendarEvents';
-import { createSerialExecutor } from '@/utils/concurrency';
-import { DAY_MS } from '@/utils/domain/durations';
+import pLimit from 'p-limit';
+import { parseEventNotes } from '@/utils/calendarNotes';
+import { collectRecords, planCalendarSteps } from '@/utils/calendarPlan';
+import { buildSchedule, hasEnded } from '@/utils/domain/schedule';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 
-// How far a course session may have moved while the app was not installed.
-const SEARCH_MARGIN_MS = 365 * DAY_MS;
+const STORAGE_NAME = 'calendarEvents';
 
 /** Adds course sessions to the device's calendar and keeps the added events in step with the enrolments. */
-export function createCalendarService({ cache, device, signal, storage, toasts }) {
+export function createCalendarService({ cache, device, reportError, signal, storage, toasts }) {
   const { calendar } = device;
-  const runSerially = createSerialExecutor();
+  const runSerially = pLimit(1);
+  const stepHandlers = {
+    create: ({ fields }) => calendar.createEvent(fields),
+    update: ({ event, fields }) => event.updateEvent(fields),
+    delete: ({ event }) => event.deleteEvent(),
+  };
 
-  function buildExpectedEvents(runIds) {
-    return buildCalendarEvents(
-      cache.getResource('enrolments').items.filter(({ run }) => runIds.includes(run.id)),
-    );
+  const listEnrolments = () => cache.getResource('enrolments').items;
+  const planSteps = (records, events, requestedRunId) =>
+    planCalendarSteps({ enrolments: listEnrolments(), records, events, requestedRunId, nowMs: Date.now() });
+
+  async function findOwnEvents(records, requestedRunId) {
+    const courseSessions = listEnrolments()
+      .filter(({ run }) => run.id === requestedRunId || !hasEnded(run, Date.now()))
+      .flatMap(({ run }) => buildSchedule(run));
+    const { events, isComplete } = await calendar.findEvents([...courseSessions, ...Object.values(records)]);
+    const participantId = cache.getResource('participant').id;
+    return {
+      events: events.filter(({ notes }) => parseEventNotes(notes)?.participantId === participantId),
+      isComplete,
+    };
   }
 
-  async function listOwnEvents(intervals) {
-    const instants = [Date.now(), ...intervals.map((interval) => Date.parse(interval.startsAt))];
-    const events = await calendar.listEvents(
-      Math.min(...instants) - SEARCH_MARGIN_MS,
-      Math.max(...instants) + SEARCH_MARGIN_MS,
-    );
-    return events
-      .map((event) => ({ ...event, ...parseEventLink(event.notes) }))
-      .filter((event) => event.participantId === cache.getResource('participant').id);
-  }
-
-  /** `writtenEvents` are the details that the previous call wrote, by event link. */
-  async function reconcileEvents(writtenEvents, addedRunId) {
-    const runs = cache.getResource('enrolments').items.map((enrolment) => enrolment.run);
-    const searchedRuns = runs.filter((run) => run.id === addedRunId || Date.parse(run.endsAt) >= Date.now());
-    const ownEvents = await listOwnEvents([
-      ...searchedRuns,
-      ...searchedRuns.flatMap((run) => run.sessions),
-      ...Object.values(writtenEvents),
-    ]);
-    const expectedEvents = buildExpectedEvents([addedRunId, ...ownEvents.map((event) => event.runId)]);
-    const missingLinks = new Set(Object.keys(expectedEvents));
-
-    for (const { eventLink, runId, notes, updateEvent, deleteEvent } of ownEvents) {
-      const details = expectedEvents[eventLink];
-      const { checksum, userNotes } = parseEventNotes(notes);
-      if (!missingLinks.delete(eventLink)) {
-        await deleteEvent();
-      } else if (runId === addedRunId || checksum !== parseEventNotes(details.notes).checksum) {
-        await updateEvent({ ...details, notes: details.notes + userNotes });
+  async function updateCalendar(records = {}, requestedRunId) {
+    const { events, isComplete } = await findOwnEvents(records, requestedRunId);
+    const steps = planSteps(records, events, requestedRunId);
+    // Such an event may be in the calendar that could not be searched, so its step waits for a later sync.
+    const isEventMissing = ({ event, previousRecord }) =>
+      !event && previousRecord && previousRecord.removedEvent === undefined;
+    const appliedSteps = [];
+    try {
+      for (const step of steps) {
+        if (!isComplete && isEventMissing(step)) continue;
+        await stepHandlers[step.action]?.(step);
+        appliedSteps.push(step);
       }
+    } finally {
+      await storage.writeValue(STORAGE_NAME, collectRecords(steps, appliedSteps));
     }
-    for (const eventLink of missingLinks) {
-      const details = expectedEvents[eventLink];
-      // An event that the user has deleted comes back only when they add the course again.
-      const isNewCourseSession = !writtenEvents[eventLink] && Date.parse(details.endsAt) >= Date.now();
-      if (isNewCourseSession || parseEventLink(eventLink).runId === addedRunId) {
-        await calendar.createEvent(details);
-      }
-    }
-    await storage.writeValue('calendarEvents', expectedEvents);
   }
 
-  async function syncEvents() {
+  async function followEnrolments() {
     if (!cache.getResource('enrolments') || !cache.getResource('participant')) return;
-    const writtenEvents = await storage.readValue('calendarEvents');
-    const writtenRunIds = Object.keys(writtenEvents ?? {}).map(
-      (eventLink) => parseEventLink(eventLink).runId,
-    );
+    const records = await storage.readValue(STORAGE_NAME);
     // Searching the calendar is slow, so it happens once after sign-in and then only after a change.
-    if (hasEqualJson(writtenEvents, buildExpectedEvents(writtenRunIds))) return;
-    if (await calendar.hasPermission()) await reconcileEvents(writtenEvents ?? {});
+    const isCurrent =
+      records && planSteps(records, []).every((step) => hasEqualJson(step.previousRecord, step.record));
+    if (!isCurrent && (await calendar.hasPermission())) await updateCalendar(records);
   }
 
   async function requestAndAddRun(runId) {
     if (!(await calendar.requestPermission())) return toasts.showPermissionDenial('Calendar');
     await cache.ensureResource('participant');
-    await reconcileEvents((await storage.readValue('calendarEvents')) ?? {}, runId);
+    await updateCalendar(await storage.readValue(STORAGE_NAME), runId);
     toasts.showToast({ message: 'Added to your calendar.', tone: 'success' });
   }
 
   function runCalendarTask(task) {
-    return runSerially(task).catch(() => {
-      if (!signal.aborted) {
-        toasts.showToast({ message: 'Your calendar could not be updated.', tone: 'error' });
-      }
+    return runSerially(task).catch((error) => {
+      if (signal.aborted) return;
+      reportError(error);
+      toasts.showToast({ message: 'Your calendar could not be updated.', tone: 'error' });
     });
   }
 
   return {
     addRun: (runId) => runCalendarTask(() => requestAndAddRun(runId)),
-    reconcileEvents: () => runCalendarTask(syncEvents),
+    reconcileEvents: () => runCalendarTask(followEnrolments),
   };
 }

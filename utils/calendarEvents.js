@@ -1,54 +1,79 @@
-import { BRAND } from '@/brand';
-import { listCourseSessions } from './domain/enrolments';
-import { getLocalInterval } from './domain/localTime';
-import { formatRoom } from './domain/venues';
+import { buildEventDetails, buildEventLink, parseEventNotes, replaceEventText } from './calendarNotes.js';
+import { getLocalInterval } from './domain/localTime.js';
+import { buildSchedule } from './domain/schedule.js';
+import { formatRoom } from './domain/venues.js';
+import { formatLinkStatus, formatVenueAddress, formatVenueName } from './locationText.js';
 
-const EVENT_LINK_PATTERN = new RegExp(`${BRAND.linkScheme}://courses/([\\w-]+)\\?event=([\\w-]+)\\.[\\w-]+`);
+const FIELD_GROUPS = [['title'], ['location'], ['startsAt', 'endsAt', 'firstDay', 'lastDay']];
 
-/**
- * Finds the `eventLink` in `text`. That link, in an event's notes, opens the course and is how the app
- * recognises its own events, also after a reinstall.
- */
-export function parseEventLink(text) {
-  const [eventLink, runId, participantId] = text.match(EVENT_LINK_PATTERN) ?? [];
-  return { eventLink, runId, participantId };
+function formatDescription(courseSession) {
+  const { room, joinUrl, hasDirections } = courseSession;
+  return [
+    [formatVenueName(courseSession), room && formatRoom(room)].filter(Boolean).join(', '),
+    joinUrl ? `Join online: ${joinUrl}` : formatLinkStatus(courseSession),
+    !hasDirections && formatVenueAddress(courseSession).replace(/\s*\n\s*/g, ', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-/** Returns the `checksum` of the details that `notes` were written with, and the `userNotes` added after it. */
-export function parseEventNotes(notes) {
-  const [, checksum, userNotes = ''] = notes.match(/\?event=[\w.-]+&(?:amp;)?v=(\w+)([^]*)/) ?? [];
-  return { checksum, userNotes };
+function getEventTimes({ startsAt, endsAt, timeZone }) {
+  const { start, lastMinute, isAllDay } = getLocalInterval({ startsAt, endsAt }, timeZone);
+  const [firstDay, lastDay] = [start, lastMinute].map((wallClock) => wallClock.toISOString().slice(0, 10));
+  return { startsAt, endsAt, ...(isAllDay && { firstDay, lastDay }) };
 }
 
-function computeChecksum(details) {
-  const addCharacter = (checksum, character) => (checksum * 31 + character.codePointAt(0)) >>> 0;
-  return [...JSON.stringify(details)].reduce(addCharacter, 0).toString(36);
-}
-
-function buildEventEntry({ participantId, run }, { id, startsAt, endsAt, room }) {
-  const eventLink = `${BRAND.linkScheme}://courses/${run.id}?event=${participantId}.${id}`;
-  const { start, lastMinute, isAllDay } = getLocalInterval({ startsAt, endsAt }, run.venue.timeZone);
-  const details = {
-    title: run.course.title,
-    location: run.venue.address,
-    notes: `${run.venue.name}${room ? `, ${formatRoom(room)}` : ''}\n\n${eventLink}`,
-    startsAt,
-    endsAt,
-    ...(isAllDay && {
-      firstDay: start.toISOString().slice(0, 10),
-      lastDay: lastMinute.toISOString().slice(0, 10),
-    }),
-  };
-  return [eventLink, { ...details, notes: `${details.notes}&v=${computeChecksum(details)}` }];
+function listEventEntries({ participantId, run }) {
+  return buildSchedule(run).map((courseSession, index, schedule) => {
+    const { id, title, venue, joinUrl, hasDirections } = courseSession;
+    const eventLink = buildEventLink({ runId: run.id, participantId, courseSessionId: id });
+    const details = buildEventDetails({
+      title: title ? `${run.course.title}: ${title}` : run.course.title,
+      location: hasDirections ? venue.address : (joinUrl ?? venue.name),
+      description: formatDescription(courseSession),
+      eventLink,
+      eventCount: schedule.length,
+      times: getEventTimes(courseSession),
+    });
+    return [eventLink, details];
+  });
 }
 
 /** Returns, by event link, the details of one event per course session of the uncancelled `enrolments`. */
 export function buildCalendarEvents(enrolments) {
   return Object.fromEntries(
-    enrolments
-      .filter((enrolment) => enrolment.status !== 'cancelled')
-      .flatMap((enrolment) =>
-        listCourseSessions(enrolment.run).map((courseSession) => buildEventEntry(enrolment, courseSession)),
-      ),
+    enrolments.filter((enrolment) => enrolment.status !== 'cancelled').flatMap(listEventEntries),
   );
+}
+
+/**
+ * Returns the details that the app wrote to `event`: `record` or the current `details`, if its checksum is theirs.
+ * Otherwise the course changed while no record was kept, and the checksum tells at most that the title did not.
+ */
+export function findWrittenDetails(event, record, details) {
+  const { checksum, textBefore, ...text } = parseEventNotes(event.notes);
+  const currentDescription = parseEventNotes(details.notes).description;
+  const inferredDetails = buildEventDetails({
+    ...text,
+    ...(textBefore.split('\n').includes(currentDescription) && { description: currentDescription }),
+    title: details.title,
+    location: event.location,
+    times: { startsAt: event.startsAt, endsAt: event.endsAt },
+  });
+  return (
+    [record, details, inferredDetails].find(
+      (candidate) => candidate && parseEventNotes(candidate.notes).checksum === checksum,
+    ) ?? { notes: inferredDetails.notes }
+  );
+}
+
+/** Returns the fields to change in `event`: those that differ from `writtenDetails` to `details`, and no other. */
+export function buildEventUpdate(event, writtenDetails, details) {
+  const notes = replaceEventText(event.notes, writtenDetails.notes, details.notes);
+  const changedEntries = FIELD_GROUPS.filter((names) =>
+    names.some((name) => writtenDetails[name] !== details[name]),
+  )
+    .flat()
+    .map((name) => [name, details[name]]);
+  return { ...Object.fromEntries(changedEntries), ...(notes !== event.notes && { notes }) };
 }

@@ -9,10 +9,16 @@ import {
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 import { BRAND } from '@/brand';
-import { DAY_MS } from '@/utils/domain/durations';
+import { getDeviceTimeZone } from '@/utils/domain/deviceTimeZone';
+import { DAY_MS, MINUTE_MS } from '@/utils/domain/durations';
+import { getInstant } from '@/utils/domain/localTime';
 
 // iOS silently shortens a search of more than four years.
 const MAX_SEARCH_SPAN_MS = 3 * 365 * DAY_MS;
+// How far a course session may have moved while the app was not installed.
+const SEARCH_MARGIN_MS = 365 * DAY_MS;
+
+const unsearchableCalendarIds = new Set();
 
 async function listWritableCalendars() {
   const calendars = await getCalendars(EntityTypes.EVENT);
@@ -46,15 +52,63 @@ function createOwnCalendar() {
 
 // Android stores an all-day event in UTC with an exclusive end; iOS in local time with an inclusive one.
 function convertToNativeDetails({ startsAt, endsAt, firstDay, lastDay, ...texts }) {
+  if (!startsAt) return texts;
   if (!firstDay) {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getDeviceTimeZone();
     return { ...texts, allDay: false, startDate: new Date(startsAt), endDate: new Date(endsAt), timeZone };
   }
+  const [firstMidnight, lastMidnight] = [new Date(firstDay), new Date(Date.parse(lastDay) + DAY_MS)];
   const dates =
     Platform.OS === 'android'
-      ? { startDate: new Date(firstDay), endDate: new Date(Date.parse(lastDay) + DAY_MS), timeZone: 'UTC' }
-      : { startDate: new Date(`${firstDay}T00:00:00`), endDate: new Date(`${lastDay}T23:59:59`) };
+      ? { startDate: firstMidnight, endDate: lastMidnight, timeZone: 'UTC' }
+      : { startDate: getInstant(firstMidnight), endDate: new Date(getInstant(lastMidnight) - 1000) };
   return { ...texts, allDay: true, ...dates };
+}
+
+function convertFromNativeEvent(event) {
+  return {
+    title: event.title,
+    location: event.location ?? '',
+    notes: event.notes,
+    startsAt: new Date(event.startDate).toJSON(),
+    endsAt: new Date(event.endDate).toJSON(),
+    updateEvent: (fields) => event.update(convertToNativeDetails(fields)),
+    deleteEvent: () => event.delete(),
+  };
+}
+
+function listWideRanges(intervals) {
+  const instants = [Date.now(), ...intervals.map(({ startsAt }) => Date.parse(startsAt))];
+  const [startMs, endMs] = [Math.min(...instants) - SEARCH_MARGIN_MS, Math.max(...instants) + SEARCH_MARGIN_MS];
+  return Array.from({ length: Math.ceil((endMs - startMs) / MAX_SEARCH_SPAN_MS) }, (_, index) => {
+    const fromMs = startMs + index * MAX_SEARCH_SPAN_MS;
+    return [fromMs, Math.min(fromMs + MAX_SEARCH_SPAN_MS, endMs)];
+  });
+}
+
+function listMidpointRanges(intervals) {
+  const midpoints = intervals.map(({ startsAt, endsAt }) => (Date.parse(startsAt) + Date.parse(endsAt)) / 2);
+  return [...new Set(midpoints)].map((midpointMs) => [midpointMs, midpointMs + MINUTE_MS]);
+}
+
+async function searchRanges(calendar, ranges) {
+  // The module's own listEvents returns objects whose update() does not convert dates.
+  const results = await Promise.allSettled(
+    ranges.map(([startMs, endMs]) => calendar.listEvents(new Date(startMs), new Date(endMs))),
+  );
+  return {
+    events: results.flatMap((result) => result.value ?? []),
+    isComplete: results.every((result) => result.status === 'fulfilled'),
+  };
+}
+
+// On Android a search fails when any event in its range has a recurrence rule such as "FREQ=WEEKLY;". That
+// calendar gets no new events, and those that it has are looked up at their own times.
+async function searchCalendar(calendar, intervals) {
+  const search = await searchRanges(calendar, listWideRanges(intervals));
+  if (search.isComplete) return search;
+  unsearchableCalendarIds.add(calendar.id);
+  return searchRanges(calendar, listMidpointRanges(intervals));
 }
 
 /** Event `details` are `{ title, location, notes, startsAt, endsAt }`, with `firstDay` and `lastDay` if all-day. */
@@ -62,28 +116,24 @@ export const Calendar = {
   hasPermission: async () => (await getCalendarPermissions()).granted,
   requestPermission: async () => (await requestCalendarPermissions()).granted,
 
-  /** Resolves with `{ notes, updateEvent, deleteEvent }` for each event from `startMs` to `endMs`. */
-  async listEvents(startMs, endMs) {
-    const eventsById = new Map();
-    for (const calendar of await listWritableCalendars()) {
-      for (let fromMs = startMs; fromMs < endMs; fromMs += MAX_SEARCH_SPAN_MS) {
-        // The module's own listEvents returns objects whose update() does not convert dates.
-        const events = await calendar.listEvents(
-          new Date(fromMs),
-          new Date(Math.min(fromMs + MAX_SEARCH_SPAN_MS, endMs)),
-        );
-        for (const event of events) eventsById.set(event.id, event);
-      }
-    }
-    return [...eventsById.values()].map((event) => ({
-      notes: event.notes ?? '',
-      updateEvent: (details) => event.update(convertToNativeDetails(details)),
-      deleteEvent: () => event.delete(),
-    }));
+  /**
+   * Resolves with the `events` that have notes, within a year of now and of `intervals`: their details, with
+   * `updateEvent(fields)` and `deleteEvent()`. Unless `isComplete` is set, some in `intervals` may be missing.
+   */
+  async findEvents(intervals) {
+    unsearchableCalendarIds.clear();
+    const calendars = await listWritableCalendars();
+    const searches = await Promise.all(calendars.map((calendar) => searchCalendar(calendar, intervals)));
+    const events = searches.flatMap((search) => search.events).filter((event) => event.notes);
+    return {
+      events: [...new Map(events.map((event) => [event.id, event])).values()].map(convertFromNativeEvent),
+      isComplete: searches.every((search) => search.isComplete),
+    };
   },
 
+  /** Creates an event in a calendar that the latest findEvents could search. */
   async createEvent(details) {
-    const calendars = await listWritableCalendars();
+    const calendars = (await listWritableCalendars()).filter(({ id }) => !unsearchableCalendarIds.has(id));
     const defaultId = findDefaultCalendarId(calendars);
     const calendar =
       calendars.find(({ id }) => id === defaultId) ?? calendars[0] ?? (await createOwnCalendar());

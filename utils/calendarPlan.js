@@ -1,0 +1,139 @@
+import { buildCalendarEvents, buildEventUpdate, findWrittenDetails } from './calendarEvents.js';
+import { parseEventNotes } from './calendarNotes.js';
+import { isEnrolmentUpcoming } from './domain/enrolments.js';
+import { hasEnded, pairCourseSessions } from './domain/schedule.js';
+
+/**
+ * The details that the app last wrote for a course session, whether or not the user has kept the event.
+ *
+ * @typedef {object} EventRecord
+ * @property {string} [courseId] Version 1.0.0 did not store it.
+ * @property {object | null} [removedEvent] While the enrolment is cancelled, the `title`, `location` and `notes` of
+ *   the event that the app deleted, or null when the user had deleted it.
+ */
+
+/**
+ * One change, after which `record` replaces `previousRecord`. Either may be absent.
+ *
+ * @typedef {object} CalendarStep
+ * @property {EventRecord} [previousRecord]
+ * @property {EventRecord} [record]
+ * @property {'create' | 'update' | 'delete'} [action]
+ * @property {object} [event] The event to update or delete.
+ * @property {object} [fields] The details to create or update.
+ */
+
+/** Joins `events` and `records` by event link. Those with an event come first, so that they are paired first. */
+function listTrackedEvents(records, events) {
+  const getEventLink = ({ notes }) => parseEventNotes(notes).eventLink;
+  const foundLinks = new Set(events.map(getEventLink));
+  return [
+    ...events.map((event) => ({ event, record: records[getEventLink(event)] })),
+    ...Object.values(records).flatMap((record) => (foundLinks.has(getEventLink(record)) ? [] : { record })),
+  ]
+    .map(({ event, record }) => ({ ...describeDetails(record ?? event), event, record }))
+    .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt));
+}
+
+function describeDetails({ notes, startsAt, endsAt }) {
+  const { courseSessionId, runId, eventCount } = parseEventNotes(notes);
+  return { id: courseSessionId, runId, eventCount, startsAt, endsAt };
+}
+
+/** Returns the enrolment that `tracked` follows: its own or, once that is cancelled, another in the same course. */
+function findFollowedEnrolment(tracked, { enrolments, recordedRunIds, nowMs }) {
+  const ownEnrolment = enrolments.find(({ run }) => run.id === tracked.runId);
+  if (ownEnrolment && ownEnrolment.status !== 'cancelled') return ownEnrolment;
+  const courseId = ownEnrolment?.run.courseId ?? tracked.record?.courseId;
+  return enrolments.find(
+    (enrolment) =>
+      enrolment.run.courseId === courseId &&
+      isEnrolmentUpcoming(enrolment, nowMs) &&
+      !recordedRunIds.has(enrolment.run.id),
+  );
+}
+
+function planCancellation({ event, record }) {
+  if (!event) return { previousRecord: record, record: { ...record, removedEvent: record.removedEvent ?? null } };
+  const { title, location, notes, startsAt, endsAt } = event;
+  const removedEvent = { title, location, notes };
+  return {
+    previousRecord: record,
+    record: { notes, startsAt, endsAt, ...record, removedEvent },
+    action: 'delete',
+    event,
+  };
+}
+
+function planEvent({ event, record: previousRecord }, details, { isRequested, isMissingEventDue }) {
+  if (!details) return { previousRecord, action: event && 'delete', event };
+  const editedEvent = event ?? previousRecord?.removedEvent;
+  if (!editedEvent) return { previousRecord, action: isMissingEventDue ? 'create' : undefined, fields: details };
+
+  const writtenDetails = findWrittenDetails(editedEvent, previousRecord, details);
+  // "Add to calendar" resets all but the user's notes.
+  const fields = buildEventUpdate(
+    editedEvent,
+    isRequested ? { notes: writtenDetails.notes } : writtenDetails,
+    details,
+  );
+  if (!event) return { previousRecord, action: 'create', fields: { ...details, ...editedEvent, ...fields } };
+  return { previousRecord, action: Object.keys(fields).length > 0 ? 'update' : undefined, event, fields };
+}
+
+function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
+  const expectedEvents = Object.values(buildCalendarEvents([enrolment])).map((details) => ({
+    ...describeDetails(details),
+    details,
+  }));
+  const pairs = pairCourseSessions(trackedEvents, expectedEvents, nowMs);
+  const isRequested = enrolment.run.id === requestedRunId;
+  const hasAnyEvent = trackedEvents.some(({ event, record }) => event ?? record.removedEvent);
+  // Sign-out deletes the records. The count in the remaining events then tells how many the user has deleted.
+  const deletedCount = trackedEvents.some(({ record }) => record)
+    ? 0
+    : trackedEvents[0]?.eventCount - trackedEvents.length;
+  const hasNewCourseSessions = pairs.filter(([tracked]) => !tracked).length > deletedCount;
+
+  return pairs.map(([tracked, { details } = {}]) => {
+    const isNew = tracked ? hasEnded(tracked, nowMs) : hasNewCourseSessions;
+    const isMissingEventDue = isRequested || (hasAnyEvent && isNew && details && !hasEnded(details, nowMs));
+    return {
+      ...planEvent(tracked ?? {}, details, { isRequested, isMissingEventDue }),
+      record: details && { ...details, courseId: enrolment.run.courseId },
+    };
+  });
+}
+
+/**
+ * Returns the steps that make the app's `events` in the calendar follow `enrolments`. `records` are the stored
+ * EventRecords by event link. An event that the user has deleted returns only for `requestedRunId`.
+ *
+ * @returns {CalendarStep[]}
+ */
+export function planCalendarSteps({ enrolments, records, events, requestedRunId, nowMs }) {
+  const trackedEvents = listTrackedEvents(records, events);
+  const recordedRunIds = new Set(trackedEvents.filter(({ record }) => record).map(({ runId }) => runId));
+  const followedEnrolments = trackedEvents.map((tracked) =>
+    findFollowedEnrolment(tracked, { enrolments, recordedRunIds, nowMs }),
+  );
+  const listFollowers = (enrolment) =>
+    trackedEvents.filter((tracked, index) => followedEnrolments[index] === enrolment);
+
+  return [
+    ...listFollowers(undefined).map(planCancellation),
+    ...enrolments
+      .filter((enrolment) => enrolment.run.id === requestedRunId || followedEnrolments.includes(enrolment))
+      .flatMap((enrolment) => planEnrolment(enrolment, listFollowers(enrolment), { requestedRunId, nowMs })),
+  ];
+}
+
+/** Returns the EventRecords, by event link, once `appliedSteps` of all `steps` have been applied. */
+export function collectRecords(steps, appliedSteps = steps) {
+  const pendingSteps = steps.filter((step) => !appliedSteps.includes(step));
+  return Object.fromEntries(
+    [...pendingSteps.map((step) => step.previousRecord), ...appliedSteps.map((step) => step.record)]
+      .filter(Boolean)
+      .map((record) => [parseEventNotes(record.notes).eventLink, record]),
+  );
+}

@@ -1,0 +1,29 @@
+import { splitAddressLink } from './domain/venues.js';
+
+// Every `courseSession` here is an entry of buildSchedule.
+
+export function formatVenueName({ venue }) {
+  return venue?.name ?? 'Online';
+}
+
+/** Returns the address of the venue. For an online venue that is the text beside its link, such as a passcode. */
+export function formatVenueAddress({ venue, joinUrl }) {
+  const { url, remainder } = splitAddressLink(venue?.address);
+  return url === null || url === joinUrl ? remainder : '';
+}
+
+/** Returns "Link follows" for an online course session without a link, and otherwise null. */
+export function formatLinkStatus({ isOnline, joinUrl }) {
+  return isOnline && !joinUrl ? 'Link follows' : null;
+}
+
+export function getLocationIcon({ hasDirections }) {
+  return hasDirections ? 'location-outline' : 'videocam-outline';
+}
+
+/** Returns the first course session at each venue of `schedule`. */
+export function listFirstPerVenue(schedule) {
+  const getVenueId = ({ venue }) => venue?.id;
+  const venueIds = schedule.map(getVenueId);
+  return schedule.filter((courseSession, index) => venueIds.indexOf(getVenueId(courseSession)) === index);
+}
