@@ -1,41 +1,45 @@
 import Badge from '@/components/Badge';
+import Banner from '@/components/Banner';
 import Card from '@/components/Card';
 import CourseHeading from '@/components/CourseHeading';
 import DetailLine from '@/components/DetailLine';
 import CourseActions from '@/components/enrolments/CourseActions';
 import CourseSessionList from '@/components/enrolments/CourseSessionList';
-import ListRow from '@/components/ListRow';
+import VenueSection from '@/components/enrolments/VenueSection';
 import QueryContent from '@/components/QueryContent';
 import RichText from '@/components/RichText';
-import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
-import { ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
-import { useEnrolment } from '@/hooks/useEnrolments';
-import { isOnlineVenue } from '@/utils/domain/venues';
+import { useEnrolment, useEnrolmentBadge, useEnrolments, useSchedule } from '@/hooks/useEnrolments';
+import { useTodayMs } from '@/hooks/useNow';
+import { formatOverlap } from '@/utils/scheduleText';
 
 function CourseDetails({ enrolment }) {
   const { run } = enrolment;
-  const { venue } = run;
+  const badge = useEnrolmentBadge(enrolment);
+  const schedule = useSchedule(enrolment);
+  const overlaps = useEnrolments().overlapsByRunId[run.id] ?? [];
+  const todayMs = useTodayMs();
+
   return (
     <>
       <CourseHeading title={run.course.title}>
-        <Badge {...ENROLMENT_BADGES[enrolment.status]} />
+        <Badge {...badge} />
         {run.instructor && <DetailLine icon="person-outline" text={`Instructor: ${run.instructor}`} />}
       </CourseHeading>
-      <CourseActions enrolment={enrolment} />
+      {overlaps.length > 0 && (
+        <Banner
+          icon="warning"
+          color="warning"
+          isAnnounced={false}
+          message={formatOverlap(overlaps[0], todayMs)}
+        />
+      )}
+      <CourseActions enrolment={enrolment} schedule={schedule} />
       <Section title="Sessions">
-        <CourseSessionList run={run} />
+        <CourseSessionList runId={run.id} schedule={schedule} overlaps={overlaps} />
       </Section>
-      <Section title="Venue">
-        <RowGroup>
-          <ListRow
-            icon={isOnlineVenue(venue) ? 'videocam-outline' : 'location-outline'}
-            title={venue.name}
-            details={[venue.address]}
-          />
-        </RowGroup>
-      </Section>
+      <VenueSection schedule={schedule} />
       {run.practicalInfo && (
         <Section title="Practical information">
           <Card>

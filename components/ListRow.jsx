@@ -5,10 +5,11 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-/** A row with an icon, a title and `details` lines. With `onPress`, `trailing` defaults to a chevron. */
+/** A row with an icon, titles and `details` lines. With `onPress`, `trailing` defaults to a chevron. */
 export default function ListRow({
   icon,
   title,
+  subtitle,
   details = [],
   color,
   trailing,
@@ -22,7 +23,7 @@ export default function ListRow({
   return (
     <Container
       accessible
-      aria-label={containerProps.onPress && [title, ...detailLines].join(', ')}
+      aria-label={containerProps.onPress && [title, subtitle, ...detailLines].filter(Boolean).join(', ')}
       style={[styles.row, style]}
       {...containerProps}
     >
@@ -31,6 +32,11 @@ export default function ListRow({
         <AppText variant="heading" color={color} style={styles.title}>
           {title}
         </AppText>
+        {subtitle && (
+          <AppText variant="label" color={color} style={styles.title}>
+            {subtitle}
+          </AppText>
+        )}
         {detailLines.map((detail) => (
           <AppText key={detail} variant="detail" color="textSecondary">
             {detail}

@@ -5,3 +5,6 @@ export const ENROLMENT_BADGES = {
   cancelled: { label: 'Cancelled', color: 'textSecondary' },
   no_show: { label: 'Did not attend', color: 'warning' },
 };
+
+/** Replaces `confirmed` and `attending` once the run is over. */
+export const ENDED_BADGE = { label: 'Ended', color: 'textSecondary' };

@@ -3,6 +3,8 @@ export const RADIUS = { badge: 8, control: 12, card: 16, chip: 20, dialog: 24 };
 
 export const MIN_TOUCH_SIZE = 44;
 export const MIN_CONTROL_HEIGHT = 50;
+/** The distance from the start of a ListRow to its text. */
+export const ROW_TEXT_INSET = 40 + SPACING.md;
 export const MOTION_DURATION_MS = 200;
 
 export const CONTENT_COLUMN = {

@@ -54,7 +54,8 @@ function findFollowedEnrolment(tracked, { enrolments, recordedRunIds, nowMs }) {
 }
 
 function planCancellation({ event, record }) {
-  if (!event) return { previousRecord: record, record: { ...record, removedEvent: record.removedEvent ?? null } };
+  if (!event)
+    return { previousRecord: record, record: { ...record, removedEvent: record.removedEvent ?? null } };
   const { title, location, notes, startsAt, endsAt } = event;
   const removedEvent = { title, location, notes };
   return {
@@ -68,7 +69,8 @@ function planCancellation({ event, record }) {
 function planEvent({ event, record: previousRecord }, details, { isRequested, isMissingEventDue }) {
   if (!details) return { previousRecord, action: event && 'delete', event };
   const editedEvent = event ?? previousRecord?.removedEvent;
-  if (!editedEvent) return { previousRecord, action: isMissingEventDue ? 'create' : undefined, fields: details };
+  if (!editedEvent)
+    return { previousRecord, action: isMissingEventDue ? 'create' : undefined, fields: details };
 
   const writtenDetails = findWrittenDetails(editedEvent, previousRecord, details);
   // "Add to calendar" resets all but the user's notes.

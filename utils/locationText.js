@@ -27,3 +27,8 @@ export function listFirstPerVenue(schedule) {
   const venueIds = schedule.map(getVenueId);
   return schedule.filter((courseSession, index) => venueIds.indexOf(getVenueId(courseSession)) === index);
 }
+
+/** Returns whether every course session of `schedule` has the same venue and link. */
+export function hasOneLocation(schedule) {
+  return new Set(schedule.map(({ venue, joinUrl }) => `${venue?.id} ${joinUrl}`)).size === 1;
+}

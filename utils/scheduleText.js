@@ -1,8 +1,9 @@
-import { formatClock, formatDate, formatDateRange } from './domain/dateText';
+import { formatClock, formatDate, formatDateRange, formatZoneName } from './domain/dateText';
 import { getDayIndex, getLocalInterval, getWallClock } from './domain/localTime';
 import { formatRoom } from './domain/venues';
+import { spansSeveralDays } from './overlaps';
 
-const getYear = (nowMs) => new Date(nowMs).getFullYear();
+const getYear = (nowMs) => getWallClock(nowMs).getUTCFullYear();
 
 /** Formats the day of `instant`, in `timeZone` or the device's zone. The current year is left out. */
 export function formatDay(instant, nowMs, { timeZone, ...options } = {}) {
@@ -19,28 +20,62 @@ export function formatIntervalDays(interval, timeZone, nowMs, options) {
   return formatDateRange(start, lastMinute, { omittedYear: getYear(nowMs), ...options });
 }
 
+function isDeviceClockEqual(instant, timeZone) {
+  return getWallClock(instant, timeZone).getTime() === getWallClock(instant).getTime();
+}
+
 function formatZoneSuffix(instant, timeZone) {
-  if (getWallClock(instant, timeZone).getTime() === getWallClock(instant).getTime()) return '';
-  return ` ${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+  return isDeviceClockEqual(instant, timeZone) ? '' : ` ${formatZoneName(timeZone)}`;
+}
+
+function formatClockRange(interval, timeZone) {
+  const { start, end } = getLocalInterval(interval, timeZone);
+  if (!spansSeveralDays(interval)) return `${formatClock(start)}–${formatClock(end)}`;
+  // "09:00–16:00" would suggest those hours on each of the days.
+  const formatBound = (wallClock) =>
+    `${formatDate(wallClock, { isShort: true, omittedYear: wallClock.getUTCFullYear() })}, ${formatClock(wallClock)}`;
+  return `${formatBound(start)} – ${formatBound(end)}`;
 }
 
 /** Formats "09:00–15:30 · Room 2.14". The zone is named when the device's clock differs from the venue's. */
-export function formatTimeAndRoom(courseSession, timeZone) {
-  const { start, end, isAllDay } = getLocalInterval(courseSession, timeZone);
+export function formatTimeAndRoom(courseSession) {
+  const { startsAt, timeZone, room } = courseSession;
   return [
-    !isAllDay &&
-      `${formatClock(start)}–${formatClock(end)}${formatZoneSuffix(courseSession.startsAt, timeZone)}`,
-    courseSession.room && formatRoom(courseSession.room),
+    !getLocalInterval(courseSession, timeZone).isAllDay &&
+      formatClockRange(courseSession, timeZone) + formatZoneSuffix(startsAt, timeZone),
+    room && formatRoom(room),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-export function formatUpcomingDay(instant, nowMs, timeZone) {
-  return (
-    ['Today', 'Tomorrow'][countDaysUntil(instant, nowMs, timeZone)] ??
-    formatDay(instant, nowMs, { timeZone, hasWeekday: true })
-  );
+/** Formats an online `courseSession` by the device's clock, or returns null when that adds nothing. */
+export function formatDeviceTime(courseSession, nowMs) {
+  const { startsAt, timeZone, isOnline } = courseSession;
+  const { start, isAllDay } = getLocalInterval(courseSession, timeZone);
+  if (!isOnline || isAllDay || isDeviceClockEqual(startsAt, timeZone)) return null;
+  const range = formatClockRange(courseSession);
+  return spansSeveralDays(courseSession) || getDayIndex(start) === getDayIndex(getWallClock(startsAt))
+    ? `${range} your time`
+    : `${formatDay(startsAt, nowMs, { hasWeekday: true })}, ${range} your time`;
+}
+
+/** Formats the day of `instant` as formatDay does, except on the device's current date and the next. */
+function formatUpcomingDay(instant, nowMs, options) {
+  const dayCount = getDayIndex(getWallClock(instant, options.timeZone)) - getDayIndex(getWallClock(nowMs));
+  return ['Today', 'Tomorrow'][dayCount] ?? formatDay(instant, nowMs, options);
+}
+
+/** Formats the heading of the next `courseSession`, which has not ended at `nowMs`. */
+export function formatCourseSessionStatus(courseSession, nowMs) {
+  const { startsAt, isOnline } = courseSession;
+  const { isAllDay } = getLocalInterval(courseSession, courseSession.timeZone);
+  if (Date.parse(startsAt) > nowMs) {
+    const timeZone = isOnline && !isAllDay ? undefined : courseSession.timeZone;
+    return `Next session · ${formatUpcomingDay(startsAt, nowMs, { timeZone, hasWeekday: true })}`;
+  }
+  if (spansSeveralDays(courseSession)) return 'In progress';
+  return isAllDay ? 'Today' : 'Happening now';
 }
 
 /** Formats a past `instant` as "08:15", "Yesterday" or "1 Mar". */
@@ -70,5 +105,17 @@ export function formatDayAndTime(instant, nowMs) {
 
 export function formatNextStart({ bookable, nextStart, nextStartTimeZone }, nowMs) {
   if (!bookable) return 'No longer available';
-  return nextStart ? formatDay(nextStart, nowMs, { timeZone: nextStartTimeZone }) : 'Date to be announced';
+  return nextStart
+    ? formatUpcomingDay(nextStart, nowMs, { timeZone: nextStartTimeZone })
+    : 'Date to be announced';
+}
+
+/** Formats the days and the city of a catalogue `run`. */
+export function formatRunSummary(run, nowMs) {
+  return `${formatIntervalDays(run, run.timeZone, nowMs)} · ${run.city}`;
+}
+
+export function formatOverlap({ courseSession, startsAt, otherRun }, nowMs) {
+  const day = formatDay(startsAt, nowMs, { timeZone: courseSession.timeZone });
+  return `Overlaps with ${otherRun.course.title} on ${day}`;
 }

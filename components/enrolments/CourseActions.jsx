@@ -1,29 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import EvaluationTiles from '@/components/evaluations/EvaluationTiles';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
-import { useEvaluations } from '@/hooks/useEvaluations';
-import { useVenueAction } from '@/hooks/useVenueAction';
+import { useLocationActions } from '@/hooks/useLocationActions';
 import ActionTile from './ActionTile';
+import ContactTile from './ContactTile';
 
-export default function CourseActions({ enrolment: { run, status } }) {
+/** The actions of a course. "Join online" and "Directions" lead to the next course session of `schedule`. */
+export default function CourseActions({ enrolment: { run, status }, schedule }) {
   const { navigate } = useNavigation();
   const { calendar } = useAccount();
-  const venueAction = useVenueAction(run.venue);
-  const { openEvaluations, answeredEvaluations } = useEvaluations(run.id);
+  const locationActions = useLocationActions(
+    schedule.find(({ isRemaining }) => isRemaining) ?? schedule.at(-1),
+  );
   const isCancelled = status === 'cancelled';
-
-  const renderEvaluationTiles = (evaluations, tileProps) =>
-    evaluations.map(({ id }) => (
-      <ActionTile key={id} {...tileProps} onPress={() => navigate('Evaluation', { evaluationId: id })} />
-    ));
 
   return (
     <View style={styles.grid}>
       {!isCancelled && (
         <ActionTile icon="calendar-outline" label="Add to calendar" onPress={() => calendar.addRun(run.id)} />
       )}
-      <ActionTile {...venueAction} />
+      {locationActions.map((action) => (
+        <ActionTile key={action.icon} {...action} />
+      ))}
       {run.documentsEnabled && !isCancelled && (
         <ActionTile
           icon="document-text-outline"
@@ -31,8 +31,7 @@ export default function CourseActions({ enrolment: { run, status } }) {
           onPress={() => navigate('Documents', { runId: run.id })}
         />
       )}
-      {renderEvaluationTiles(openEvaluations, { icon: 'star-outline', label: 'Evaluation' })}
-      {renderEvaluationTiles(answeredEvaluations, { icon: 'checkmark-done-outline', label: 'Your answers' })}
+      <EvaluationTiles runId={run.id} />
       {run.messagesEnabled && (
         <ActionTile
           icon="mail-outline"
@@ -40,6 +39,7 @@ export default function CourseActions({ enrolment: { run, status } }) {
           onPress={() => navigate('CourseMessages', { runId: run.id })}
         />
       )}
+      {!isCancelled && <ContactTile run={run} />}
     </View>
   );
 }

@@ -1,22 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
 import ListRow from '@/components/ListRow';
 import RowGroup from '@/components/RowGroup';
-import { useTodayMs } from '@/hooks/useNow';
-import { listCourseSessions } from '@/utils/domain/enrolments';
-import { formatIntervalDays, formatTimeAndRoom } from '@/utils/scheduleText';
+import { useUnreadNotices } from '@/hooks/useEnrolments';
+import { hasOneLocation } from '@/utils/locationText';
+import CourseSessionRow from './CourseSessionRow';
 
-export default function CourseSessionList({ run }) {
-  const todayMs = useTodayMs();
-  const { timeZone } = run.venue;
+/** The `schedule` of `runId`, below the unread notices about it. */
+export default function CourseSessionList({ runId, schedule, overlaps }) {
+  const { navigate } = useNavigation();
+  const notices = useUnreadNotices(runId);
+  const showsLocation = !hasOneLocation(schedule);
   return (
-    <RowGroup>
-      {listCourseSessions(run).map((courseSession) => (
-        <ListRow
-          key={courseSession.id}
-          icon="time-outline"
-          title={formatIntervalDays(courseSession, timeZone, todayMs, { hasWeekday: true })}
-          details={[formatTimeAndRoom(courseSession, timeZone)]}
-        />
-      ))}
-    </RowGroup>
+    <>
+      {notices.length > 0 && (
+        <RowGroup edgeColor="warning">
+          {notices.map(({ id, title }) => (
+            <ListRow
+              key={id}
+              icon="notifications-outline"
+              title={title}
+              details={['Read what changed']}
+              onPress={() => navigate('Message', { messageId: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup>
+        {schedule.map((courseSession) => (
+          <CourseSessionRow
+            key={courseSession.id}
+            courseSession={courseSession}
+            overlap={overlaps.find((overlap) => overlap.courseSession.id === courseSession.id)}
+            isChanged={notices.some(({ sessionIds }) => sessionIds.includes(courseSession.id))}
+            showsLocation={showsLocation}
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 }

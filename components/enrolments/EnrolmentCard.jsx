@@ -5,21 +5,30 @@ import Badge from '@/components/Badge';
 import Card from '@/components/Card';
 import DetailLine from '@/components/DetailLine';
 import CertificateButton from '@/components/documents/CertificateButton';
-import { ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
 import { SPACING } from '@/constants/theme';
+import { useEnrolmentBadge } from '@/hooks/useEnrolments';
 import { useTodayMs } from '@/hooks/useNow';
+import { buildSchedule } from '@/utils/domain/schedule';
+import { formatVenueName, getLocationIcon, listFirstPerVenue } from '@/utils/locationText';
 import { formatIntervalDays } from '@/utils/scheduleText';
 import DateTile from './DateTile';
 
-function EnrolmentCard({ enrolment, onOpen }) {
+function EnrolmentCard({ enrolment, overlapText, onOpen }) {
   const { run, status, certificateId } = enrolment;
   const dateRange = formatIntervalDays(run, run.venue.timeZone, useTodayMs());
-  const badge = ENROLMENT_BADGES[status];
+  const badge = useEnrolmentBadge(enrolment);
+  const courseSessions = listFirstPerVenue(buildSchedule(run));
+  const venueNames = [...new Set(courseSessions.map(formatVenueName))];
+  const locationIcon = getLocationIcon(
+    courseSessions.find(({ hasDirections }) => hasDirections) ?? courseSessions[0],
+  );
   const isCancelled = status === 'cancelled';
 
   return (
     <Card
-      aria-label={`${run.course.title}, ${dateRange}, ${run.venue.name}, ${badge.label}`}
+      aria-label={[run.course.title, dateRange, ...venueNames, overlapText, badge.label]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpen(run.id)}
       cornerControl={
         certificateId && <CertificateButton certificateId={certificateId} courseTitle={run.course.title} />
@@ -36,7 +45,8 @@ function EnrolmentCard({ enrolment, onOpen }) {
           {run.course.title}
         </AppText>
         <DetailLine icon="calendar-outline" text={dateRange} />
-        <DetailLine icon="location-outline" text={run.venue.name} />
+        <DetailLine icon={locationIcon} text={venueNames.join(' · ')} />
+        {overlapText && <DetailLine icon="warning" color="warning" text={overlapText} />}
         <Badge {...badge} />
       </View>
     </Card>

@@ -4,40 +4,63 @@ import Button from '@/components/Button';
 import DetailLine from '@/components/DetailLine';
 import Touchable from '@/components/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useLocationActions } from '@/hooks/useLocationActions';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
-import { useVenueAction } from '@/hooks/useVenueAction';
-import { formatIntervalDays, formatTimeAndRoom, formatUpcomingDay } from '@/utils/scheduleText';
+import { getLocalInterval } from '@/utils/domain/localTime';
+import { formatLinkStatus, formatVenueAddress, formatVenueName, getLocationIcon } from '@/utils/locationText';
+import {
+  formatCourseSessionStatus,
+  formatDeviceTime,
+  formatIntervalDays,
+  formatOverlap,
+  formatTimeAndRoom,
+} from '@/utils/scheduleText';
 
-export default function NextCourseSessionCard({ enrolment: { run }, courseSession, onOpen }) {
+function listDetails(courseSession, overlap, nowMs) {
+  const { timeZone, hasDirections } = courseSession;
+  const { isAllDay } = getLocalInterval(courseSession, timeZone);
+  return [
+    { icon: 'calendar-outline', text: isAllDay && formatIntervalDays(courseSession, timeZone, nowMs) },
+    { icon: isAllDay ? 'enter-outline' : 'time-outline', text: formatTimeAndRoom(courseSession) },
+    { icon: 'globe-outline', text: formatDeviceTime(courseSession, nowMs) },
+    { icon: getLocationIcon(courseSession), text: formatVenueName(courseSession) },
+    { icon: 'information-circle-outline', text: !hasDirections && formatVenueAddress(courseSession) },
+    { icon: 'link-outline', text: formatLinkStatus(courseSession) },
+    { icon: 'warning-outline', text: overlap && formatOverlap(overlap, nowMs) },
+  ].filter(({ text }) => text);
+}
+
+export default function NextCourseSessionCard({ enrolment: { run }, courseSession, overlaps, onOpen }) {
   const { colors } = useTheme();
   const nowMs = useNow();
-  const venueAction = useVenueAction(run.venue);
-  const { timeZone } = run.venue;
-  const heading =
-    Date.parse(courseSession.startsAt) <= nowMs
-      ? 'Happening now'
-      : `Next session · ${formatUpcomingDay(courseSession.startsAt, nowMs, timeZone)}`;
-  const schedule =
-    formatTimeAndRoom(courseSession, timeZone) || formatIntervalDays(courseSession, timeZone, nowMs);
+  const actions = useLocationActions(courseSession);
+  const status = formatCourseSessionStatus(courseSession, nowMs);
+  const overlap = overlaps?.find((candidate) => candidate.courseSession.id === courseSession.id);
+  const details = listDetails(courseSession, overlap, nowMs);
+  const texts = [status, run.course.title, courseSession.title, ...details.map(({ text }) => text)];
 
   return (
     <View style={[styles.card, { backgroundColor: colors.primary }]}>
       <Touchable
-        aria-label={`${heading}, ${run.course.title}, ${schedule}, ${run.venue.name}`}
+        aria-label={texts.filter(Boolean).join(', ')}
         onPress={() => onOpen(run.id)}
         style={styles.summary}
       >
         <AppText variant="overline" color="onPrimary">
-          {heading}
+          {status}
         </AppText>
         <AppText variant="title" color="onPrimary">
           {run.course.title}
         </AppText>
-        <DetailLine icon="time-outline" color="onPrimary" text={schedule} />
-        <DetailLine icon="location-outline" color="onPrimary" text={run.venue.name} />
+        {courseSession.title && <AppText color="onPrimary">{courseSession.title}</AppText>}
+        {details.map((detail) => (
+          <DetailLine key={detail.icon} color="onPrimary" {...detail} />
+        ))}
       </Touchable>
-      <Button variant="inverse" {...venueAction} />
+      {actions.map((action) => (
+        <Button key={action.icon} variant="inverse" {...action} />
+      ))}
     </View>
   );
 }

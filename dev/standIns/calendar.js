@@ -13,7 +13,10 @@ export function createCalendarStandIn(phone) {
 
   return {
     ...createPermissionStandIn(phone, 'calendarPermission'),
-    findEvents: async () => ({ events: phone.getState().calendarEvents.map(addOperations), isComplete: true }),
+    findEvents: async () => ({
+      events: phone.getState().calendarEvents.map(addOperations),
+      isComplete: true,
+    }),
     createEvent: async (details) => changeEvents((events) => [...events, details]),
   };
 }

@@ -79,7 +79,10 @@ function convertFromNativeEvent(event) {
 
 function listWideRanges(intervals) {
   const instants = [Date.now(), ...intervals.map(({ startsAt }) => Date.parse(startsAt))];
-  const [startMs, endMs] = [Math.min(...instants) - SEARCH_MARGIN_MS, Math.max(...instants) + SEARCH_MARGIN_MS];
+  const [startMs, endMs] = [
+    Math.min(...instants) - SEARCH_MARGIN_MS,
+    Math.max(...instants) + SEARCH_MARGIN_MS,
+  ];
   return Array.from({ length: Math.ceil((endMs - startMs) / MAX_SEARCH_SPAN_MS) }, (_, index) => {
     const fromMs = startMs + index * MAX_SEARCH_SPAN_MS;
     return [fromMs, Math.min(fromMs + MAX_SEARCH_SPAN_MS, endMs)];

@@ -1,0 +1,14 @@
+import { useContactTitle } from '@/hooks/useContactTitle';
+import { useResource } from '@/hooks/useResource';
+import ContactOptions from './ContactOptions';
+import Dialog from './Dialog';
+
+/** Offers a call to the provider, or an e-mail with `subject` that is signed with the participant's name. */
+export default function ContactDialog({ subject, ...dialogProps }) {
+  const { data: fullName = '' } = useResource('participant', (participant) => participant.fullName);
+  return (
+    <Dialog title={useContactTitle()} {...dialogProps}>
+      <ContactOptions emailFields={{ subject, body: `\n\n${fullName}` }} onOpen={dialogProps.onClose} />
+    </Dialog>
+  );
+}

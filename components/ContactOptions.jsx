@@ -1,0 +1,42 @@
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { useProvider } from '@/hooks/useProvider';
+import { buildEmailUrl, buildPhoneUrl } from '@/utils/domain/contactUrls';
+import Banner from './Banner';
+import ListRow from './ListRow';
+import RowGroup from './RowGroup';
+
+/** The ways to reach the provider. `emailFields` are the `subject` and `body` of the prepared e-mail. */
+export default function ContactOptions({ emailFields, onOpen }) {
+  const { provider, error, loadProvider } = useProvider();
+  const openUrl = useOpenUrl();
+
+  function openContactUrl(url) {
+    onOpen?.();
+    openUrl(url);
+  }
+
+  if (!provider) {
+    const retryAction = { label: 'Retry', onPress: loadProvider };
+    return error && <Banner message="The contact details could not be loaded." action={retryAction} />;
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        role="link"
+        icon="mail-outline"
+        title="E-mail"
+        details={[provider.email]}
+        onPress={() => openContactUrl(buildEmailUrl(provider.email, emailFields))}
+      />
+      {provider.phone && (
+        <ListRow
+          role="link"
+          icon="call-outline"
+          title="Phone"
+          details={[provider.phone]}
+          onPress={() => openContactUrl(buildPhoneUrl(provider.phone))}
+        />
+      )}
+    </RowGroup>
+  );
+}
