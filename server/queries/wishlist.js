@@ -19,6 +19,20 @@ export async function insertWishlistItem(database, participantId, courseId) {
 }
 
 export async function deleteWishlistItem(database, participantId, courseId) {
-  const text = 'DELETE FROM wishlist_item WHERE participant_id = $1 AND course_id = $2';
+  const text = `
+    WITH removed AS (
+      DELETE FROM wishlist_item WHERE participant_id = $1 AND course_id = $2
+      RETURNING participant_id, course_id, added_at
+    )
+    INSERT INTO wishlist_removal SELECT * FROM removed
+    ON CONFLICT (participant_id) DO UPDATE SET course_id = excluded.course_id, added_at = excluded.added_at`;
   await database.query({ name: 'delete_wishlist_item', text }, [participantId, courseId]);
+}
+
+/** Undoes the latest removal by `participantId`, if that was of `courseId`. */
+export async function restoreWishlistItem(database, participantId, courseId) {
+  const text = `
+    WITH restored AS (DELETE FROM wishlist_removal WHERE participant_id = $1 AND course_id = $2 RETURNING *)
+    INSERT INTO wishlist_item (participant_id, course_id, added_at) SELECT * FROM restored ON CONFLICT DO NOTHING`;
+  await database.query({ name: 'restore_wishlist_item', text }, [participantId, courseId]);
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { requireRecord } from '../errors.js';
 import { findVisibleCourse } from '../queries/courses.js';
-import { deleteWishlistItem, insertWishlistItem, listWishlistAsJson } from '../queries/wishlist.js';
+import {
+  deleteWishlistItem,
+  insertWishlistItem,
+  listWishlistAsJson,
+  restoreWishlistItem,
+} from '../queries/wishlist.js';
 import { courseSchema, createListSchema, idSchema, instantSchema } from './schemas.js';
 import { sendJsonList } from './sendJsonList.js';
 
@@ -24,11 +29,13 @@ export function createWishlistRoutes({ database }) {
     {
       method: 'put',
       path: '/wishlist/:courseId',
-      summary: 'Save a course',
+      summary: 'Save a course. With restore, the latest removal is undone and addedAt kept',
       access: 'participant',
       params: courseParamsSchema,
+      query: z.object({ restore: z.stringbool().optional() }),
       responses: { 204: null },
-      async handle({ auth, params }, response) {
+      async handle({ auth, params, query }, response) {
+        if (query.restore) await restoreWishlistItem(database, auth.participantId, params.courseId);
         requireRecord(await findVisibleCourse(database, auth.participantId, params.courseId));
         await insertWishlistItem(database, auth.participantId, params.courseId);
         response.status(204).end();
