@@ -1,9 +1,8 @@
+import { RENEWAL_PERIOD_DAYS } from '@/utils/domain/limits';
 import { countDaysUntil } from '@/utils/scheduleText';
 import { useDocuments } from './useDocuments';
 import { useNow } from './useNow';
 import { useResource } from './useResource';
-
-const EXPIRY_WARNING_DAYS = 60;
 
 /** Returns one `{ certificate, run }` for each course that is due for renewal, earliest expiry first. */
 export function useExpiringCertificates() {
@@ -20,7 +19,7 @@ export function useExpiringCertificates() {
       ({ certificate: { expiresAt }, run }) =>
         run &&
         Date.parse(expiresAt) >= nowMs &&
-        countDaysUntil(expiresAt, nowMs, run.venue.timeZone) <= EXPIRY_WARNING_DAYS,
+        countDaysUntil(expiresAt, nowMs, run.venue.timeZone) <= RENEWAL_PERIOD_DAYS,
     )
     .sort((left, right) => Date.parse(left.certificate.expiresAt) - Date.parse(right.certificate.expiresAt))
     .filter(

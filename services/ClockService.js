@@ -1,15 +1,23 @@
 import { createStore } from '@/utils/createStore';
 import { refreshDeviceTimeZone } from '@/utils/domain/deviceTimeZone';
-import { MINUTE_MS } from '@/utils/domain/durations';
+import { DAY_MS, MINUTE_MS } from '@/utils/domain/durations';
+import { getDayIndex, getInstant, getWallClock } from '@/utils/domain/localTime';
 
-/** Publishes `nowMs` at every full minute, on foreground and after a sync, so time rules apply offline too. */
+function readClock() {
+  refreshDeviceTimeZone();
+  const nowMs = Date.now();
+  const noon = new Date((getDayIndex(getWallClock(nowMs)) + 0.5) * DAY_MS);
+  return { nowMs, todayMs: getInstant(noon).getTime() };
+}
+
+/** Publishes the time at every full minute, on foreground and after a sync, so time rules apply offline too. */
 export function createClockService({ device }) {
-  const store = createStore({ nowMs: Date.now() });
+  const store = createStore(readClock());
   let timeoutId;
 
   function updateNow() {
-    const nowMs = Date.now();
-    store.setState({ nowMs, timeZone: refreshDeviceTimeZone() });
+    store.setState(readClock());
+    const { nowMs } = store.getState();
     clearTimeout(timeoutId);
     if (device.lifecycle.isForeground()) {
       timeoutId = setTimeout(updateNow, MINUTE_MS - (nowMs % MINUTE_MS) + 1);

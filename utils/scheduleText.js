@@ -85,13 +85,6 @@ export function formatRecentTime(instant, nowMs) {
   return dayCount === -1 ? 'Yesterday' : formatDay(instant, nowMs, { isShort: true });
 }
 
-export function formatOfflineStatus(updatedAtMs, nowMs) {
-  if (!updatedAtMs) return 'Offline';
-  const daySuffix =
-    countDaysUntil(updatedAtMs, nowMs) < 0 ? `, ${formatDay(updatedAtMs, nowMs, { isShort: true })}` : '';
-  return `Offline – last updated ${formatClock(getWallClock(updatedAtMs))}${daySuffix}`;
-}
-
 /** Formats `instant` as "12 March", with its time unless that is the end of the day in `timeZone`. */
 export function formatDeadline(instant, nowMs, timeZone) {
   const { end, lastMinute, endsWithDay } = getLocalInterval({ startsAt: instant, endsAt: instant }, timeZone);
