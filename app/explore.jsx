@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import CourseCard from '@/components/catalogue/CourseCard';
 import FilterChip from '@/components/catalogue/FilterChip';
 import EmptyState from '@/components/EmptyState';
@@ -10,12 +10,14 @@ import Screen from '@/components/Screen';
 import TextField from '@/components/TextField';
 import { SPACING } from '@/constants/theme';
 import { useCourseFilters, useCourseSearch } from '@/hooks/useCatalogue';
+import { useTheme } from '@/hooks/useTheme';
 import { MAX_SEARCH_LENGTH } from '@/utils/domain/limits';
 
 const NO_CRITERIA = { searchText: '' };
 
-function SearchControls({ criteria, onChange }) {
-  const { categories, cities } = useCourseFilters();
+function SearchControls({ criteria, isSearching, onChange }) {
+  const { colors } = useTheme();
+  const filtersQuery = useCourseFilters();
   return (
     <View style={styles.controls}>
       <TextField
@@ -43,16 +45,27 @@ function SearchControls({ criteria, onChange }) {
       <View style={styles.filters}>
         <FilterChip
           label="Category"
-          options={categories}
+          query={filtersQuery}
+          options={filtersQuery.data?.categories}
           value={criteria.category}
           onChange={(category) => onChange({ category })}
         />
         <FilterChip
           label="Location"
-          options={cities}
+          query={filtersQuery}
+          options={filtersQuery.data?.cities}
           value={criteria.city}
           onChange={(city) => onChange({ city })}
         />
+        {isSearching && (
+          <ActivityIndicator
+            accessible
+            role="progressbar"
+            aria-label="Loading"
+            color={colors.primary}
+            style={styles.indicator}
+          />
+        )}
       </View>
     </View>
   );
@@ -87,6 +100,7 @@ export default function ExploreScreen({ navigation }) {
         ListHeaderComponent={
           <SearchControls
             criteria={criteria}
+            isSearching={query.isPlaceholderData && items.length > 0}
             onChange={(changedCriteria) => setCriteria({ ...criteria, ...changedCriteria })}
           />
         }
@@ -94,7 +108,7 @@ export default function ExploreScreen({ navigation }) {
           query.data && <PageFooter query={query} errorMessage="The list could not be updated." />
         }
         emptyState={
-          isFiltered || query.isPlaceholderData ? (
+          isFiltered ? (
             <EmptyState
               icon="search"
               title="No courses found"
@@ -117,5 +131,6 @@ export default function ExploreScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md },
+  indicator: { marginLeft: 'auto' },
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

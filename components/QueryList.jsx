@@ -20,7 +20,9 @@ export default function QueryList({ query, items, emptyState, ...listProps }) {
       // Android's default detaches rows, which fails when rows are inserted or animated.
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        query.data && !query.isPlaceholderData ? emptyState : <QueryFallback query={query} />
+      }
       {...scrollProps}
       {...listProps}
     />

@@ -9,11 +9,19 @@ const REMOVAL_THRESHOLD = 96;
 
 /**
  * Calls `onRemove` when its content is swiped to the left. `children` is a function of `isDragging`, during
- * which the content must ignore presses: releasing a mouse drag also counts as one.
+ * which the content must ignore presses: releasing a mouse drag also counts as one. With `isRemoved` the row
+ * only keeps its space.
  */
-export default function SwipeableRow({ onRemove, children }) {
+export default function SwipeableRow({ isRemoved, onRemove, children }) {
   const { colors } = useTheme();
   const [isDragging, setIsDragging] = useState(false);
+  if (isRemoved) {
+    return (
+      <View aria-hidden style={styles.removedRow}>
+        {children(true)}
+      </View>
+    );
+  }
   return (
     <ReanimatedSwipeable
       rightThreshold={REMOVAL_THRESHOLD}
@@ -21,7 +29,10 @@ export default function SwipeableRow({ onRemove, children }) {
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       onSwipeableOpenStartDrag={() => setIsDragging(true)}
       onSwipeableWillClose={() => setIsDragging(false)}
-      onSwipeableOpen={() => onRemove()}
+      onSwipeableOpen={() => {
+        setIsDragging(false);
+        onRemove();
+      }}
       renderRightActions={() => (
         <View style={[styles.removalArea, { backgroundColor: colors.error }]}>
           <Icon name="trash-outline" color="background" size={24} />
@@ -34,6 +45,7 @@ export default function SwipeableRow({ onRemove, children }) {
 }
 
 const styles = StyleSheet.create({
+  removedRow: { opacity: 0, pointerEvents: 'none' },
   removalArea: {
     flex: 1,
     alignItems: 'flex-end',

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
-import { useRecordQuery } from './useRecordQuery';
+import { findPagedRecord } from './useRecordQuery';
 import { useResource } from './useResource';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -27,19 +28,47 @@ export function useCourseSearch({ searchText, category, city }) {
   };
 }
 
-export function useCourseFilters() {
+function useCatalogueQuery(pathSegment, options) {
   const { api, cache } = useAccount();
-  const options = {
-    queryKey: [ONLINE_QUERY_KEY, 'courses', 'filters'],
-    queryFn: () => api.sendRequest('/courses/filters'),
-  };
-  return useQuery(options, cache.queryClient).data ?? { categories: [], cities: [] };
+  return useQuery(
+    {
+      queryKey: [ONLINE_QUERY_KEY, 'courses', pathSegment],
+      queryFn: () => api.sendRequest(`/courses/${encodeURIComponent(pathSegment)}`),
+      enabled: useIsFocused(),
+      ...options,
+    },
+    cache.queryClient,
+  );
 }
 
+function sortFilters({ categories, cities }) {
+  const collator = new Intl.Collator();
+  const sortOptions = (options) => [...options].sort((left, right) => collator.compare(left, right));
+  return { categories: sortOptions(categories), cities: sortOptions(cities) };
+}
+
+/** Returns the query of the `categories` and `cities` on offer, in the order of the device's locale. */
+export function useCourseFilters() {
+  return useCatalogueQuery('filters', { select: sortFilters });
+}
+
+/**
+ * Until `detailsQuery` has loaded the dates and the formatted description of `courseId`, `courseQuery` has the copy
+ * from Explore or the wishlist.
+ */
 export function useCatalogueCourse(courseId) {
-  const { data: savedCourse } = useResource(
-    'wishlist',
-    ({ items }) => items.find((item) => item.courseId === courseId)?.course,
+  const { cache } = useAccount();
+  const wishlistItems = useResource('wishlist').data?.items;
+  // Read once, so that the screen keeps its course when the heart removes it offline.
+  const [listedCourse] = useState(
+    () =>
+      findPagedRecord(cache, 'courses', courseId) ??
+      wishlistItems?.find((item) => item.courseId === courseId)?.course,
   );
-  return useRecordQuery('courses', courseId, savedCourse);
+  const detailsQuery = useCatalogueQuery(courseId, { gcTime: 0 });
+  const courseQuery =
+    detailsQuery.error?.code === 'not_found'
+      ? { data: null }
+      : { ...detailsQuery, data: detailsQuery.data ?? listedCourse };
+  return { courseQuery, detailsQuery };
 }

@@ -2,6 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
 import { useAccount } from './useAccount';
 
+/** Returns record `id` from the pages of `resourceName` that a mounted list has loaded. */
+export function findPagedRecord(cache, resourceName, id) {
+  return cache.queryClient
+    .getQueriesData({
+      queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages'],
+      predicate: (pagedQuery) => pagedQuery.getObserversCount() > 0,
+    })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((record) => record.id === id);
+}
+
 /**
  * Returns the query of record `id` in `resourceName`. It needs no request when `offlineRecord` is given or a
  * loaded page has the record.
@@ -14,14 +25,7 @@ export function useRecordQuery(resourceName, id, offlineRecord) {
       queryFn: () => api.sendRequest(`/${resourceName}/${encodeURIComponent(id)}`),
       enabled: !offlineRecord,
       gcTime: 0,
-      initialData: () =>
-        cache.queryClient
-          .getQueriesData({
-            queryKey: [ONLINE_QUERY_KEY, resourceName, 'pages'],
-            predicate: (pagedQuery) => pagedQuery.getObserversCount() > 0,
-          })
-          .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-          .find((record) => record.id === id) ?? offlineRecord,
+      initialData: () => findPagedRecord(cache, resourceName, id) ?? offlineRecord,
     },
     cache.queryClient,
   );

@@ -1,32 +1,44 @@
-import { useCallback } from 'react';
+import { useEffect, useState } from 'react';
+import { insertWishlistItem } from '@/utils/wishlist';
 import { useAccount } from './useAccount';
 import { useResource } from './useResource';
 import { useServices } from './useServices';
 
 const EMPTY_WISHLIST = { items: [] };
+// Without this delay the second tap would hit the heart of the course that moves up.
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
+/** Returns the wishlist's `items`. A removed one stays briefly, with `isRemoved`, to keep the others in position. */
 export function useWishlist() {
-  const { setCourseSaved } = useAccount().wishlist;
+  const { setCourseSaved, restoreItem } = useAccount().wishlist;
   const { toasts } = useServices();
   const wishlistQuery = useResource('wishlist');
+  const [removedItems, setRemovedItems] = useState([]);
+  const savedItems = wishlistQuery.data?.items ?? [];
 
-  const removeCourse = useCallback(
-    (course) => {
-      setCourseSaved(course, false);
-      // The server does not take back a course that is no longer bookable.
-      const action = course.bookable
-        ? { label: 'Undo', onPress: () => setCourseSaved(course, true) }
-        : undefined;
-      toasts.showToast({ message: 'Removed from your wishlist.', tone: 'success', action });
-    },
-    [setCourseSaved, toasts],
-  );
+  useEffect(() => {
+    if (removedItems.length === 0) return undefined;
+    const timeoutId = setTimeout(() => setRemovedItems([]), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [removedItems]);
 
-  return {
-    wishlistQuery,
-    courses: wishlistQuery.data?.items.map((item) => item.course) ?? [],
-    removeCourse,
-  };
+  function removeItem(item) {
+    setRemovedItems([
+      ...removedItems.filter(({ courseId }) => courseId !== item.courseId),
+      { ...item, isRemoved: true },
+    ]);
+    setCourseSaved(item.course, false);
+    toasts.showToast({
+      message: `${item.course.title} was removed from your wishlist.`,
+      tone: 'success',
+      action: { label: 'Undo', onPress: () => restoreItem(item) },
+    });
+  }
+
+  const items = removedItems
+    .filter((item) => !savedItems.some(({ courseId }) => courseId === item.courseId))
+    .reduce(insertWishlistItem, savedItems);
+  return { wishlistQuery, items, removeItem };
 }
 
 /** Returns `[isSaved, setIsSaved]` for `course`. */

@@ -5,8 +5,12 @@ export function createWishlistService({ api, createQueue, toasts }) {
     name: 'wishlistQueue',
     resourceName: 'wishlist',
     applyChange: ({ items }, change) => ({ items: applyWishlistChange(items, change) }),
-    sendChange: ({ course, isSaved }) =>
-      api.sendRequest(`/wishlist/${course.id}`, { method: isSaved ? 'PUT' : 'DELETE' }),
+    sendChange: ({ course, isSaved, addedAt }) =>
+      api.sendRequest(`/wishlist/${course.id}`, {
+        method: isSaved ? 'PUT' : 'DELETE',
+        // The server takes back a course that is no longer bookable only by undoing its removal.
+        query: { restore: isSaved && Boolean(addedAt || !course.bookable) },
+      }),
     onRejection({ course }) {
       toasts.showToast({
         message: `${course.title} is no longer available and was not saved.`,
@@ -20,5 +24,6 @@ export function createWishlistService({ api, createQueue, toasts }) {
     restoreState,
     setCourseSaved: (course, isSaved) =>
       enqueueChange({ course, isSaved, changedAt: new Date().toISOString() }),
+    restoreItem: ({ course, addedAt }) => enqueueChange({ course, isSaved: true, addedAt }),
   };
 }

@@ -54,8 +54,9 @@ function findFollowedEnrolment(tracked, { enrolments, recordedRunIds, nowMs }) {
 }
 
 function planCancellation({ event, record }) {
-  if (!event)
+  if (!event) {
     return { previousRecord: record, record: { ...record, removedEvent: record.removedEvent ?? null } };
+  }
   const { title, location, notes, startsAt, endsAt } = event;
   const removedEvent = { title, location, notes };
   return {
@@ -69,8 +70,9 @@ function planCancellation({ event, record }) {
 function planEvent({ event, record: previousRecord }, details, { isRequested, isMissingEventDue }) {
   if (!details) return { previousRecord, action: event && 'delete', event };
   const editedEvent = event ?? previousRecord?.removedEvent;
-  if (!editedEvent)
+  if (!editedEvent) {
     return { previousRecord, action: isMissingEventDue ? 'create' : undefined, fields: details };
+  }
 
   const writtenDetails = findWrittenDetails(editedEvent, previousRecord, details);
   // "Add to calendar" resets all but the user's notes.

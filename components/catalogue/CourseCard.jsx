@@ -18,7 +18,7 @@ function CourseCard({ course, isDisabled = false, onOpen, onRemove }) {
       aria-label={`${course.title}, ${course.category}, ${nextStart}, ${course.city}`}
       {...(onRemove && {
         accessibilityActions: REMOVE_ACTIONS,
-        onAccessibilityAction: () => onRemove(course),
+        onAccessibilityAction: () => onRemove(),
       })}
       cornerControl={<HeartButton course={course} onRemove={onRemove} />}
       disabled={isDisabled}

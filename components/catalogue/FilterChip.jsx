@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
+import Banner from '@/components/Banner';
 import Dialog from '@/components/Dialog';
 import Icon from '@/components/Icon';
 import RadioOption from '@/components/RadioOption';
@@ -8,11 +9,30 @@ import Touchable from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Opens a choice among `options`. While it has a `value`, pressing it clears that instead. */
-export default function FilterChip({ label, options, value, onChange }) {
+function OptionsFallback({ query }) {
+  const { colors } = useTheme();
+  if (query.isFetching) return <ActivityIndicator aria-label="Loading" color={colors.primary} />;
+  if (query.isError) {
+    return (
+      <Banner
+        message="The choices could not be loaded."
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
+  }
+  return <AppText color="textSecondary">There is nothing to choose from yet.</AppText>;
+}
+
+/** Opens a choice among the `options` that `query` loads. While it has a `value`, pressing it clears that. */
+export default function FilterChip({ label, query, options = [], value, onChange }) {
   const { colors } = useTheme();
   const [isChoosing, setIsChoosing] = useState(false);
   const color = value ? 'onPrimary' : 'text';
+
+  function openOptions() {
+    setIsChoosing(true);
+    if (query.isError) query.refetch();
+  }
 
   function chooseOption(option) {
     setIsChoosing(false);
@@ -23,8 +43,7 @@ export default function FilterChip({ label, options, value, onChange }) {
     <>
       <Touchable
         aria-label={value ? `${value}, clear ${label.toLowerCase()}` : label}
-
-        onPress={() => (value ? onChange(undefined) : setIsChoosing(true))}
+        onPress={() => (value ? onChange(undefined) : openOptions())}
         style={[
           styles.chip,
           { backgroundColor: value ? colors.primary : colors.card, borderColor: colors.border },
@@ -35,12 +54,8 @@ export default function FilterChip({ label, options, value, onChange }) {
         </AppText>
         <Icon name={value ? 'close' : 'chevron-down'} color={color} size={16} />
       </Touchable>
-      <Dialog
-        isVisible={isChoosing}
-        title={label}
-        message={options.length === 0 && 'The choices appear once the courses have loaded.'}
-        onClose={() => setIsChoosing(false)}
-      >
+      <Dialog isVisible={isChoosing} title={label} onClose={() => setIsChoosing(false)}>
+        {options.length === 0 && <OptionsFallback query={query} />}
         <View role="radiogroup" aria-label={label}>
           {options.map((option) => (
             <RadioOption

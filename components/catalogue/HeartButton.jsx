@@ -2,14 +2,14 @@ import IconButton from '@/components/IconButton';
 import { useServices } from '@/hooks/useServices';
 import { useIsCourseSaved } from '@/hooks/useWishlist';
 
-/** Saves `course` to the wishlist or removes it. `onRemove(course)`, when given, replaces the removal. */
+/** Saves `course` to the wishlist or removes it. With `onRemove`, it only calls that. */
 export default function HeartButton({ course, onRemove }) {
   const { system } = useServices().device;
   const [isSaved, setIsSaved] = useIsCourseSaved(course);
 
   function toggleSaved() {
     system.playHaptic();
-    if (isSaved && onRemove) onRemove(course);
+    if (onRemove) onRemove();
     else setIsSaved(!isSaved);
   }
 

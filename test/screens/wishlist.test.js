@@ -12,6 +12,7 @@ import {
   setAirplaneMode,
   typeText,
 } from '../support/app/renderApp';
+import { formatHoursFromNow } from '../support/instants';
 import { buildCourse } from '../support/records';
 
 async function openExplore() {
@@ -122,4 +123,25 @@ test('a change that keeps failing while reads succeed is retried with backoff', 
   await pressControl('Save Welding to wishlist');
   await advanceTime(60_000);
   expect(phone.requests.filter((request) => request.startsWith('PUT')).length).toBeLessThan(8);
+});
+
+test.each([
+  ['bookable', true],
+  ['withdrawn', false],
+])('Undo restores a %s course where it was, and the toast names it', async (_, bookable) => {
+  const wishlist = ['Welding', 'Weaving', 'Wiring'].map((title, index) => {
+    const course = buildCourse({ title, bookable });
+    return { courseId: course.id, addedAt: formatHoursFromNow(-1 - index), course };
+  });
+  const phone = await renderSignedInApp({ wishlist: [...wishlist] });
+  const listTitles = () => screen.getAllByText(/^W\w+ing$/).map(({ props }) => props.children);
+  await pressControl('Profile', 'tab');
+  await pressControl('Wishlist');
+  await pressControl('Remove Weaving from wishlist');
+  expect(listTitles()).toEqual(['Welding', 'Wiring']);
+  expect(screen.getByText('Weaving was removed from your wishlist.')).toBeOnTheScreen();
+  await advanceTime(2000);
+  await pressControl('Undo');
+  expect(listTitles()).toEqual(['Welding', 'Weaving', 'Wiring']);
+  expect(phone.account.wishlist).toEqual(wishlist);
 });

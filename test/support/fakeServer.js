@@ -3,6 +3,7 @@ import { ApiError, requireRecord } from '../../server/errors.js';
 import { isEvaluationOpen } from '../../utils/domain/evaluations.js';
 import { SYNCED_MESSAGE_COUNT } from '../../utils/domain/sync.js';
 import { createFakeAuthSessions } from './fakeAuthSessions.js';
+import { createCatalogueHandlers } from './fakeCatalogue.js';
 import { PARTICIPANT_ID } from './records.js';
 
 export const FAKE_PASSWORD = 'a fake password';
@@ -97,18 +98,7 @@ function createParticipantHandlers(server, account) {
       markRead(
         account.messages.slice(account.messages.indexOf(findById(account.messages, body.upToMessageId))),
       ),
-    'GET /courses': ({ query }) => ({
-      items: server.courses.filter(({ title }) => title.includes(query.get('query') ?? '')),
-      nextCursor: null,
-    }),
-    'GET /courses/filters': () => ({ categories: [], cities: [] }),
-    'GET /wishlist': () => ({ items: account.wishlist }),
-    'PUT /wishlist/:id'({ id }) {
-      if (account.wishlist.some(({ courseId }) => courseId === id)) return;
-      account.wishlist.unshift({ courseId: id, addedAt: formatNow(), course: findById(server.courses, id) });
-    },
-    'DELETE /wishlist/:id': ({ id }) =>
-      void (account.wishlist = account.wishlist.filter(({ courseId }) => courseId !== id)),
+    ...createCatalogueHandlers(server, account),
   };
   return handlers;
 }
@@ -172,6 +162,7 @@ export function createFakeServer() {
       name: 'Northgate',
       email: 'office@example.com',
       phone: '+44 (0)117 496',
+      privacyPolicyUrl: 'https://courses.example.com/privacy',
       remotePushEnabled: false,
     },
     courses: [],
