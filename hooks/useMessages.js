@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { SYNCED_MESSAGE_COUNT } from '@/utils/domain/sync';
 import { isMessageUnread, listOlderMessages } from '@/utils/inbox';
 import { useAccount } from './useAccount';
@@ -62,7 +63,10 @@ export function useOpenedMessage(messageId) {
     inbox.items.find(({ id }) => id === messageId),
   );
   const message = messageQuery.data;
-  const unreadRevision = message && isMessageUnread(inbox, message) && `${messageId} ${message.editedAt}`;
+  const { lifecycle } = useServices().device;
+  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
+  const isShown = useIsFocused() && isForeground && message;
+  const unreadRevision = isShown && isMessageUnread(inbox, message) && `${messageId} ${message.editedAt}`;
   // A read that is rejected or cannot be stored makes the message unread again, which must not repeat it.
   const markedRevisionRef = useRef(null);
 

@@ -60,8 +60,11 @@ export function createRealtimeService({
     socket = null;
     // A socket does not say why it was refused. A request renews the token, or finds that access has ended.
     if (openedAtMs === undefined || code === SIGNED_OUT_CLOSE_CODE) startSync();
-    if (performance.now() - openedAtMs > STABLE_CONNECTION_MS) retryTimer.resetRetries();
-    retryTimer.scheduleRetry(code === SERVICE_RESTART_CLOSE_CODE ? Math.random() * RESTART_SPREAD_MS : 0);
+    const wasStable = performance.now() - openedAtMs > STABLE_CONNECTION_MS;
+    if (wasStable) retryTimer.resetRetries();
+    // A server or proxy that crashes sends no close code.
+    const mayBeRestart = wasStable || code === SERVICE_RESTART_CLOSE_CODE;
+    retryTimer.scheduleRetry(mayBeRestart ? Math.random() * RESTART_SPREAD_MS : 0);
   }
 
   function openSocket(accessToken) {

@@ -6,7 +6,8 @@ import { RESOURCE_NAMES } from './resources';
 
 /**
  * Brings the device up to date. `queues` have `sendChanges()`; `reconcilers` apply the stored data to the rest
- * of the device. The store has the time of the last complete fetch, and whether a later one has failed.
+ * of the device. The store has the time of the last complete fetch, and whether a later one has failed
+ * although the app was online.
  */
 export function createSyncService({
   api,
@@ -71,7 +72,7 @@ export function createSyncService({
       toasts.dismissToast(syncOnRequest);
     }
     await cache.storeChangedResources();
-    store.setState({ hasFailed: Boolean(fetchError) });
+    store.setState({ hasFailed: Boolean(fetchError) && !connectivity.store.getState().isOffline });
     if (!fetchError) {
       const updatedAtMs = Date.now();
       store.setState({ updatedAtMs });

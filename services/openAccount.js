@@ -72,7 +72,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
       notifications.reconcileNotifications,
       calendar.reconcileEvents,
       documents.reconcileFiles,
-      () => avatar.refreshAvatar?.(),
+      avatar.refreshAvatar,
     ],
   });
   const realtime = createRealtimeService({

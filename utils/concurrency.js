@@ -16,12 +16,3 @@ export function coalesceCalls(task) {
     return queuedRun;
   };
 }
-
-/** Returns an AbortController that also aborts with `parentSignal`, and the function that unlinks it. */
-export function createLinkedController(parentSignal) {
-  const controller = new AbortController();
-  const propagateAbort = () => controller.abort();
-  if (parentSignal?.aborted) propagateAbort();
-  parentSignal?.addEventListener('abort', propagateAbort);
-  return { controller, unlinkController: () => parentSignal?.removeEventListener('abort', propagateAbort) };
-}

@@ -26,8 +26,6 @@ export class ValidationError extends Error {
   }
 }
 
-export const RefusalError = ValidationError;
-
 /** The device's storage is full or locked. */
 export class StorageError extends Error {}
 

@@ -176,6 +176,18 @@ test('a corrected message is unread again and marked as edited', async () => {
   expect(message.readAt).not.toBeNull();
 });
 
+test('a message that is corrected while the app shows it in the background stays unread', async () => {
+  const message = buildMessage();
+  const phone = await openInbox({ messages: [message] });
+  await pressControl(/^Welcome, unread/);
+  await runAndSettle(() => phone.setForeground(false));
+  Object.assign(message, { editedAt: formatHoursFromNow(0), readAt: null });
+  await runAndSettle(phone.device.backgroundTask.runTask);
+  expect([message.readAt, phone.state.getState().badgeCount]).toEqual([null, 1]);
+  await runAndSettle(() => phone.setForeground(true));
+  expect(message.readAt).not.toBeNull();
+});
+
 test('a notice about a course without a run links to the catalogue', async () => {
   const course = buildCourse({ description: 'Arc and gas welding.' });
   const phone = await openInbox({

@@ -124,14 +124,15 @@ test('unreadable secure storage clears nothing and is read again', async () => {
 });
 
 test.each([
-  ['revoked access', ({ account }) => (account.participant.accessStatus = 'revoked')],
-  ['an invalid refresh token', ({ server }) => server.endAuthSessions()],
-])('%s clears local data and shows the revoked message', async (_, withdrawAccess) => {
+  ['revoked access', false, ({ account }) => (account.participant.accessStatus = 'revoked')],
+  ['an invalid refresh token', true, ({ server }) => server.endAuthSessions()],
+])('%s clears local data and shows the revoked message', async (_, expectsAdvice, withdrawAccess) => {
   const phone = await renderSignedInApp({ enrolments: [buildEnrolment()] });
   expect(readStoredText(phone)).toContain('First Aid');
   withdrawAccess(phone);
   await pullToRefresh();
   expect(screen.getByText(REVOKED_TEXT)).toBeOnTheScreen();
+  expect(screen.queryByText(/has changed, sign in again/) !== null).toBe(expectsAdvice);
   expect(readStoredText(phone)).not.toMatch(/First Aid|accessToken/);
 });
 

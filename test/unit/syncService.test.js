@@ -1,10 +1,9 @@
 import { createTestPhone, dropRequest } from '../support/app/createTestPhone';
 import { buildCourse, buildDocument, buildEnrolment, buildMessage } from '../support/records';
 
-const settle = () => jest.advanceTimersByTimeAsync(100);
+const completeRequests = () => jest.advanceTimersByTimeAsync(100);
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-afterEach(() => jest.restoreAllMocks());
 
 async function startSyncedAccount(preparePhone) {
   const enrolment = buildEnrolment();
@@ -15,7 +14,7 @@ async function startSyncedAccount(preparePhone) {
   });
   preparePhone?.(phone);
   const account = await phone.startAccount();
-  await settle();
+  await completeRequests();
   return { phone, account, enrolment, takeRequests: () => phone.requests.splice(0) };
 }
 
@@ -48,7 +47,7 @@ test('with nothing changed, a start or foreground makes one request, and one mor
   await jest.advanceTimersByTimeAsync(3_600_000);
   phone.server.expireAccessTokens();
   phone.setForeground(true);
-  await settle();
+  await completeRequests();
   expect(takeRequests()).toEqual(['POST /auth/refresh', 'GET /me/versions']);
 });
 
@@ -58,7 +57,7 @@ test('sync.required fetches only the resources that have changed', async () => {
   Object.assign(phone.account, { documents: [], wishlist: [{ courseId: course.id, course }] });
   takeRequests();
   phone.sockets.at(-1).onmessage({ data: '{"type":"sync.required"}' });
-  await settle();
+  await completeRequests();
   expect(takeRequests()).toEqual(['GET /me/versions', 'GET /documents', 'GET /wishlist']);
   expect(['documents', 'wishlist'].map((name) => account.cache.getResource(name).items.length)).toEqual([
     0, 1,
@@ -72,7 +71,7 @@ test('a change that is made while the phone switches networks is fetched', async
   });
   enrolment.run.room = '9';
   listeners.forEach((listener) => listener());
-  await settle();
+  await completeRequests();
   expect(account.cache.getResource('enrolments').items[0].run.room).toBe('9');
 });
 
@@ -98,10 +97,22 @@ test.each([
     randomSpy.mockRestore();
     await jest.advanceTimersByTimeAsync(expectedDelayMs - 10);
     expect([phone.sockets.length, takeRequests()]).toEqual([1, []]);
-    await settle();
+    await completeRequests();
     expect([phone.sockets.length, takeRequests()]).toEqual([2, ['GET /me/versions']]);
   },
 );
+
+test('a long-lived socket that drops without a close code is treated as a restart', async () => {
+  const { phone } = await startSyncedAccount();
+  await jest.advanceTimersByTimeAsync(60_000);
+  const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  phone.sockets[0].onclose({ code: 1006 });
+  randomSpy.mockRestore();
+  await jest.advanceTimersByTimeAsync(5700);
+  expect(phone.sockets).toHaveLength(1);
+  await completeRequests();
+  expect(phone.sockets).toHaveLength(2);
+});
 
 test('a change that cannot be sent does not keep a sync from fetching', async () => {
   const { phone, account, enrolment } = await startSyncedAccount();
@@ -124,6 +135,6 @@ test('a resource that version 1.0.0 stored is migrated offline, and fetched at t
   expect(account.cache.getResource('prefs')).toEqual({ ...data, emailMessages: true });
   takeRequests();
   phone.state.setState({ isAirplaneMode: false });
-  await settle();
+  await completeRequests();
   expect(takeRequests()).toContain('GET /me/prefs');
 });
