@@ -38,7 +38,7 @@ export async function attemptEmail(dependencies, mailer, email) {
   const emailKind = EMAIL_KINDS[email.kind];
   const { createDraft, tokenStore } = emailKind;
   const recipient = await findEligibleRecipient(dependencies, email, emailKind);
-  const draft = recipient && (await createDraft(dependencies, { recipient, parameters: email.parameters }));
+  const draft = recipient && (await createDraft(dependencies, { ...email, recipient }));
   if (!draft) return { status: 'cancelled' };
   if (hasExpired(email, draft)) return { status: 'expired' };
 

@@ -1,4 +1,4 @@
-// Each export takes `(dependencies, { recipient, parameters })`. It returns null when the e-mail has become
+// Each export takes `(dependencies, { recipient, parameters, dueAt })`. It returns null when the e-mail is
 // obsolete, or else `{ renderContent(token), courseEndsAt }`, where `courseEndsAt` limits the retries, if given.
 
 import { renderMessage } from '../notices/renderMessage.js';
@@ -12,8 +12,8 @@ export function draftPasswordReset({ config }, { recipient }) {
   return { renderContent: (token) => renderPasswordResetEmail(config, { recipient, token }) };
 }
 
-export async function draftInvitation({ config, database }, { recipient, parameters }) {
-  const runs = await listInvitationRuns(database, recipient.id, parameters.runId);
+export async function draftInvitation({ config, database }, { recipient, parameters: { runId }, dueAt }) {
+  const runs = await listInvitationRuns(database, recipient.id, { runId, dueAt });
   const endInstants = runs.map((run) => run.endsAt).sort();
   return {
     courseEndsAt: endInstants.at(-1),

@@ -2,7 +2,7 @@ import { ACTIVE_ENROLMENT_STATUSES } from '../../utils/domain/enrolments.js';
 import { IS_IN_PILOT, IS_UNDELIVERABLE } from './emailRecipients.js';
 
 // $1 is ACTIVE_ENROLMENT_STATUSES.
-const IS_UPCOMING = `status = ANY($1) AND served_ends_at >= now()
+const IS_BOOKED = `status = ANY($1)
   AND NOT EXISTS (SELECT FROM duplicate_enrolment WHERE enrolment_id = enrolment.id)`;
 
 /** Marks as invited, and returns, the participants who are due their first invitation. */
@@ -11,7 +11,10 @@ export function claimDueInvitations(database, { isPilotOnly }) {
     `UPDATE participant SET invited_at = statement_timestamp()
      WHERE invited_at IS NULL AND password_hash IS NULL AND access_status = 'active' AND email IS NOT NULL
        AND NOT ${IS_UNDELIVERABLE} AND (NOT $2 OR ${IS_IN_PILOT})
-       AND id IN (SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id WHERE ${IS_UPCOMING})
+       AND id IN (
+         SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id
+         WHERE served_ends_at >= now() AND ${IS_BOOKED}
+       )
      RETURNING id, email`,
     [ACTIVE_ENROLMENT_STATUSES, isPilotOnly],
   );
@@ -36,8 +39,8 @@ export async function releaseUnsentInvitations(database, kinds) {
   );
 }
 
-/** Lists the runs that an invitation names: `runId`, if given, and the participant's next ones. */
-export function listInvitationRuns(database, participantId, runId) {
+/** Lists the runs that an invitation names: `runId`, if given, and the participant's next ones as of `dueAt`. */
+export function listInvitationRuns(database, participantId, { runId, dueAt }) {
   return database.queryRows(
     {
       name: 'list_invitation_runs',
@@ -48,9 +51,10 @@ export function listInvitationRuns(database, participantId, runId) {
         JOIN course_run ON course_run.id = run_id
         JOIN course ON course.id = course_id
         JOIN venue ON venue.id = venue_id
-        WHERE participant_id = $2 AND ((run_id = $3 AND status <> 'cancelled') OR (${IS_UPCOMING}))
+        WHERE participant_id = $2
+          AND ((run_id = $3 AND status <> 'cancelled') OR (served_ends_at >= $4 AND ${IS_BOOKED}))
         ORDER BY run_id = $3 DESC, served_starts_at LIMIT 5`,
     },
-    [ACTIVE_ENROLMENT_STATUSES, participantId, runId],
+    [ACTIVE_ENROLMENT_STATUSES, participantId, runId, dueAt],
   );
 }

@@ -59,10 +59,3 @@ export async function setInvitedAt(database, participantIds, invitedAt) {
     invitedAt,
   ]);
 }
-
-export function listEmailOwners(database, emails) {
-  return database.queryRows(
-    'SELECT external_id AS "externalId", email FROM participant JOIN unnest($1::text[]) AS email USING (email)',
-    [emails],
-  );
-}

@@ -4,6 +4,7 @@ import {
   findNotificationPrefs,
   updateNotificationPrefs,
 } from '../queries/notificationPrefs.js';
+import { sendVersionedJson } from './sendJsonList.js';
 
 const flagsSchema = z.object({
   pushReminders: z.boolean(),
@@ -22,7 +23,7 @@ export function createNotificationPrefsRoutes({ database }) {
       access: 'participant',
       responses: { 200: prefsSchema },
       async handle({ auth }, response) {
-        response.json(await findNotificationPrefs(database, auth.participantId));
+        sendVersionedJson(response, await findNotificationPrefs(database, auth.participantId));
       },
     },
     {

@@ -46,10 +46,6 @@ export async function inviteAccounts({ database, storage }, accounts) {
   });
 }
 
-export async function inviteParticipants(database, accounts) {
-  for (const account of accounts) await inviteAccounts({ database }, [account]);
-}
-
 /**
  * Invites those booked on the provider's `externalRunId` who have no password. Returns `invitationCount` and,
  * as `{ id, fullName, reason }` with a key of EXCLUSION_DESCRIPTIONS, the `skipped` ones who cannot be invited.

@@ -1,4 +1,5 @@
 import { PALETTES } from '../../utils/domain/palettes.js';
+import { splitTextLinks } from '../../utils/domain/textLinks.js';
 import { html } from './html.js';
 import { formatContactLine } from './providerDetails.js';
 
@@ -21,18 +22,22 @@ const STYLES = {
 };
 
 const renderLines = (text) => text.split('\n').map((line, index) => [index > 0 && html`<br />`, line]);
+const renderLinkedText = (plainText) =>
+  splitTextLinks(plainText).map(({ text, url }) =>
+    url ? html`<a style="${STYLES.link}" href="${url}">${text}</a>` : renderLines(text),
+  );
 const formatLink = ({ label, url }) => `${label}:\n${url}`;
 
 /**
- * Returns `{ subject, text, html }`. `paragraphs`, `details` (set apart), `closingParagraphs` and `notes` are arrays
- * of plain text; `action`, `footerLink` and the elements of `links` are `{ label, url }`.
+ * Returns `{ subject, text, html }`. `paragraphs`, `details` (set apart and linked), `closingParagraphs` and `notes`
+ * are arrays of plain text; `action`, `footerLink` and the elements of `links` are `{ label, url }`.
  */
 export function renderEmail(config, content) {
   const { subject, paragraphs, details = [], closingParagraphs = [] } = content;
   const { action, links = [], notes = [], footerLink, hasContactLine = true } = content;
   const footnotes = hasContactLine ? [...notes, formatContactLine(config)] : notes;
   const renderParagraph = (text) => html`<p>${renderLines(text)}</p>`;
-  const renderDetail = (text) => html`<p style="${STYLES.detail}">${renderLines(text)}</p>`;
+  const renderDetail = (text) => html`<p style="${STYLES.detail}">${renderLinkedText(text)}</p>`;
   const renderLink = ({ label, url }, style) => html`<p><a href="${url}" style="${style}">${label}</a></p>`;
 
   const markup = html`<!doctype html>

@@ -33,7 +33,7 @@ footer,
 }
 h1 {
   margin: 4px 0 12px;
-  font-size: min(1.75rem, 11vw);
+  font-size: min(1.75rem, 9.5vw);
   font-weight: 800;
   line-height: 1.2;
 }

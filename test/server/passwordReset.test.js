@@ -94,6 +94,13 @@ test('a sixth reset request in an hour is refused, whether or not the address ha
     .expect(429, /No new link was sent/);
 });
 
+test('GET / is a page that leads to the app and to a password', async () => {
+  await server.api
+    .get('/')
+    .expect('Content-Type', /html/)
+    .expect(200, /Open Courseday.*\/auth\/forgot/s);
+});
+
 test('GET /auth/forgot is a form, which keeps a mistyped address beside its error', async () => {
   await server.api
     .get('/auth/forgot')
