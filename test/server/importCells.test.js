@@ -7,6 +7,9 @@ const COLUMN_TYPES = { ...columnTypes };
 const CONVERSIONS = [
   ['NAME', 'Health &amp; Safety &#8211; Caf&eacute;', 'Health & Safety – Café'],
   ['NAME', 'R&D &copy 2031; Q&A;', 'R&D &copy 2031; Q&A;'],
+  ['NAME', '<b>Lifting</b>&nbsp;', 'Lifting'],
+  ['NAME', 'The <table> element', 'The <table> element'],
+  ['ADDRESS', '4 Forge Road<br>Leeds', '4 Forge Road\nLeeds'],
   ['ADDRESS', 'https://meet.example.com/j?a=1&copy=2', 'https://meet.example.com/j?a=1&copy=2'],
   ['LINK', 'meet.example.com/j/555?a=1&amp;b=2', 'https://meet.example.com/j/555?a=1&b=2'],
   ['LANGUAGE_TAG', 'DE_at', 'de-AT'],

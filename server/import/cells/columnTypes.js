@@ -33,12 +33,14 @@ export const MEDIUM_TEXT = { schema: createTextSchema(2000) };
 export const LONG_TEXT = { schema: createTextSchema(50_000) };
 
 const decodeEntities = (text) => (text.includes('&') ? normaliseCell(decodeHTMLStrict(text)) : text);
+// A title can be about a <table>, so only a closing tag shows that it is markup.
+const convertName = (text) => (text.includes('</') ? convertToPlainText(text) : decodeEntities(text));
 const createConvertedSchema = ({ schema }, convertText) =>
   schema.overwrite(convertText).min(1, 'must contain text besides its HTML markup');
 
-export const NAME = { schema: createConvertedSchema(SHORT_TEXT, decodeEntities) };
+export const NAME = { schema: createConvertedSchema(SHORT_TEXT, convertName) };
 export const ADDRESS = {
-  schema: createConvertedSchema(MEDIUM_TEXT, decodeEntities),
+  schema: createConvertedSchema(MEDIUM_TEXT, convertToPlainText),
   applyHyperlink: prependTarget,
 };
 export const MESSAGE_BODY = {
