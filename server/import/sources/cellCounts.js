@@ -20,11 +20,11 @@ function isUnsafeEnding({ recordType, column, skippedValues }, cell) {
 
 /** Throws when the last row of a CSV table, which has no line end, lacks cells. */
 function assertCompleteLastRow(rows, header, terminatedRowIndexes) {
-  const headerRow = unpackRow(rows[header.rowIndex]);
+  const headerRow = unpackRow(rows.at(header.rowIndex));
   const lastRow = unpackRow(rows.at(-1));
   const isShortest =
     terminatedRowIndexes.length > 0 &&
-    terminatedRowIndexes.every((index) => unpackRow(rows[index]).length > lastRow.length);
+    terminatedRowIndexes.every((index) => unpackRow(rows.at(index)).length > lastRow.length);
   if (isShortest || headerRow.slice(lastRow.length).some(hasContent)) {
     const message = `${describeCellCount(lastRow, headerRow)}, and no line end, ${CUT_FILE_ADVICE}`;
     throw new SourceError(message, rows.length);
@@ -52,11 +52,11 @@ export function createCellCountCheck({ rows, isDelimited, isUnterminated }, head
   const terminatedRowIndexes = dataRowIndexes.filter((index) => !isUnterminated || index < rows.length - 1);
   if (isUnterminated) assertCompleteLastRow(rows, header, terminatedRowIndexes);
 
-  const headerRow = unpackRow(rows[header.rowIndex]);
+  const headerRow = unpackRow(rows.at(header.rowIndex));
   // Some exports end every row with a separator. In only some rows, a surplus cell means that cells have shifted.
   const hasTrailingSeparators =
     dataRowIndexes.length > 1 &&
-    dataRowIndexes.every((index) => unpackRow(rows[index])[headerRow.length] === '');
+    dataRowIndexes.every((index) => unpackRow(rows.at(index))[headerRow.length] === '');
   const maxCellCount = headerRow.length + Number(hasTrailingSeparators);
   const requiredMatches = header.matches.filter(({ isRequired, column }) => isRequired || !column.isOptional);
   const minCellCount = Math.max(0, ...requiredMatches.flatMap((match) => match.indexes)) + 1;

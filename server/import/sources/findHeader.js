@@ -66,12 +66,11 @@ export function findHeader(rows, recordTypes, mapping) {
     };
   }
 
-  return rows
-    .slice(0, MAX_HEADER_ROW_NUMBER)
-    .map(unpackRow)
-    .map(describeRow)
-    .reduce(
-      (best, header) => (header.matches.length > best.matches.length ? header : best),
-      describeRow([], -1),
-    );
+  const candidates = Array.from({ length: Math.min(rows.length, MAX_HEADER_ROW_NUMBER) }, (_, rowIndex) =>
+    describeRow(unpackRow(rows.at(rowIndex)), rowIndex),
+  );
+  return candidates.reduce(
+    (best, header) => (header.matches.length > best.matches.length ? header : best),
+    describeRow([], -1),
+  );
 }

@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { SourceError } from '../importErrors.js';
 import { CHUNK_BYTES, decodeText } from './decodeText.js';
 import { findHeader, MAX_HEADER_ROW_NUMBER } from './findHeader.js';
-import { MAX_LINE_COUNT, packRow, ROW_LIMIT_MESSAGE } from './packedRows.js';
+import { createRowList, MAX_LINE_COUNT, packRow, ROW_LIMIT_MESSAGE } from './packedRows.js';
 import { rejoinEntities } from './rejoinEntities.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -56,7 +56,8 @@ async function parseChunks(chunks, recordTypes, mapping) {
     recordTypes,
     mapping,
   );
-  const rows = [...titleRows];
+  const rows = createRowList();
+  for (const row of titleRows) rows.push(row);
   let lastChunk = remainingText;
   let pendingLength = 0;
 

@@ -4,9 +4,13 @@ import { hasContent, MAX_ROW_COUNT, packRow, ROW_LIMIT_MESSAGE, unpackRow } from
 
 /** Returns the indexes of the `rows` below `header` that hold a record. */
 export function listDataRowIndexes(rows, header) {
-  // Reports repeat the header on each page.
-  const isDataRow = (row) => hasContent(row) && row !== rows[header.rowIndex];
-  const rowIndexes = [...rows.keys()].filter((index) => index > header.rowIndex && isDataRow(rows[index]));
+  const headerRow = rows.at(header.rowIndex);
+  const rowIndexes = [];
+  for (let rowIndex = header.rowIndex + 1; rowIndex < rows.length; rowIndex += 1) {
+    const row = rows.at(rowIndex);
+    // Reports repeat the header on each page.
+    if (hasContent(row) && row !== headerRow) rowIndexes.push(rowIndex);
+  }
   if (rowIndexes.length > MAX_ROW_COUNT) throw new SourceError(ROW_LIMIT_MESSAGE);
   return rowIndexes;
 }
@@ -44,7 +48,7 @@ export function selectRowIndexes(table, { header, findCellCountError }, dataRowI
     return { recordType, rowIndexes: [], isSkipped: createSkipCheck(matches), isRedundant };
   });
   for (const rowIndex of dataRowIndexes) {
-    const row = unpackRow(rows[rowIndex]);
+    const row = unpackRow(rows.at(rowIndex));
     // The cells of a malformed row may have shifted, so they decide nothing.
     const isMalformed = Boolean(findCellCountError(row));
     for (const { rowIndexes, isSkipped, isRedundant } of selections) {

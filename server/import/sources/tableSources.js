@@ -35,7 +35,7 @@ function describeSource(table, layout, recordType, rowIndexes, typeMapping) {
   const cutCellIndex = isUnterminated ? unpackRow(rows.at(-1)).length - 1 : -1;
 
   function getCells(rowIndex) {
-    const row = unpackRow(rows[rowIndexes[rowIndex]]);
+    const row = unpackRow(rows.at(rowIndexes[rowIndex]));
     const hyperlinks = hyperlinksByRow?.get(rowIndexes[rowIndex]);
     const cells = {};
     for (const [columnName, readCell] of cellReaders) cells[columnName] = readCell(row, hyperlinks);
@@ -58,7 +58,7 @@ function describeSource(table, layout, recordType, rowIndexes, typeMapping) {
       return match?.indexes.map((index) => headerRow[index].trim()).join(' + ') ?? columnName;
     },
     findRowError(rowIndex) {
-      const row = unpackRow(rows[rowIndexes[rowIndex]]);
+      const row = unpackRow(rows.at(rowIndexes[rowIndex]));
       return (
         findCellCountError(row) ??
         findDeletionError(recordType, row[deletedIndex]) ??
@@ -73,7 +73,7 @@ export function createTableSources(table, { mapping, dateOrder, openFile }) {
   const header = findHeader(table.rows, table.recordTypes, mapping);
   assertUsableHeader(header);
   fillMergedRanges(table, header);
-  const headerRow = unpackRow(table.rows[header.rowIndex]);
+  const headerRow = unpackRow(table.rows.at(header.rowIndex));
   const usedIndexes = new Set(header.matches.flatMap((match) => match.indexes));
   const ignoredIndexes = [...headerRow.keys()].filter(
     (index) => hasContent(headerRow[index]) && !usedIndexes.has(index),

@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import pLimit from 'p-limit';
 import { SourceError } from '../../importErrors.js';
 
-const MAX_UNPACKED_MEGABYTES = 250;
+const MAX_UNPACKED_MEGABYTES = 150;
 // The parser holds the unpacked content twice outside the heap, and the cells inside it.
 const PARSER_MEMORY_MEGABYTES = 800;
 const SIZE_ADVICE = 'Save it as CSV, or split it into several files';
@@ -26,7 +26,7 @@ function measureUnpackedMegabytes(bytes) {
 async function parseInWorker(bytes, heapMegabytes) {
   const worker = new Worker(new URL('./parserWorker.js', import.meta.url), {
     workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
+    resourceLimits: { maxOldGenerationSizeMb: heapMegabytes, maxYoungGenerationSizeMb: 16 },
   });
   try {
     const [worksheets] = await once(worker, 'message');
