@@ -18,6 +18,10 @@ export function eraseParticipant(storage, { id, email }, { signal } = {}) {
 /** Returns a function that tells whether a provider's participant id has been erased. */
 export async function loadErasureCheck(database) {
   const erasedHashes = new Set(await listErasedIdHashes(database));
+  const hasHash = (spelling) => erasedHashes.has(hash('sha256', spelling));
+  // Version 1.0.0 kept the apostrophe that marks an id as text.
   return (externalId) =>
-    erasedHashes.size > 0 && typeof externalId === 'string' && erasedHashes.has(hash('sha256', externalId));
+    erasedHashes.size > 0 &&
+    typeof externalId === 'string' &&
+    (hasHash(externalId) || hasHash(`'${externalId}`));
 }
