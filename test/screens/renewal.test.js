@@ -50,8 +50,8 @@ test('no renewal is offered when it is renewed, booked, expired, or valid for lo
     { renewal: 'renewed' },
     { renewal: 'booked' },
     { expiresAt: formatDaysFromNow(-1) },
-    { expiresAt: formatDaysFromNow(61) },
-    { expiresAt: null },
+    { expiresAt: formatDaysFromNow(61), nextRuns: null },
+    { expiresAt: null, nextRuns: null },
   );
   expect(screen.getByText('You have no upcoming courses')).toBeOnTheScreen();
   expect(screen.queryByText(/^Renew your/)).toBeNull();
