@@ -47,7 +47,9 @@ export async function loadSampleData(dependencies) {
   await importRecords(dependencies, createJsonSources({ sessions: [buildMovedSession()] }));
 
   // An import cannot write for a participant, and this evaluation has closed.
-  const [evaluation] = await listReferences(database, evaluations, [SAMPLE_RESPONSE.evaluationId]);
+  const [evaluation] = await listReferences(database, evaluations, 'externalId', [
+    SAMPLE_RESPONSE.evaluationId,
+  ]);
   const { id: participantId } = await findAccountByEmail(database, participant.email);
   await insertEvaluationResponse(database, {
     ...SAMPLE_RESPONSE,
