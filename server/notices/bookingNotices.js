@@ -8,8 +8,8 @@ function defineBookingKind(title, describeBooking) {
   return {
     emailPolicy: 'always',
     render(parameters) {
-      const sessionLines = parameters.sessions ? formatRemainingSessions(parameters) : [];
-      return { title, body: [describeBooking(parameters), ...sessionLines].join('\n') };
+      const sessionList = parameters.sessions ? [formatRemainingSessions(parameters)] : [];
+      return { title, body: [describeBooking(parameters), ...sessionList].join('\n\n') };
     },
   };
 }

@@ -84,13 +84,13 @@ const CHANGE_TYPES = {
 
 export function renderScheduleNotice({ courseTitle, changes, changeCount, ...remaining }) {
   const titles = new Set(changes.map(({ type }) => CHANGE_TYPES[type].title));
-  const lines = [
+  const paragraphs = [
     changes.every(({ type }) => type === 'practicalInfo')
       ? `The practical information for ${courseTitle} has changed.`
       : `The schedule of ${courseTitle} has changed.`,
     ...changes.map((change) => CHANGE_TYPES[change.type].describe(change)),
     ...(changeCount > changes.length ? ['Later sessions have changed too. The app shows them all.'] : []),
-    ...formatRemainingSessions(remaining),
+    formatRemainingSessions(remaining),
   ];
-  return { title: titles.size === 1 ? [...titles][0] : 'Schedule changed', body: lines.join('\n') };
+  return { title: titles.size === 1 ? [...titles][0] : 'Schedule changed', body: paragraphs.join('\n\n') };
 }

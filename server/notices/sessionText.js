@@ -19,13 +19,13 @@ function formatListEntry(summary) {
   return `• ${[formatTime(summary), title, location, access].filter(Boolean).join(' · ')}`;
 }
 
-/** Returns the lines that list the course sessions in the result of summariseRemainingSessions. */
+/** Returns the paragraph that lists the course sessions in the result of summariseRemainingSessions. */
 export function formatRemainingSessions({ sessions, sessionCount }) {
-  if (sessionCount === 0) return ['No sessions remain.'];
+  if (sessionCount === 0) return 'No sessions remain.';
   return [
     sessionCount > sessions.length
       ? `Your next ${sessions.length} of ${sessionCount} sessions:`
       : 'Your schedule from now on:',
     ...sessions.map(formatListEntry),
-  ];
+  ].join('\n');
 }

@@ -58,7 +58,7 @@ test('the course is listed under the city of each of its runs', async () => {
 test("another room in the next day's export is announced to that class only", async () => {
   await importExport('Raum 4');
   const [notice] = await listItems(grazParticipant, '/messages');
-  assert.equal(notice.body.split('\n')[1], 'The course is now in Raum 4 (was Raum 1).');
+  assert.equal(notice.body.split('\n\n')[1], 'The course is now in Raum 4 (was Raum 1).');
   assert.match((await server.listEmails(grazParticipant.email)).at(-1).text, /now in Raum 4/);
   assert.deepEqual(await listItems(linzParticipant, '/messages', 'title'), ['Booking confirmed']);
 });

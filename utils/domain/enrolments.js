@@ -26,8 +26,6 @@ export function partitionEnrolments(enrolments, nowMs) {
   };
 }
 
-export const listCourseSessions = buildSchedule;
-
 /** Returns `{ enrolment, courseSession }` for each course session of `enrolments` that has not ended at `nowMs`. */
 export function listRemainingCourseSessions(enrolments, nowMs) {
   return enrolments
