@@ -32,6 +32,7 @@ const ROUTE_TABLE = {
   'get /me/avatar/:id': { url: avatarUrl, statuses: [200, 404] },
   'put /me/avatar': { file: photo, ownText: owner.email },
   'delete /me/avatar': { ownText: owner.email },
+  'get /me/versions': {},
   'get /me/prefs': { ownText: 'owner-device' },
   'put /me/prefs': { body: { pushMessages: true }, ownText: 'owner-device' },
   'put /me/device-token': { body: { token: 'new-device' }, statuses: [204, 204] },
