@@ -1,7 +1,6 @@
-const BAR_LENGTH = 30;
+import { joinTerminalLines } from './terminalText.js';
 
-// A participant's answer must not be able to send escape sequences to the terminal.
-const removeControlCharacters = (text) => text.replace(/\p{Control}+/gu, ' ');
+const BAR_LENGTH = 30;
 
 function formatBarChart(counts) {
   const labelWidth = Math.max(...counts.map(({ answer }) => String(answer).length));
@@ -26,7 +25,7 @@ function formatEvaluation({ id, responseCount, eligibleCount, responseRate, ques
 }
 
 export function formatRunReport({ course, runDate, instructor, evaluations, messages }) {
-  return [
+  return joinTerminalLines([
     [course, runDate, instructor].filter(Boolean).join(', '),
     ...(evaluations.length > 0 ? evaluations.flatMap(formatEvaluation) : ['', 'No evaluation']),
     '',
@@ -34,7 +33,5 @@ export function formatRunReport({ course, runDate, instructor, evaluations, mess
     ...messages.map(
       ({ title, readCount, recipientCount }) => `  ${title}: read by ${readCount} of ${recipientCount}`,
     ),
-  ]
-    .map(removeControlCharacters)
-    .join('\n');
+  ]);
 }
