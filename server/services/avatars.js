@@ -5,10 +5,13 @@ import { lockAvatarKey, updateAvatarKey } from '../queries/avatars.js';
 import { createWorkQueue } from '../workQueue.js';
 
 const MAX_MEGAPIXELS = 25;
+const MAX_SMALL_PIXEL_COUNT = 2e6;
 
 // An interlaced PNG is decoded whole, which takes up to 200 MB, and the cache would keep it.
-const runQueued = createWorkQueue({ name: 'photo', concurrency: 1, maxPendingCount: 50 });
+const runLargeConversion = createWorkQueue({ name: 'large photo', concurrency: 1, maxPendingCount: 10 });
 sharp.cache(false);
+// The app scales a photo down before it uploads it. Those take milliseconds and do not wait behind large ones.
+const runSmallConversion = createWorkQueue({ name: 'photo', concurrency: 1, maxPendingCount: 100 });
 
 // Uploads reach no decoder except those of JPEG and PNG.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -32,6 +35,7 @@ export async function normaliseAvatar(uploadedBytes, signal) {
     .resize(MAX_AVATAR_SIDE_PIXELS, MAX_AVATAR_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg();
+  const runQueued = width * height > MAX_SMALL_PIXEL_COUNT ? runLargeConversion : runSmallConversion;
   return runQueued(() => conversion.toBuffer().catch(rejectUndecodableImage), signal);
 }
 

@@ -41,22 +41,30 @@ test('a work queue refuses tasks beyond maxPendingCount and drops those that are
   assert.deepEqual(startedNames, ['third']);
 });
 
-test('simultaneous interlaced 16-bit photos are decoded one at a time', async (context) => {
+test('large interlaced 16-bit photos are decoded one at a time, and a small one does not wait', async (context) => {
   const participant = await server.insertParticipant();
-  const photo = await createImage(1500, 1500).toColourspace('rgb16').png({ progressive: true }).toBuffer();
+  const putAvatar = (photo) => participant.api.put('/me/avatar').attach('avatar', photo, 'a.png').expect(200);
+  const largePhoto = await createImage(1500, 1500)
+    .toColourspace('rgb16')
+    .png({ progressive: true })
+    .toBuffer();
+  const smallPhoto = await createImage(512, 512).png().toBuffer();
+
   const { toBuffer } = sharp.prototype;
   const concurrencyLevels = [];
   let activeCount = 0;
-  context.mock.method(sharp.prototype, 'toBuffer', function countConversion() {
+  let smallResponse;
+  context.mock.method(sharp.prototype, 'toBuffer', async function delayLargeConversion() {
+    if ((await this.metadata()).width === 512) return toBuffer.call(this);
     concurrencyLevels.push(++activeCount);
+    await waitUntil(() => smallResponse);
     return toBuffer.call(this).finally(() => (activeCount -= 1));
   });
 
-  await Promise.all(
-    Array.from({ length: 8 }, () =>
-      participant.api.put('/me/avatar').attach('avatar', photo, 'a.png').expect(200),
-    ),
-  );
+  const largeUploads = Promise.all(Array.from({ length: 8 }, () => putAvatar(largePhoto)));
+  await waitUntil(() => activeCount > 0);
+  smallResponse = await putAvatar(smallPhoto);
+  await largeUploads;
   assert.deepEqual(concurrencyLevels, [1, 1, 1, 1, 1, 1, 1, 1]);
 });
 
