@@ -69,13 +69,16 @@ async function applyImport(context) {
   await refreshCatalogue(transaction, config.providerTimeZone);
   const notifications = await notifyParticipants(changeSet, context);
   await publishChangeSet(transaction, changeSet);
-  return buildReport(notifications, context);
+  const report = await buildReport(notifications, context);
+  options.reviewOutcome?.({ changeSet, notifications, report, now: context.now });
+  return report;
 }
 
 /**
  * Imports `sources` (see sources/createSources.js) in one transaction and returns the report. `options` has
  * `dryRun`, `notify`, `snapshot`, `force`, `forceAddresses`, `forceLabels`, `skipInvalid`, a `signal` that drops the
- * import while it is queued, and `onProgress(processedRowCount, totalRowCount)`.
+ * import while it is queued, `onProgress(processedRowCount, totalRowCount)`, and `reviewOutcome(outcome)`, which can
+ * throw to roll the import back.
  */
 export async function importRecords(dependencies, sources, options = {}) {
   async function runImport(transaction, files) {

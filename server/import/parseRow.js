@@ -34,7 +34,8 @@ function parseReference(column, cell, source, { references, rejectedIdsByType })
 
 /**
  * Parses `row` into `{ row, values, errors }`. `values` is keyed by stored field, holds internal ids in place of
- * the provider's, is null for a cell that clears its field, and lacks the fields that the row leaves open.
+ * the provider's, is null for a cell that clears its field, and lacks the fields that the row leaves open. An
+ * error `isDependant` when it only follows from a skipped row, and `isUnreported` when the whole row is malformed.
  */
 export function parseRow(row, timeZone, context) {
   const { source, rowIndex, cells, isSuperseded } = row;

@@ -5,9 +5,9 @@ import {
   listUnreachedEvaluations,
   listUnreachedMessages,
 } from '../queries/unreachedRecords.js';
+import { listAffectedRunIds } from './changeSet.js';
 import { abbreviateValue } from './createErrorLog.js';
 import { MAX_NAMED_RECORD_COUNT } from './createSummary.js';
-import { listAffectedRunIds } from './derived/changedRecords.js';
 import { listImportedIds } from './groupRows.js';
 import { runs } from './recordTypes/runs.js';
 
@@ -52,8 +52,9 @@ async function summariseUnreachedRecords({ transaction, sourcesByType, changeSet
   }
 
   const runIds = [...listAffectedRunIds(changeSet, ['evaluations']), ...references.listNamedIds(runs)];
-  if (runIds.length > 0)
+  if (runIds.length > 0) {
     addRecords('unreachedEvaluation', await listUnreachedEvaluations(transaction, runIds));
+  }
 
   const undoneEnrolments = changeSet.enrolments
     .filter(({ before, after }) => before?.status === 'completed' && after?.status !== 'completed')

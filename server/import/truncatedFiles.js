@@ -2,6 +2,7 @@ import { listKeyCompletions } from '../queries/importRecords.js';
 import { locateRowError } from './createErrorLog.js';
 import { readRow } from './groupRows.js';
 import { loadGroups } from './loadGroups.js';
+import { parseRow } from './parseRow.js';
 import { isIdentifier } from './referenceCache.js';
 import { isShortenedCell } from './shortenedCells.js';
 
@@ -19,10 +20,11 @@ async function isShortenedKey(column, { rows: [row], stored }, plan, { transacti
   return completions.some((keyCells) => !plan.hasRow(keyCells));
 }
 
-function isShortenedValue(column, { rows: [row], stored, timeZone }, { references }) {
+function isShortenedValue(column, { rows: [row], stored, timeZone }, context) {
   if (!stored || column.allowsShortening || (row.isSuperseded && column.ignoresSupersededRows)) return false;
+  if (parseRow(row, timeZone, context).values.deleted) return false;
   const storedValue = column.references
-    ? references.findReference(column.references, 'id', stored[column.field])?.externalId
+    ? context.references.findReference(column.references, 'id', stored[column.field])?.externalId
     : stored[column.field];
   return isShortenedCell(column, row, storedValue, timeZone);
 }

@@ -1,8 +1,8 @@
 import { listCourseEvaluations } from '../../queries/courseEvaluations.js';
 import { listRecordsByField } from '../../queries/importRecords.js';
+import { listAffectedRunIds, listIdsWithChangedField } from '../changeSet.js';
 import { evaluations, listDetachingChanges } from '../recordTypes/evaluations.js';
 import { writeChanges } from '../writeChanges.js';
-import { listAffectedRunIds, listIdsWithChangedField } from './changedRecords.js';
 
 /**
  * Brings the evaluations that follow from `evaluationFormId` in line with the runs that the import has affected. One

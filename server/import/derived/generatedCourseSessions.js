@@ -1,34 +1,36 @@
-import { DateTime } from 'luxon';
+import { DAY_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
+import { getDayIndex, getWallClock } from '../../../utils/domain/localTime.js';
 import { listRecordsByField } from '../../queries/importRecords.js';
 import { listGeneratingRuns } from '../../queries/importSchedules.js';
 import { listWeekdayNumbers } from '../cells/sessionDays.js';
+import { listAffectedRunIds, listIdsWithChangedField } from '../changeSet.js';
 import { courseSessions } from '../recordTypes/courseSessions.js';
 import { writeChanges } from '../writeChanges.js';
-import { listAffectedRunIds, listIdsWithChangedField } from './changedRecords.js';
 
 const RUN_BATCH_SIZE = 500;
 const EMPTY_FIELDS = Object.fromEntries(courseSessions.storedFields.map((field) => [field, null]));
+
+const getOffsetMs = (instantMs, timeZone) =>
+  getWallClock(instantMs, timeZone) - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 
 /** Returns one interval per day of `sessionDays` in the run, from its start's clock time to its end's. */
 function listDailyIntervals({ startsAt, endsAt, sessionDays, timeZone }) {
   if (!sessionDays) return [];
   const weekdayNumbers = listWeekdayNumbers(sessionDays);
-  // The days are counted on wall clocks, held as UTC, so that a clock change shifts no course session.
-  const [start, end] = [startsAt, endsAt].map((instant) =>
-    DateTime.fromJSDate(instant, { zone: timeZone }).setZone('utc', { keepLocalTime: true }),
-  );
-  const convertToInstant = (wallClock) => wallClock.setZone(timeZone, { keepLocalTime: true }).toJSDate();
-  const sameDayEnd = end.set({ year: start.year, month: start.month, day: start.day });
-  const firstEnd = sameDayEnd > start ? sameDayEnd : sameDayEnd.plus({ days: 1 });
+  // The days are counted on wall clocks, so that a clock change shifts no course session.
+  const startOffsetMs = getOffsetMs(startsAt.getTime(), timeZone);
+  const firstStartMs = startsAt.getTime() + startOffsetMs;
+  const lastEndMs = endsAt.getTime() + getOffsetMs(endsAt.getTime(), timeZone);
+  const durationMs = (lastEndMs - firstStartMs) % DAY_MS || DAY_MS;
+  function convertToInstant(wallClockMs) {
+    const approximateOffsetMs = getOffsetMs(wallClockMs - startOffsetMs, timeZone);
+    return new Date(wallClockMs - getOffsetMs(wallClockMs - approximateOffsetMs, timeZone));
+  }
 
   const intervals = [];
-  for (let days = 0; firstEnd.plus({ days }) <= end; days += 1) {
-    const dayStart = start.plus({ days });
-    if (!weekdayNumbers.includes(dayStart.weekday)) continue;
-    const interval = {
-      startsAt: convertToInstant(dayStart),
-      endsAt: convertToInstant(firstEnd.plus({ days })),
-    };
+  for (let startMs = firstStartMs; startMs < lastEndMs; startMs += DAY_MS) {
+    if (!weekdayNumbers.includes(new Date(startMs).getUTCDay() || 7)) continue;
+    const interval = { startsAt: convertToInstant(startMs), endsAt: convertToInstant(startMs + durationMs) };
     // An interval can be empty where the clocks skip its start.
     if (interval.endsAt > interval.startsAt) intervals.push(interval);
   }
@@ -37,7 +39,7 @@ function listDailyIntervals({ startsAt, endsAt, sessionDays, timeZone }) {
 
 /** Pairs a run's intervals with its `storedSessions` by local date and the rest in order, so that ids persist. */
 function planRun(run, storedSessions) {
-  const getDate = ({ startsAt }) => DateTime.fromJSDate(startsAt, { zone: run.timeZone }).toISODate();
+  const getDate = ({ startsAt }) => getDayIndex(getWallClock(startsAt, run.timeZone));
   const storedByDate = new Map(storedSessions.map((stored) => [getDate(stored), stored]));
   const changes = listDailyIntervals(run).map((interval) => ({
     record: { ...EMPTY_FIELDS, runId: run.id, ...interval },

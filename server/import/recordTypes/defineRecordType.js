@@ -59,6 +59,9 @@ export function defineRecordType({ columns, keyColumns = ['id'], derivedFields =
 
 export const hasFilledCell = ({ rows }, columnName) => rows.some(({ cells }) => cells[columnName]);
 
+/** Parses `storedText` as a cell of `type`, for a comparison. Version 1.0.0 stored entities and tags as they were. */
+export const reparseStoredText = (type, storedText) => type.schema.safeParse(storedText).data;
+
 /** Returns the `validateRecord` result for a `record` whose `endField` must follow its `startField`. */
 export function validateInterval({ record, rows, timeZone }, startField, endField) {
   if (record[endField] > record[startField]) return undefined;

@@ -6,7 +6,7 @@ import {
   NAME,
   START_INSTANT,
 } from '../cells/columnTypes.js';
-import { defineRecordType, DELETED_COLUMN } from './defineRecordType.js';
+import { defineRecordType, DELETED_COLUMN, reparseStoredText } from './defineRecordType.js';
 import { participants } from './participants.js';
 import { runs } from './runs.js';
 
@@ -33,9 +33,8 @@ function validateSentAt({ record, stored }, { now }) {
   return isPostponed && { column: 'sentAt', message: 'is in the future, but the message has been sent' };
 }
 
-// Version 1.0.0 stored entities and tags as they were, so the stored text is parsed before it is compared.
-function hasNewText({ record, stored }, field, { schema }) {
-  return record[field] !== stored[field] && record[field] !== schema.safeParse(stored[field]).data;
+function hasNewText({ record, stored }, field, type) {
+  return record[field] !== stored[field] && record[field] !== reparseStoredText(type, stored[field]);
 }
 
 export const messages = defineRecordType({

@@ -59,9 +59,9 @@ export async function addCaseAliases(sources, { transaction, participantAliases,
 }
 
 /** Stores the aliases that addCaseAliases found, for later imports that have only one of the spellings. */
-export async function storeCaseAliases({ transaction, participantAliases }) {
+export async function storeCaseAliases({ rejectedIds }, { transaction, participantAliases }) {
   const variants = [...participantAliases]
-    .filter(([, { isNew }]) => isNew)
+    .filter(([, { isNew, externalId }]) => isNew && !rejectedIds.has(externalId))
     .map(([variantId, alias]) => ({ variantId, ...alias }));
   if (variants.length > 0) await insertCaseVariants(transaction, variants);
 }

@@ -76,5 +76,5 @@ export const participants = defineRecordType({
     await replaceCredentials(transaction, participantIds, null);
     await setInvitedAt(transaction, participantIds, null);
   },
-  afterRows: (_, context) => storeCaseAliases(context),
+  afterRows: storeCaseAliases,
 });

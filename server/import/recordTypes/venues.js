@@ -1,6 +1,6 @@
 import { isSameText } from '../../foldText.js';
 import { ADDRESS, createCoordinateType, FLAG, IDENTIFIER, NAME, TIME_ZONE } from '../cells/columnTypes.js';
-import { defineRecordType, hasFilledCell } from './defineRecordType.js';
+import { defineRecordType, hasFilledCell, reparseStoredText } from './defineRecordType.js';
 
 export const venues = defineRecordType({
   name: 'venues',
@@ -17,7 +17,7 @@ export const venues = defineRecordType({
   },
   completeRecord(group) {
     const { record, stored } = group;
-    const hasMoved = stored && !isSameText(record.address, stored.address);
+    const hasMoved = stored && !isSameText(record.address, reparseStoredText(ADDRESS, stored.address));
     // Exports write 0, 0 for an address that was never geocoded.
     const isPlaceholder = record.lat === 0 && record.lng === 0;
     for (const field of ['lat', 'lng']) {

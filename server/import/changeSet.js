@@ -1,3 +1,6 @@
+// A change set has, per record type name, one `{ action, id, before, after }` for each record that an import wrote.
+// `before` and `after` hold the stored fields, and are null for a created and a deleted record respectively.
+
 /** Returns the ids of the updated records in `entries`, part of a change set, whose `field` has changed. */
 export function listIdsWithChangedField(entries, field) {
   return entries
