@@ -27,9 +27,7 @@ export default function PreferenceSection() {
   const prefsQuery = useResource('prefs');
   const [provider] = useSetting('provider');
   const messagesNote =
-    provider?.remotePushEnabled === false
-      ? 'Your phone decides when to check, so these can be hours late'
-      : undefined;
+    provider?.remotePushEnabled === false ? 'Can be hours late while the app is closed' : undefined;
 
   return (
     <Section title="Notifications">

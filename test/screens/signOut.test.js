@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { delayResponse } from '../support/app/createTestPhone';
-import { advanceTime, getControl, pressControl, renderSignedInApp } from '../support/app/renderApp';
+import {
+  advanceTime,
+  getControl,
+  pressControl,
+  renderSignedInApp,
+  runAndSettle,
+} from '../support/app/renderApp';
 import { buildDocument, buildEnrolment } from '../support/records';
 
 function returnFromCamera({ device, setForeground }) {
