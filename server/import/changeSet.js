@@ -16,3 +16,13 @@ export function listAffectedRunIds(changeSet, typeNames) {
   }
   return [...runIds];
 }
+
+/** Returns the ids of the participants to whom `changeSet` can have made a certificate visible. */
+export function listCertificateHolderIds({ documents, enrolments }) {
+  const participantIds = new Set();
+  for (const { after } of documents)
+    if (after?.kind === 'certificate') participantIds.add(after.participantId);
+  for (const { after } of enrolments)
+    if (after?.status === 'completed') participantIds.add(after.participantId);
+  return [...participantIds];
+}
