@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { foldText } from './foldText.js';
 
 /** Returns the distinct words of `text` for a search. Hyphens and commas separate words; other symbols are literal. */
@@ -15,5 +16,6 @@ export function buildSearchTitle(title) {
 
 /** Returns the key that the spellings of a category or city share when they differ only in case. */
 export function buildFilterKey(name) {
-  return name.normalize('NFC').toUpperCase().toLowerCase();
+  // Unhashed, two long keys and a title could exceed the size of an index entry.
+  return hash('md5', name.normalize('NFC').toUpperCase().toLowerCase());
 }

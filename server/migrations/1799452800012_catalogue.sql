@@ -18,9 +18,9 @@ CREATE TABLE course_listing (
   title text NOT NULL,
   category text NOT NULL,
   city text NOT NULL,
-  -- category and city without case.
-  category_key text NOT NULL,
-  city_key text NOT NULL,
+  -- Hashes of category and city without case.
+  category_key uuid NOT NULL,
+  city_key uuid NOT NULL,
   -- The title's words, each between spaces.
   search_title text NOT NULL,
   -- The words of the course and of its cities up to this one. Its first previous_search_length characters are the

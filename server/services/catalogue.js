@@ -28,7 +28,10 @@ function listUpcomingStarts({ runStarts, announcedStart, city, now }, providerTi
 /** Returns the first of `values` for each key. */
 function removeDuplicates(values, getKey) {
   const keys = new Set();
-  return values.filter((value) => !keys.has(getKey(value)) && keys.add(getKey(value)));
+  return values.filter((value) => {
+    const key = getKey(value);
+    return !keys.has(key) && keys.add(key);
+  });
 }
 
 function buildListings(course, providerTimeZone) {
@@ -87,9 +90,10 @@ const hasMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUp
 /** Returns the `categories` and `cities` of bookable courses in alphabetical order, each in one spelling. */
 export async function listCourseFilters(database) {
   const listOptions = (spellings) =>
-    removeDuplicates([...spellings.filter(hasMixedCase), ...spellings], buildFilterKey).sort(
-      collator.compare,
-    );
+    removeDuplicates(
+      spellings.sort((left, right) => hasMixedCase(right) - hasMixedCase(left)),
+      buildFilterKey,
+    ).sort(collator.compare);
   const { categories, cities } = await listFilterSpellings(database);
   return { categories: listOptions(categories), cities: listOptions(cities) };
 }

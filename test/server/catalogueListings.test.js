@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import { listItems } from '../support/assertions.js';
 import { generateId } from '../support/fixtures.js';
 import { buildInterval } from '../support/instants.js';
+import { restoreDatabase } from '../support/restoreDatabase.js';
 import { buildMarchInterval } from '../support/schedules.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -215,5 +216,19 @@ test('a ranked search pages through every match once, at any page size', async (
       cursor = page.nextCursor;
     }
     assert.deepEqual(pagedTitles, titles);
+  }
+});
+
+test('the courses of a 1.0.0 database are found by city and category before any import', async (context) => {
+  const upgradedServer = await startTestServer({
+    prepareDatabase: (databaseUrl) => restoreDatabase('1.0.0', databaseUrl),
+  });
+  context.after(upgradedServer.stop);
+  const storedParticipant = await upgradedServer.signIn({ email: 'stored@example.com' });
+  for (const query of ['query=safety+bristol', 'city=BRISTOL']) {
+    assert.deepEqual(await listItems(storedParticipant, `/courses?${query}`, 'nextStart'), [
+      '2091-03-05T09:00:00.000Z',
+      null,
+    ]);
   }
 });
