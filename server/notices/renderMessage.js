@@ -1,19 +1,30 @@
 import { LINK_PATTERN_SOURCE } from '../../utils/domain/venues.js';
 import { NOTICE_KINDS } from './noticeKinds.js';
 
-// Includes the rest of the line, where a passcode is written.
-const LINK_PATTERN = new RegExp(`${LINK_PATTERN_SOURCE}.*`, 'g');
+// What follows a link in its paragraph goes with it, since that is where a passcode is written.
+const LINK_PATTERN = new RegExp(`${LINK_PATTERN_SOURCE}.*(?:\n.+)*`, 'g');
+
+const removeLinks = (text) => text.replace(LINK_PATTERN, '(link removed)');
+
+// A course title such as "Node.js/React" only looks like a link.
+function removeParameterLinks(parameters) {
+  return JSON.parse(JSON.stringify(parameters), (name, value) =>
+    typeof value === 'string' && name !== 'courseTitle' ? removeLinks(value) : value,
+  );
+}
+
+function renderText({ title, body }, notice, hidesLinks) {
+  if (!notice?.kind) return { title, body: hidesLinks ? removeLinks(body) : body };
+  return NOTICE_KINDS[notice.kind].render(
+    hidesLinks ? removeParameterLinks(notice.parameters) : notice.parameters,
+  );
+}
 
 /**
  * Replaces the MESSAGE_TEXT_FIELDS of `row` with `title`, `body` and `sessionIds`. A notice loses its links once
- * its recipient's enrolment is cancelled or deleted.
+ * its recipient's enrolment is cancelled or deleted, and so does any message whose row has `hidesLinks` set.
  */
 export function renderMessage({ notice, hidesLinks, ...row }) {
-  const { title, body } = notice?.kind ? NOTICE_KINDS[notice.kind].render(notice.parameters) : row;
-  return {
-    ...row,
-    title,
-    body: hidesLinks || notice?.hidesLinks ? body.replace(LINK_PATTERN, '(link removed)') : body,
-    sessionIds: notice?.parameters?.sessionIds ?? [],
-  };
+  const text = renderText(row, notice, hidesLinks || notice?.hidesLinks);
+  return Object.assign(row, text, { sessionIds: notice?.parameters?.sessionIds ?? [] });
 }

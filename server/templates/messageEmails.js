@@ -3,10 +3,11 @@ import { renderEmail } from './emailLayout.js';
 import { listStoreLinks } from './providerDetails.js';
 
 /** Returns the parts that every e-mail about an inbox entry has, and the way into the app for those outside it. */
-function buildSharedContent(config, { recipient, message: { title, courseTitle } }) {
+function buildSharedContent(config, { recipient, message: { title, body, courseTitle } }) {
   return {
     subject: courseTitle ? `${title}: ${courseTitle}` : title,
     paragraphs: [`Hello ${recipient.fullName},`],
+    details: body.split(/\n\s*\n/),
     links: recipient.hasDevice ? [] : listStoreLinks(config),
     ...(!recipient.hasPassword && {
       closingParagraphs: [
@@ -20,7 +21,6 @@ function buildSharedContent(config, { recipient, message: { title, courseTitle }
 export function renderScheduleNoticeEmail(config, { recipient, message }) {
   return renderEmail(config, {
     ...buildSharedContent(config, { recipient, message }),
-    details: message.body.split('\n'),
     notes: [`The ${BRAND.appName} app always shows the current times and places.`],
   });
 }
@@ -30,7 +30,6 @@ export function renderMessageEmail(config, { recipient, message, token }) {
   return {
     ...renderEmail(config, {
       ...buildSharedContent(config, { recipient, message }),
-      details: message.body.split(/\n\s*\n/),
       footerLink: { label: 'Unsubscribe from messages by e-mail', url: unsubscribeUrl },
     }),
     // RFC 8058: a mail client posts to this URL, without showing a page.

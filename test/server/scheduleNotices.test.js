@@ -248,3 +248,14 @@ test('a notice stored by version 1.0.0 keeps its title and body', async () => {
   const [{ title, body, sessionIds }] = await listItems(participant, '/messages');
   assert.deepEqual([title, body, sessionIds], ['Room changed', 'Now in Hall B.', []]);
 });
+
+test('a cancellation notice stays whole when its course title resembles a link', async () => {
+  const { participant, run } = await server.insertEnrolment({
+    ...ONE_DAY_RUN,
+    course: { title: 'Node.js/React' },
+  });
+  await server.enrolParticipant(participant, run, 'cancelled');
+  assert.deepEqual(await listItems(participant, '/messages', 'body'), [
+    `Your booking for Node.js/React on ${MONDAY} at Harbour Centre is cancelled.`,
+  ]);
+});
