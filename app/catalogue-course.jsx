@@ -19,7 +19,11 @@ function Description({ course: { description, descriptionHtml } }) {
   if (!description && !descriptionHtml) return null;
   return (
     <Card>
-      {descriptionHtml ? <RichText html={descriptionHtml} /> : <LinkedText plainText={description} />}
+      {descriptionHtml ? (
+        <RichText html={descriptionHtml} variant="body" />
+      ) : (
+        <LinkedText plainText={description} />
+      )}
     </Card>
   );
 }

@@ -74,6 +74,7 @@ function SearchControls({ criteria, isSearching, onChange }) {
 export default function ExploreScreen({ navigation }) {
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const { query, items, loadNextPage, isFiltered } = useCourseSearch(criteria);
+  const showsSkeleton = query.isPlaceholderData && items.length === 0;
   const openCourse = useCallback(
     (courseId) => navigation.navigate('CatalogueCourse', { courseId }),
     [navigation],
@@ -100,7 +101,7 @@ export default function ExploreScreen({ navigation }) {
         ListHeaderComponent={
           <SearchControls
             criteria={criteria}
-            isSearching={query.isPlaceholderData && items.length > 0}
+            isSearching={query.isRefetching && !showsSkeleton}
             onChange={(changedCriteria) => setCriteria({ ...criteria, ...changedCriteria })}
           />
         }

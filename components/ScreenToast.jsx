@@ -20,7 +20,7 @@ function ToastCard({ toast }) {
   }
 
   return (
-    <View testID="toast" style={[styles.container, { paddingBottom: SPACING.sm + bottomInset }]}>
+    <View testID="toast" style={[styles.container, { paddingBottom: SPACING.md + bottomInset }]}>
       <Card edgeColor={tone} style={styles.card}>
         <StatusMessage
           icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
@@ -35,7 +35,7 @@ function ToastCard({ toast }) {
 
 /**
  * Shows `toast` on the focused screen and removes it when that screen loses the focus. It takes its own space
- * below the content, so it neither covers nor moves a control.
+ * below the content, so it covers no control and moves no list.
  */
 export default function ScreenToast({ toast }) {
   return useIsFocused() && <ToastCard toast={toast} />;

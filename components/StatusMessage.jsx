@@ -24,5 +24,6 @@ export default function StatusMessage({ icon, iconColor, textColor, message, act
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm, fontWeight: '600' },
+  // The basis keeps a short action beside a long message, and moves a wide one below it.
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: SPACING.sm, fontWeight: '600' },
 });

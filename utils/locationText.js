@@ -32,3 +32,13 @@ export function listFirstPerVenue(schedule) {
 export function hasOneLocation(schedule) {
   return new Set(schedule.map(({ venue, joinUrl }) => `${venue?.id} ${joinUrl}`)).size === 1;
 }
+
+/** Returns the `icon` and `text` that sum up the venues of `schedule`, a physical one first. */
+export function describeVenues(schedule) {
+  const mainCourseSession = schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0];
+  const names = [...new Set([mainCourseSession, ...schedule].map(formatVenueName))];
+  return {
+    icon: getLocationIcon(mainCourseSession),
+    text: names.length > 2 ? `${names[0]} and ${names.length - 1} other venues` : names.join(' · '),
+  };
+}

@@ -105,7 +105,7 @@ export function formatNextStart({ bookable, nextStart, nextStartTimeZone }, nowM
 
 /** Formats the days and the city of a catalogue `run`. */
 export function formatRunSummary(run, nowMs) {
-  return `${formatIntervalDays(run, run.timeZone, nowMs)} · ${run.city}`;
+  return `${formatIntervalDays(run, run.timeZone, nowMs, { isShort: true })} · ${run.city}`;
 }
 
 export function formatOverlap({ courseSession, startsAt, otherRun }, nowMs) {

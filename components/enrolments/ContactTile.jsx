@@ -12,7 +12,7 @@ export default function ContactTile({ run }) {
       <ActionTile icon="call-outline" label="Contact" onPress={() => setIsOpen(true)} />
       <ContactDialog
         isVisible={isOpen}
-        message="Ill, running late, or have a question about this course?"
+        message="Running late, unwell, or have a question about this course?"
         subject={`My booking: ${run.course.title}, ${days}`}
         onClose={() => setIsOpen(false)}
       />

@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useEnrolmentBadge } from '@/hooks/useEnrolments';
 import { useTodayMs } from '@/hooks/useNow';
 import { buildSchedule } from '@/utils/domain/schedule';
-import { formatVenueName, getLocationIcon, listFirstPerVenue } from '@/utils/locationText';
+import { describeVenues } from '@/utils/locationText';
 import { formatIntervalDays } from '@/utils/scheduleText';
 import DateTile from './DateTile';
 
@@ -17,16 +17,12 @@ function EnrolmentCard({ enrolment, overlapText, onOpen }) {
   const { run, status, certificateId } = enrolment;
   const dateRange = formatIntervalDays(run, run.venue.timeZone, useTodayMs());
   const badge = useEnrolmentBadge(enrolment);
-  const courseSessions = listFirstPerVenue(buildSchedule(run));
-  const venueNames = [...new Set(courseSessions.map(formatVenueName))];
-  const locationIcon = getLocationIcon(
-    courseSessions.find(({ hasDirections }) => hasDirections) ?? courseSessions[0],
-  );
+  const venues = describeVenues(buildSchedule(run));
   const isCancelled = status === 'cancelled';
 
   return (
     <Card
-      aria-label={[run.course.title, dateRange, ...venueNames, overlapText, badge.label]
+      aria-label={[run.course.title, dateRange, venues.text, overlapText, badge.label]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onOpen(run.id)}
@@ -45,7 +41,7 @@ function EnrolmentCard({ enrolment, overlapText, onOpen }) {
           {run.course.title}
         </AppText>
         <DetailLine icon="calendar-outline" text={dateRange} />
-        <DetailLine icon={locationIcon} text={venueNames.join(' · ')} />
+        <DetailLine {...venues} />
         {overlapText && <DetailLine icon="warning" color="warning" text={overlapText} />}
         <Badge {...badge} />
       </View>

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/AppText';
+import Badge from '@/components/Badge';
+import Card from '@/components/Card';
 import ContactDialog from '@/components/ContactDialog';
+import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
-import RowGroup from '@/components/RowGroup';
+import { SPACING } from '@/constants/theme';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useExpiringCertificates } from '@/hooks/useExpiringCertificates';
 import { useNow } from '@/hooks/useNow';
@@ -15,31 +20,46 @@ function RenewalPrompt({ certificate: { runId, courseId, expiresAt, nextRuns } }
   const [isContactOpen, setIsContactOpen] = useState(false);
   const run = useEnrolment(runId).data?.run;
   if (!run) return null;
-  const { title } = run.course;
-  const hasNextRuns = nextRuns.length > 0;
+
+  const courseTitle = run.course.title;
+  const title = `Renew your ${courseTitle} certificate`;
+  const expiry = describeExpiry(expiresAt, nowMs, run.venue.timeZone);
+  const dates = [...new Set(nextRuns.map((nextRun) => formatRunSummary(nextRun, nowMs)))];
+  const caption = dates.length > 0 ? 'Next course dates' : 'Ask about the next course dates';
 
   return (
     <>
-      <RowGroup edgeColor="warning">
+      <Card
+        edgeColor="warning"
+        aria-label={[title, expiry.text, caption, ...dates].join(', ')}
+        onPress={() =>
+          dates.length > 0 ? navigate('CatalogueCourse', { courseId }) : setIsContactOpen(true)
+        }
+        style={styles.card}
+      >
         <ListRow
+          accessible={false}
           icon="ribbon-outline"
-          title={`Renew your ${title} certificate`}
-          subtitle={describeExpiry(expiresAt, nowMs, run.venue.timeZone).text}
-          details={
-            hasNextRuns
-              ? [
-                  'Next course dates:',
-                  ...new Set(nextRuns.map((nextRun) => formatRunSummary(nextRun, nowMs))),
-                ]
-              : ['Ask about the next course dates']
-          }
-          onPress={() => (hasNextRuns ? navigate('CatalogueCourse', { courseId }) : setIsContactOpen(true))}
-        />
-      </RowGroup>
+          title={title}
+          trailing={<Icon name="chevron-forward" color="textSecondary" />}
+        >
+          <AppText variant="detail" color={expiry.color}>
+            {expiry.text}
+          </AppText>
+        </ListRow>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        <View style={styles.dates}>
+          {dates.map((date) => (
+            <Badge key={date} label={date} />
+          ))}
+        </View>
+      </Card>
       <ContactDialog
         isVisible={isContactOpen}
-        message={`No dates have been announced for ${title}.`}
-        subject={`Renewing my certificate: ${title}`}
+        message={`No dates have been announced for ${courseTitle}.`}
+        subject={`Renewing my certificate: ${courseTitle}`}
         onClose={() => setIsContactOpen(false)}
       />
     </>
@@ -51,3 +71,14 @@ export default function RenewalPrompts() {
     <RenewalPrompt key={certificate.id} certificate={certificate} />
   ));
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  dates: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+});

@@ -13,7 +13,9 @@ import {
 /** The venues of `schedule`. Their text can be selected, to take a link or a passcode to another device. */
 export default function VenueSection({ schedule }) {
   const showsLink = hasOneLocation(schedule);
-  const courseSessions = listFirstPerVenue(schedule).filter(({ venue }) => venue || showsLink);
+  const courseSessions = listFirstPerVenue(schedule).filter(
+    (courseSession) => showsLink || formatVenueAddress(courseSession),
+  );
   if (courseSessions.length === 0) return null;
   return (
     <Section title={courseSessions.length > 1 ? 'Venues' : 'Venue'}>

@@ -30,7 +30,7 @@ test("a certificate that expires within 60 days is on My courses with the course
   ];
   await renderCertificates({ nextRuns });
   await pressControl(
-    'Renew your First Aid certificate, Expires in 60 days, Next course dates:, 10 March · Leeds, 21–22 March · Truro',
+    'Renew your First Aid certificate, Expires in 60 days, Next course dates, 10 Mar · Leeds, 21–22 Mar · Truro',
   );
   expect(screen.getByText('Three days of practice')).toBeOnTheScreen();
 });

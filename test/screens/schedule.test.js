@@ -29,7 +29,7 @@ test('each session of a blended course has its own title, location and action', 
   await pressControl('Join online');
   expect(getOpenedUrl(phone)).toBe(JOIN_URL);
 
-  await pressControl(/^First Aid, .*, Online, Harbour, Yard, Confirmed$/);
+  await pressControl(/^First Aid, .*, Harbour and 2 other venues, Confirmed$/);
   expect(screen.getByText('09:00–15:00 · Room 4')).toBeOnTheScreen();
   expect(screen.getByText('Practical test')).toBeOnTheScreen();
   await pressControl('Directions, Wednesday 3 March');
