@@ -6,7 +6,7 @@ import ListRow from './ListRow';
 import RowGroup from './RowGroup';
 
 /** The ways to reach the provider. `emailFields` are the `subject` and `body` of the prepared e-mail. */
-export default function ContactOptions({ emailFields, onOpen }) {
+export default function ContactOptions({ emailFields, onOpen, ...groupProps }) {
   const { provider, error, loadProvider } = useProvider();
   const openUrl = useOpenUrl();
 
@@ -20,7 +20,7 @@ export default function ContactOptions({ emailFields, onOpen }) {
     return error && <Banner message="The contact details could not be loaded." action={retryAction} />;
   }
   return (
-    <RowGroup>
+    <RowGroup {...groupProps}>
       <ListRow
         role="link"
         icon="mail-outline"

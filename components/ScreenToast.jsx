@@ -7,6 +7,9 @@ import { useServices } from '@/hooks/useServices';
 import Card from './Card';
 import StatusMessage from './StatusMessage';
 
+// In large text, a message with a long course title would otherwise fill the screen.
+const MAX_LINE_COUNT = 8;
+
 function ToastCard({ toast }) {
   const { removeToast } = useServices().toasts;
   const bottomInset = useBottomInset();
@@ -26,6 +29,7 @@ function ToastCard({ toast }) {
           icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
           iconColor={tone}
           message={message}
+          numberOfLines={MAX_LINE_COUNT}
           action={action && { label: action.label, onPress: runToastAction }}
         />
       </Card>

@@ -6,13 +6,21 @@ import Icon from './Icon';
 import TextButton from './TextButton';
 
 /** A `message` that screen readers announce, with the props of a TextButton as its optional `action`. */
-export default function StatusMessage({ icon, iconColor, textColor, message, action, isAnnounced = true }) {
+export default function StatusMessage({
+  icon,
+  iconColor,
+  textColor,
+  message,
+  action,
+  numberOfLines,
+  isAnnounced = true,
+}) {
   useAnnouncement(isAnnounced && message);
   return (
     <View role={isAnnounced ? 'alert' : 'status'} style={styles.row}>
       <Icon name={icon} color={iconColor} size={18} />
       <View style={styles.content}>
-        <AppText variant="label" color={textColor} style={styles.message}>
+        <AppText variant="label" color={textColor} numberOfLines={numberOfLines} style={styles.message}>
           {message}
         </AppText>
         {action && <TextButton {...action} />}
