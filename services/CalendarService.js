@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { parseEventNotes } from '@/utils/calendarNotes';
-import { collectRecords, planCalendarSteps } from '@/utils/calendarPlan';
+import { collectRecords, mayEventBeSkipped, planCalendarSteps } from '@/utils/calendarPlan';
 import { buildSchedule, hasEnded } from '@/utils/domain/schedule';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 
@@ -11,7 +11,9 @@ export function createCalendarService({ cache, device, reportError, signal, stor
   const { calendar } = device;
   const runSerially = pLimit(1);
   const stepHandlers = {
-    create: ({ fields }) => calendar.createEvent(fields),
+    async create({ fields, record }) {
+      record.calendarId = await calendar.createEvent(fields);
+    },
     update: ({ event, fields }) => event.updateEvent(fields),
     delete: ({ event }) => event.deleteEvent(),
   };
@@ -24,24 +26,24 @@ export function createCalendarService({ cache, device, reportError, signal, stor
     const courseSessions = listEnrolments()
       .filter(({ run }) => run.id === requestedRunId || !hasEnded(run, Date.now()))
       .flatMap(({ run }) => buildSchedule(run));
-    const { events, isComplete } = await calendar.findEvents([...courseSessions, ...Object.values(records)]);
+    const { events, skippedCalendarIds } = await calendar.findEvents([
+      ...courseSessions,
+      ...Object.values(records),
+    ]);
     const participantId = cache.getResource('participant').id;
     return {
       events: events.filter(({ notes }) => parseEventNotes(notes)?.participantId === participantId),
-      isComplete,
+      skippedCalendarIds,
     };
   }
 
   async function updateCalendar(records = {}, requestedRunId) {
-    const { events, isComplete } = await findOwnEvents(records, requestedRunId);
+    const { events, skippedCalendarIds } = await findOwnEvents(records, requestedRunId);
     const steps = planSteps(records, events, requestedRunId);
-    // Such an event may be in the calendar that could not be searched, so its step waits for a later sync.
-    const isEventMissing = ({ event, previousRecord }) =>
-      !event && previousRecord && previousRecord.removedEvent === undefined;
     const appliedSteps = [];
     try {
       for (const step of steps) {
-        if (!isComplete && isEventMissing(step)) continue;
+        if (mayEventBeSkipped(step, skippedCalendarIds)) continue;
         await stepHandlers[step.action]?.(step);
         appliedSteps.push(step);
       }

@@ -8,6 +8,7 @@ import { hasEnded, pairCourseSessions } from './domain/schedule.js';
  *
  * @typedef {object} EventRecord
  * @property {string} [courseId] Version 1.0.0 did not store it.
+ * @property {string} [calendarId] Where the event was last seen.
  * @property {object | null} [removedEvent] While the enrolment is cancelled, the `title`, `location` and `notes` of
  *   the event that the app deleted, or null when the user had deleted it.
  */
@@ -100,11 +101,12 @@ function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
   const hasNewCourseSessions = pairs.filter(([tracked]) => !tracked).length > deletedCount;
 
   return pairs.map(([tracked, { details } = {}]) => {
+    const calendarId = (tracked?.event ?? tracked?.record)?.calendarId;
     const isNew = tracked ? hasEnded(tracked, nowMs) : hasNewCourseSessions;
     const isMissingEventDue = isRequested || (hasAnyEvent && isNew && details && !hasEnded(details, nowMs));
     return {
       ...planEvent(tracked ?? {}, details, { isRequested, isMissingEventDue }),
-      record: details && { ...details, courseId: enrolment.run.courseId },
+      record: details && { ...details, courseId: enrolment.run.courseId, calendarId },
     };
   });
 }
@@ -130,6 +132,12 @@ export function planCalendarSteps({ enrolments, records, events, requestedRunId,
       .filter((enrolment) => enrolment.run.id === requestedRunId || followedEnrolments.includes(enrolment))
       .flatMap((enrolment) => planEnrolment(enrolment, listFollowers(enrolment), { requestedRunId, nowMs })),
   ];
+}
+
+/** Returns whether the missing event of `step` may be in one of `skippedCalendarIds`, rather than deleted. */
+export function mayEventBeSkipped({ event, previousRecord }, skippedCalendarIds) {
+  if (event || !previousRecord || previousRecord.removedEvent !== undefined) return false;
+  return skippedCalendarIds.some((calendarId) => calendarId === (previousRecord.calendarId ?? calendarId));
 }
 
 /** Returns the EventRecords, by event link, once `appliedSteps` of all `steps` have been applied. */

@@ -67,6 +67,7 @@ function convertToNativeDetails({ startsAt, endsAt, firstDay, lastDay, ...texts 
 
 function convertFromNativeEvent(event) {
   return {
+    calendarId: event.calendarId,
     title: event.title,
     location: event.location ?? '',
     notes: event.notes,
@@ -121,7 +122,7 @@ export const Calendar = {
 
   /**
    * Resolves with the `events` that have notes, within a year of now and of `intervals`: their details, with
-   * `updateEvent(fields)` and `deleteEvent()`. Unless `isComplete` is set, some in `intervals` may be missing.
+   * `calendarId`, `updateEvent(fields)` and `deleteEvent()`. Some of those in `skippedCalendarIds` may be missing.
    */
   async findEvents(intervals) {
     unsearchableCalendarIds.clear();
@@ -130,16 +131,17 @@ export const Calendar = {
     const events = searches.flatMap((search) => search.events).filter((event) => event.notes);
     return {
       events: [...new Map(events.map((event) => [event.id, event])).values()].map(convertFromNativeEvent),
-      isComplete: searches.every((search) => search.isComplete),
+      skippedCalendarIds: calendars.filter((_, index) => !searches[index].isComplete).map(({ id }) => id),
     };
   },
 
-  /** Creates an event in a calendar that the latest findEvents could search. */
+  /** Creates an event in a calendar that the latest findEvents could search, and resolves with that calendar's id. */
   async createEvent(details) {
     const calendars = (await listWritableCalendars()).filter(({ id }) => !unsearchableCalendarIds.has(id));
     const defaultId = findDefaultCalendarId(calendars);
     const calendar =
       calendars.find(({ id }) => id === defaultId) ?? calendars[0] ?? (await createOwnCalendar());
     await calendar.createEvent(convertToNativeDetails(details));
+    return calendar.id;
   },
 };

@@ -219,12 +219,22 @@ test('a calendar that cannot be searched causes no error or duplicate, and is up
   const previousStarts = listStarts(sessions);
   const searchSpy = jest
     .spyOn(phone.device.calendar, 'findEvents')
-    .mockResolvedValue({ events: [], isComplete: false });
+    .mockResolvedValue({ events: [], skippedCalendarIds: ['default'] });
   await account.calendar.addRun(enrolment.runId);
   Object.assign(sessions[0], buildInterval(80));
   expect(await syncAndListStarts()).toEqual(previousStarts);
   searchSpy.mockRestore();
   expect(await syncAndListStarts()).toEqual(listStarts(sessions));
+});
+
+test('a deleted event can be added again while another calendar cannot be searched', async () => {
+  const { phone, account, enrolment, deleteLastEvent, listEvents } = await addCourseToCalendar({});
+  deleteLastEvent();
+  jest
+    .spyOn(phone.device.calendar, 'findEvents')
+    .mockResolvedValue({ events: [], skippedCalendarIds: ['work'] });
+  await account.calendar.addRun(enrolment.runId);
+  expect(listEvents()).toHaveLength(1);
 });
 
 test("an event and its record from version 1.0.0 follow a moved session and keep the user's edits", async () => {
