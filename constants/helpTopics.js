@@ -8,6 +8,14 @@ export const HELP_TOPICS = [
     text: 'Contact your course provider. The change then appears in the app.',
   },
   {
+    title: 'I am running late or cannot come',
+    text: 'Open the course and tap Contact to call or e-mail your course provider.',
+  },
+  {
+    title: 'Does my calendar follow changes?',
+    text: 'Yes. Once you have added a course, its events move when the app hears of a change, and your own notes in them stay.',
+  },
+  {
     title: 'What works without a connection?',
     text: 'Your courses, recent messages, wishlist, certificates and the documents you have downloaded.',
   },
