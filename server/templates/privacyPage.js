@@ -15,7 +15,7 @@ const POLICY_TOPICS = [
   },
   {
     title: 'How long it is kept',
-    text: 'Until your account is deleted. You can remove your photo and wishlist yourself at any time. Counts of failed sign-ins, kept under a coded form of your e-mail or network address, expire within an hour.',
+    text: 'Until your account is deleted. You can remove your photo and wishlist yourself at any time. The record of an e-mail is kept for 30 days, and its unsubscribe link for a year. Counts of failed sign-ins, kept under a coded form of your e-mail or network address, expire within an hour.',
   },
   {
     title: 'Permissions',

@@ -5,7 +5,7 @@ import { buildEmailUrl } from './contactUrls.js';
 export const PRIVACY_TOPICS = [
   {
     title: 'What your course provider stores',
-    text: 'Your name, e-mail address, language, courses, certificates and messages, the e-mails sent to you and when you signed in. Also what you do in the app: your photo, wishlist, evaluation answers, notification and marketing choices, and which messages you have read.',
+    text: 'Your name, e-mail address, language, courses, certificates and messages, which e-mails were sent to you and when you signed in. Also what you do in the app: your photo, wishlist, evaluation answers, notification and marketing choices, and which messages you have read.',
   },
   {
     title: 'What your phone stores',
