@@ -36,6 +36,7 @@ const settingsSchema = z.object({
   SMTP_MAX_PER_MINUTE: z.coerce.number('must be a whole number from 1').int().min(1).default(30),
   INVITATIONS: z.enum(['automatic', 'manual'], 'must be automatic or manual').default('automatic'),
   ASSUME_ATTENDANCE: z.stringbool({ error: 'must be true or false' }).default(false),
+  IMPORT_MAPPING_FILE: z.string().refine(existsSync, 'must be the path of a mapping file').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(3000),
   TRUST_PROXY: z.string().default('loopback'),
@@ -68,6 +69,7 @@ export function parseConfig(environment) {
     smtpMaxPerMinute: settings.SMTP_MAX_PER_MINUTE,
     invitationMode: settings.INVITATIONS,
     assumesAttendance: settings.ASSUME_ATTENDANCE,
+    importMappingPath: settings.IMPORT_MAPPING_FILE && path.resolve(settings.IMPORT_MAPPING_FILE),
     mailFrom: settings.MAIL_FROM,
     storageDirectory: path.resolve(settings.STORAGE_DIRECTORY),
     provider: {

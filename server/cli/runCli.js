@@ -3,10 +3,13 @@ import { createLogger } from '../logger.js';
 import { openDependencies } from '../openDependencies.js';
 import { addApiKeyCommands } from './apiKeyCommands.js';
 import { addBackupCommand } from './backupCommand.js';
+import { addCertificateCommand } from './certificateCommand.js';
 import { addImportCommand } from './importCommand.js';
 import { addInviteCommand } from './inviteCommand.js';
+import { addMessageCommand } from './messageCommand.js';
 import { addParticipantCommands } from './participantCommands.js';
 import { addReportCommands } from './reportCommands.js';
+import { addStaffCommands } from './staffCommands.js';
 import { addStatusCommand } from './statusCommand.js';
 
 /** Runs the command in `process.argv`. `loadConfig` is called only by commands, so help needs no settings. */
@@ -30,10 +33,13 @@ export async function runCli(loadConfig) {
     .showHelpAfterError();
   for (const addCommands of [
     addImportCommand,
+    addCertificateCommand,
+    addMessageCommand,
     addStatusCommand,
     addReportCommands,
     addInviteCommand,
     addParticipantCommands,
+    addStaffCommands,
     addApiKeyCommands,
     addBackupCommand,
   ]) {

@@ -3,6 +3,7 @@ import { createCatalogueJobs } from './catalogueJobs.js';
 import { createMaintenanceJobs } from './maintenanceJobs.js';
 import { createMessageJobs } from './messageJobs.js';
 import { createPushJobs } from './pushJobs.js';
+import { createStaffJobs } from './staffJobs.js';
 
 const JOB_FACTORIES = [
   createMaintenanceJobs,
@@ -10,6 +11,7 @@ const JOB_FACTORIES = [
   createCatalogueJobs,
   createMessageJobs,
   createPushJobs,
+  createStaffJobs,
 ];
 
 /**

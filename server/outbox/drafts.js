@@ -4,9 +4,11 @@
 import { renderMessage } from '../notices/renderMessage.js';
 import { listInvitationRuns } from '../queries/invitations.js';
 import { findMessageWithCourse } from '../queries/messageEmails.js';
+import { isStaffMember } from '../queries/staffMembers.js';
 import { renderInvitationEmail, renderPasswordResetEmail } from '../templates/accountEmails.js';
 import { renderEmail } from '../templates/emailLayout.js';
 import { renderMessageEmail, renderScheduleNoticeEmail } from '../templates/messageEmails.js';
+import { renderStaffSignInEmail } from '../templates/staff/signInEmail.js';
 
 export function draftPasswordReset({ config }, { recipient }) {
   return { renderContent: (token) => renderPasswordResetEmail(config, { recipient, token }) };
@@ -29,6 +31,11 @@ export async function draftAutomaticInvitation(dependencies, email) {
 
 export function draftProviderAlert({ config }, { parameters }) {
   return { renderContent: () => renderEmail(config, { ...parameters, hasContactLine: false }) };
+}
+
+export async function draftStaffSignIn({ config, database }, { recipient }) {
+  if (!(await isStaffMember(database, recipient.email))) return null;
+  return { renderContent: (token) => renderStaffSignInEmail(config, token) };
 }
 
 async function draftInboxEntry({ config, database }, { recipient, parameters }, renderTemplate) {

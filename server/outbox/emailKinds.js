@@ -1,4 +1,5 @@
 import { deletePasswordToken, insertPasswordToken } from '../queries/passwordTokens.js';
+import { deleteStaffToken, insertStaffToken } from '../queries/staffMembers.js';
 import { deleteUnsubscribeToken, insertUnsubscribeToken } from '../queries/unsubscribeTokens.js';
 import {
   draftAutomaticInvitation,
@@ -8,6 +9,7 @@ import {
   draftPasswordReset,
   draftProviderAlert,
   draftScheduleNotice,
+  draftStaffSignIn,
 } from './drafts.js';
 
 function createPasswordTokenStore(lifetimeSeconds) {
@@ -16,6 +18,12 @@ function createPasswordTokenStore(lifetimeSeconds) {
     deleteToken: deletePasswordToken,
   };
 }
+
+const STAFF_LINK_STORE = {
+  insertToken: (database, { recipient: { email }, tokenHash }) =>
+    insertStaffToken(database, { email, kind: 'link', tokenHash, lifetimeSeconds: 15 * 60 }),
+  deleteToken: (database, tokenHash) => deleteStaffToken(database, 'link', tokenHash),
+};
 
 const INVITATION = {
   isAddressBound: true,
@@ -47,6 +55,12 @@ export const EMAIL_KINDS = {
     createDraft: draftPasswordReset,
   },
   requestedInvitation: { isRequested: true, retriesAddress: true, ...INVITATION },
+  staffSignIn: {
+    isRequested: true,
+    retriesAddress: true,
+    tokenStore: STAFF_LINK_STORE,
+    createDraft: draftStaffSignIn,
+  },
   providerAlert: { priority: 0, retriesAddress: true, createDraft: draftProviderAlert },
   scheduleNotice: { priority: 1, createDraft: draftScheduleNotice },
   message: { priority: 2, ...OPTIONAL_EMAIL, createDraft: draftMessage },

@@ -5,7 +5,7 @@ export const IS_UNDELIVERABLE = `EXISTS (
   SELECT FROM undeliverable_address WHERE address = participant.email AND participant_id = participant.id
 )`;
 
-const RECIPIENT_FIELDS = `
+export const RECIPIENT_FIELDS = `
   participant.id, external_id AS "externalId", email, full_name AS "fullName",
   access_status = 'revoked' AS "isRevoked", password_hash IS NOT NULL AS "hasPassword",
   email_messages AS "emailMessages", ${HAS_DEVICE} AS "hasDevice", ${IS_IN_PILOT} AS "isInPilot",

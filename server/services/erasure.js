@@ -4,12 +4,14 @@ import { clearImportErrors } from '../queries/importHistory.js';
 import { deleteParticipantEmails } from '../queries/outbox.js';
 import { runExclusiveTransaction } from './exclusiveTransactions.js';
 import { clearResetRequestCount } from './passwordReset.js';
+import { eraseStaffRecords } from './staffMembers.js';
 
 export function eraseParticipant(storage, { id, email }, { signal } = {}) {
   async function deleteRecords(transaction, files) {
     for (const storageKey of await deleteParticipant(transaction, id)) await files.releaseFile(storageKey);
     await deleteParticipantEmails(transaction, { id, email });
     await clearImportErrors(transaction);
+    await eraseStaffRecords(transaction, files, email);
     if (email) await clearResetRequestCount(transaction, email);
   }
   return runExclusiveTransaction(storage, deleteRecords, { signal });

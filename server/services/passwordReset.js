@@ -6,29 +6,23 @@ import {
   findPasswordTokenOwner,
   insertPasswordToken,
 } from '../queries/passwordTokens.js';
+import { createLinkRequestLimits } from './linkRequestLimits.js';
 import { hashPassword, verifyPassword } from './passwordHashing.js';
-import { createRateLimit, getNetworkKey } from './rateLimits.js';
 import { hashToken } from './tokens.js';
 
-const ADDRESS_REQUEST_LIMIT = { name: 'reset_address', maxCount: 5, windowSeconds: 3600 };
-const NETWORK_REQUEST_LIMIT = { name: 'reset_network', maxCount: 1000, windowSeconds: 3600 };
+const REQUEST_LIMITS = { name: 'reset', maxNetworkRequestCount: 1000 };
 const USED_TOKEN_LIFETIME_SECONDS = 10 * 60;
 
 export function clearResetRequestCount(database, email) {
-  return createRateLimit(database, ADDRESS_REQUEST_LIMIT).clearEvents(email);
+  return createLinkRequestLimits(database, REQUEST_LIMITS).clearRequests(email);
 }
 
 export function createPasswordResetService({ database }) {
-  const addressLimit = createRateLimit(database, ADDRESS_REQUEST_LIMIT);
-  const networkLimit = createRateLimit(database, NETWORK_REQUEST_LIMIT);
+  const requestLimits = createLinkRequestLimits(database, REQUEST_LIMITS);
 
   /** Enqueues a reset e-mail, or throws `rate_limited`. Neither outcome reveals whether `email` has an account. */
   async function requestReset({ email, ipAddress }) {
-    const networkKey = getNetworkKey(ipAddress);
-    await networkLimit.assertBelowLimit(networkKey);
-    // A refused request is not counted for the network, so that one person cannot use up its limit.
-    if (!(await addressLimit.recordEvent(email))) await addressLimit.assertBelowLimit(email);
-    await networkLimit.recordEvent(networkKey);
+    await requestLimits.recordRequest({ email, ipAddress });
     const account = await findAccountByEmail(database, email);
     if (account?.accessStatus === 'active') await enqueueEmails(database, 'passwordReset', [account]);
   }
