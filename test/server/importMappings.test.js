@@ -165,3 +165,11 @@ test("a document's file is found in another case or Unicode form when only one m
   await assert.rejects(getSize('absent.pdf'), { code: 'ENOENT' });
   await assert.rejects(getSize('..'), /must be in the directory/);
 });
+
+test('skipRows leaves out a short total row by its text, but not a short row by its missing cell', async () => {
+  const mapping = { enrolments: { skipRows: { participantId: ['Total'], status: [''] } } };
+  const csv = 'participantId,runId,status\n1,R,confirmed\n2,R\nTotal\n';
+  const { enrolments } = await readSources({ 'enrolments.csv': csv }, { mapping });
+  assert.equal(enrolments.rowCount, 2);
+  assert.match(enrolments.findRowError(1).message, /has 2 cells/);
+});

@@ -91,3 +91,28 @@ test('a workbook that is course material is not read as import data', async () =
   });
   assert.equal(report.documents.createdCount, 1);
 });
+
+test('a flat workbook feeds its record types from the worksheet that has their columns', async () => {
+  const workbook = await writeExcelFile([
+    {
+      sheet: 'Lists',
+      data: [
+        ['Customer', 'Person'],
+        ['9', 'Not imported'],
+      ],
+    },
+    {
+      sheet: 'Sheet1',
+      data: [
+        ['Customer', 'Person', 'Email', 'Event', 'Status'],
+        ['W1', 'Wen Li', 'wen@example.com', run.id, 'Confirmed'],
+      ],
+    },
+  ]).toBuffer();
+  const mapping = {
+    participants: { file: 'Bookings', columns: { id: 'Customer', fullName: 'Person' } },
+    enrolments: { file: 'Bookings', columns: { participantId: 'Customer', runId: 'Event' } },
+  };
+  const report = await server.importFiles({ 'Bookings.xlsx': workbook }, { mapping });
+  assert.deepEqual([report.records.participants.created, report.enrolments.createdCount], [['W1'], 1]);
+});

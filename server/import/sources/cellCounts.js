@@ -5,8 +5,8 @@ import { hasContent, unpackRow } from './packedRows.js';
 const CUT_FILE_ADVICE =
   'so the file may be cut short. Export it again or, if it is complete, end it with a line break';
 
-const describeCellCount = (row, headerRow) =>
-  `has ${row.length} ${row.length === 1 ? 'cell' : 'cells'} but the header has ${headerRow.length}`;
+const describeCellCount = (cellCount, headerRow) =>
+  `has ${cellCount} ${cellCount === 1 ? 'cell' : 'cells'} but the header has ${headerRow.length}`;
 
 /** Returns whether `cell` could be the remainder of a cut that validation would not notice. */
 function isUnsafeEnding({ recordType, column, skippedValues }, cell) {
@@ -19,14 +19,14 @@ function isUnsafeEnding({ recordType, column, skippedValues }, cell) {
 }
 
 /** Throws when the last row of a CSV table, which has no line end, lacks cells. */
-function assertCompleteLastRow(rows, header, terminatedRowIndexes) {
+function assertCompleteLastRow({ rows, cellCounts }, header, terminatedRowIndexes) {
   const headerRow = unpackRow(rows.at(header.rowIndex));
   const lastRow = unpackRow(rows.at(-1));
   const isShortest =
     terminatedRowIndexes.length > 0 &&
-    terminatedRowIndexes.every((index) => unpackRow(rows.at(index)).length > lastRow.length);
+    terminatedRowIndexes.every((index) => cellCounts[index] > lastRow.length);
   if (isShortest || headerRow.slice(lastRow.length).some(hasContent)) {
-    const message = `${describeCellCount(lastRow, headerRow)}, and no line end, ${CUT_FILE_ADVICE}`;
+    const message = `${describeCellCount(lastRow.length, headerRow)}, and no line end, ${CUT_FILE_ADVICE}`;
     throw new SourceError(message, rows.length);
   }
 
@@ -44,13 +44,13 @@ function assertCompleteLastRow(rows, header, terminatedRowIndexes) {
 }
 
 /**
- * Creates the function that returns `{ message }` for a `row` of `table` with too few or too many cells. Throws
+ * Creates the function that returns `{ message }` for a `rowIndex` of `table` with too few or too many cells. Throws
  * a SourceError when the file ends inside a row.
  */
-export function createCellCountCheck({ rows, isDelimited, isUnterminated }, header, dataRowIndexes) {
-  if (!isDelimited) return () => undefined;
+export function createCellCountCheck({ rows, cellCounts, isUnterminated }, header, dataRowIndexes) {
+  if (!cellCounts) return () => undefined;
   const terminatedRowIndexes = dataRowIndexes.filter((index) => !isUnterminated || index < rows.length - 1);
-  if (isUnterminated) assertCompleteLastRow(rows, header, terminatedRowIndexes);
+  if (isUnterminated) assertCompleteLastRow({ rows, cellCounts }, header, terminatedRowIndexes);
 
   const headerRow = unpackRow(rows.at(header.rowIndex));
   // Some exports end every row with a separator. In only some rows, a surplus cell means that cells have shifted.
@@ -61,12 +61,13 @@ export function createCellCountCheck({ rows, isDelimited, isUnterminated }, head
   const requiredMatches = header.matches.filter(({ isRequired, column }) => isRequired || !column.isOptional);
   const minCellCount = Math.max(0, ...requiredMatches.flatMap((match) => match.indexes)) + 1;
 
-  return (row) => {
-    if (row.length >= minCellCount && row.length <= maxCellCount) return undefined;
+  return (rowIndex) => {
+    const cellCount = cellCounts[rowIndex];
+    if (cellCount >= minCellCount && cellCount <= maxCellCount) return undefined;
     const advice =
-      row.length < minCellCount
+      cellCount < minCellCount
         ? 'Complete or remove the row'
         : 'Put text that contains the separator in double quotes';
-    return { message: `${describeCellCount(row, headerRow)}. ${advice}` };
+    return { message: `${describeCellCount(cellCount, headerRow)}. ${advice}` };
   };
 }

@@ -57,5 +57,9 @@ export function createSkipCheck(matches) {
       index,
       keys: new Set(skippedValues.map(buildValueKey)),
     }));
-  return (row) => rules.some(({ index, keys }) => keys.has(buildValueKey(row[index] ?? '')));
+  return (row, isMalformed) =>
+    rules.some(({ index, keys }) => {
+      const key = buildValueKey(row[index] ?? '');
+      return keys.has(key) && !(isMalformed && key === '');
+    });
 }

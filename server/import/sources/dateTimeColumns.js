@@ -34,8 +34,9 @@ export function createDateTimeRules(matches) {
       }
     },
 
-    /** Returns the error for an empty time in `row`, unless both ends of its interval are whole days. */
-    findEmptyTimeError(row, getCells) {
+    /** Returns the error for an empty time in a row, unless both ends of its interval are whole days. */
+    findEmptyTimeError(getRow, getCells) {
+      const row = joinedMatches.length > 0 && getRow();
       for (const { name, indexes } of joinedMatches) {
         if (indexes.every((index) => hasContent(row[index] ?? ''))) continue;
         const cells = getCells();

@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { SourceError } from '../importErrors.js';
 import { CHUNK_BYTES, decodeText } from './decodeText.js';
 import { findHeader, MAX_HEADER_ROW_NUMBER } from './findHeader.js';
-import { createRowList, MAX_LINE_COUNT, packRow, ROW_LIMIT_MESSAGE } from './packedRows.js';
+import { createRowList, MAX_LINE_COUNT, packRow, ROW_LIMIT_MESSAGE, unpackRow } from './packedRows.js';
 import { rejoinEntities } from './rejoinEntities.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -58,6 +58,7 @@ async function parseChunks(chunks, recordTypes, mapping) {
   );
   const rows = createRowList();
   for (const row of titleRows) rows.push(row);
+  const cellCounts = titleRows.map((row) => unpackRow(row).length);
   let lastChunk = remainingText;
   let pendingLength = 0;
 
@@ -76,6 +77,7 @@ async function parseChunks(chunks, recordTypes, mapping) {
   const parser = createParser({ ...PARSER_OPTIONS, delimiter, raw: splitsEntities }).on('data', (data) => {
     const cells = splitsEntities ? rejoinEntities(data.record, data.raw, headerCellCount) : data;
     pendingLength = 0;
+    cellCounts.push(cells.length);
     if (rows.push(packRow(cells)) > MAX_LINE_COUNT) parser.destroy(new SourceError(ROW_LIMIT_MESSAGE));
   });
   await pipeline(supplyChunks, parser).catch((error) => {
@@ -83,7 +85,7 @@ async function parseChunks(chunks, recordTypes, mapping) {
       ? new SourceError(QUOTE_MESSAGE, titleRows.length + error.records + 1)
       : error;
   });
-  return { rows, isDelimited: true, isUnterminated: !/[\r\n] *$/.test(lastChunk) };
+  return { rows, cellCounts, isUnterminated: !/[\r\n] *$/.test(lastChunk) };
 }
 
 /** Parses `bytes` into the content of a table (see readTables.js). */

@@ -18,7 +18,7 @@ async function readBytes(filePath, maxMegabytes) {
 /**
  * Returns the tables in `filePath`. Each has its `name`, the `recordTypes` that read it and, unless there are
  * none, its packed `rows`, whose index + 1 is the row number that a spreadsheet shows. A CSV table adds
- * `isDelimited` and `isUnterminated`; a worksheet adds `mergedRanges` and `hyperlinksByRow`.
+ * `cellCounts` and `isUnterminated`; a worksheet adds `mergedRanges` and `hyperlinksByRow`.
  */
 export async function readTables(filePath, options) {
   const { base, name: baseName, ext } = path.parse(filePath);

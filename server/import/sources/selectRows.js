@@ -49,12 +49,11 @@ export function selectRowIndexes(table, { header, findCellCountError }, dataRowI
   });
   for (const rowIndex of dataRowIndexes) {
     const row = unpackRow(rows.at(rowIndex));
-    // The cells of a malformed row may have shifted, so they decide nothing.
-    const isMalformed = Boolean(findCellCountError(row));
+    // The cells of a malformed row may have shifted, so only a value such as "Total" leaves it out.
+    const isMalformed = Boolean(findCellCountError(rowIndex));
     for (const { rowIndexes, isSkipped, isRedundant } of selections) {
-      if (isMalformed || !(isSkipped(row) || isRedundant(row, rowIndex))) {
-        rowIndexes.push(rowIndex);
-      }
+      if (isSkipped(row, isMalformed)) continue;
+      if (isMalformed || !isRedundant(row, rowIndex)) rowIndexes.push(rowIndex);
     }
   }
   return selections.map(({ recordType, rowIndexes }) => ({ recordType, rowIndexes }));

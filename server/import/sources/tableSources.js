@@ -34,8 +34,10 @@ function describeSource(table, layout, recordType, rowIndexes, typeMapping) {
   const { markOvernightEnds, findEmptyTimeError } = createDateTimeRules(matches);
   const cutCellIndex = isUnterminated ? unpackRow(rows.at(-1)).length - 1 : -1;
 
+  const getRow = (rowIndex) => unpackRow(rows.at(rowIndexes[rowIndex]));
+
   function getCells(rowIndex) {
-    const row = unpackRow(rows.at(rowIndexes[rowIndex]));
+    const row = getRow(rowIndex);
     const hyperlinks = hyperlinksByRow?.get(rowIndexes[rowIndex]);
     const cells = {};
     for (const [columnName, readCell] of cellReaders) cells[columnName] = readCell(row, hyperlinks);
@@ -58,11 +60,13 @@ function describeSource(table, layout, recordType, rowIndexes, typeMapping) {
       return match?.indexes.map((index) => headerRow[index].trim()).join(' + ') ?? columnName;
     },
     findRowError(rowIndex) {
-      const row = unpackRow(rows.at(rowIndexes[rowIndex]));
       return (
-        findCellCountError(row) ??
-        findDeletionError(recordType, row[deletedIndex]) ??
-        findEmptyTimeError(row, () => getCells(rowIndex))
+        findCellCountError(rowIndexes[rowIndex]) ??
+        findDeletionError(recordType, deletedIndex !== undefined && getRow(rowIndex)[deletedIndex]) ??
+        findEmptyTimeError(
+          () => getRow(rowIndex),
+          () => getCells(rowIndex),
+        )
       );
     },
   };
