@@ -53,17 +53,18 @@ test('large interlaced 16-bit photos are decoded one at a time, and a small one 
   const { toBuffer } = sharp.prototype;
   const concurrencyLevels = [];
   let activeCount = 0;
-  let smallResponse;
+  let isSmallPhotoStored = false;
   context.mock.method(sharp.prototype, 'toBuffer', async function delayLargeConversion() {
     if ((await this.metadata()).width === 512) return toBuffer.call(this);
     concurrencyLevels.push(++activeCount);
-    await waitUntil(() => smallResponse);
+    await waitUntil(() => isSmallPhotoStored);
     return toBuffer.call(this).finally(() => (activeCount -= 1));
   });
 
   const largeUploads = Promise.all(Array.from({ length: 8 }, () => putAvatar(largePhoto)));
   await waitUntil(() => activeCount > 0);
-  smallResponse = await putAvatar(smallPhoto);
+  await putAvatar(smallPhoto);
+  isSmallPhotoStored = true;
   await largeUploads;
   assert.deepEqual(concurrencyLevels, [1, 1, 1, 1, 1, 1, 1, 1]);
 });
