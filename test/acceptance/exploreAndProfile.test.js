@@ -73,3 +73,22 @@ test('a large photo is compressed, uploaded and shown', async ({ app, server }) 
     height: 512,
   });
 });
+
+test('a double tap on a wishlist heart removes one course, and its toast covers nothing', async ({
+  app,
+  server,
+}) => {
+  await openExplore(app, server);
+  await app.pressControl('Save Café Hygiene to wishlist');
+  await app.pressControl('Save Welding to wishlist');
+  await app.pressControl('Wishlist');
+  await app.page.setViewportSize({ width: 390, height: 220 });
+  await app.getControl('Remove Welding from wishlist').dblclick({ delay: 40 });
+  await expect(app.getText('Welding was removed from your wishlist.')).toBeVisible();
+  await expect(app.getControl(/^Remove/)).toHaveCount(1);
+
+  const card = app.getControl(/^Café Hygiene,/);
+  await card.evaluate((element) => element.scrollIntoView(false));
+  const [cardBox, toastBox] = [await card.boundingBox(), await app.page.getByTestId('toast').boundingBox()];
+  expect(cardBox.y + cardBox.height).toBeLessThanOrEqual(toastBox.y);
+});
