@@ -130,6 +130,19 @@ for (const [changeName, runFields, buildRows, expectedLines] of ANNOUNCED_CHANGE
 }
 
 const UNANNOUNCED_CHANGES = [
+  [
+    'a split in the elapsed part of a session',
+    { ...buildInterval(-3), sessions: [buildInterval(-3)] },
+    ({ sessions: [row] }) => {
+      const { startsAt } = buildInterval(-1);
+      return {
+        sessions: [
+          { ...row, endsAt: startsAt },
+          { ...row, id: generateId(), startsAt },
+        ],
+      };
+    },
+  ],
   ['the prefix "Room"', { ...TWO_DAY_RUN, room: '1' }, updateRun({ room: 'Room 1' })],
   ["a room's case and spacing", { ...TWO_DAY_RUN, room: 'B 12' }, updateRun({ room: 'b12' })],
   [

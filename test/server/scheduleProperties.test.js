@@ -162,7 +162,9 @@ test('after any edits to a schedule, Upcoming, notices, the calendar and the rem
 
       assert.equal(isEnrolmentUpcoming(enrolment, nowMs), facts.length > 0);
       assert.equal(noticeBodies.length, expectedNoticeCount);
-      if (hasChanged && facts.length >= previousFacts.length) {
+      const hasFewerSessions =
+        facts.length < previousFacts.length || model.sessions.length < previousModel.sessions.length;
+      if (hasChanged && !hasFewerSessions) {
         assert.doesNotMatch(noticeBodies[0], /cancelled/);
       }
       calendar = reconcileCalendar(calendar, [enrolment]);

@@ -63,12 +63,17 @@ export function hasEnded(interval, nowMs) {
 }
 
 // Times precede ids, because some booking systems renumber their sessions at every export.
-const PAIRING_KEY_GETTERS = [
-  ({ startsAt, endsAt, room, joinUrl, venue }) => [startsAt, endsAt, room, joinUrl, venue?.id].join(),
-  ({ startsAt, endsAt }) => `${startsAt} ${endsAt}`,
-  ({ startsAt }) => startsAt,
-  ({ id }) => id,
-];
+function listPairingKeyGetters(nowMs) {
+  // Of a course session that has started, only the end still matters.
+  const getTimeKey = ({ startsAt, endsAt }) => `${Math.max(Date.parse(startsAt), nowMs)} ${endsAt}`;
+  return [
+    ({ room, joinUrl, venue, ...interval }) => [getTimeKey(interval), room, joinUrl, venue?.id].join(),
+    getTimeKey,
+    ({ id }) => id,
+    ({ startsAt }) => startsAt,
+    (courseSession) => (hasEnded(courseSession, nowMs) ? courseSession : 'remaining'),
+  ];
+}
 
 /**
  * Pairs two versions of a schedule by equal time, then by id, and the rest in order. Returns `[previous, current]`
@@ -78,9 +83,8 @@ const PAIRING_KEY_GETTERS = [
 export function pairCourseSessions(previousSchedule, currentSchedule, nowMs = -Infinity) {
   const pairs = previousSchedule.map((previous) => [previous, undefined]);
   const unpaired = new Set(currentSchedule);
-  const getOrderKey = (courseSession) => (hasEnded(courseSession, nowMs) ? courseSession : 'remaining');
 
-  for (const getKey of [...PAIRING_KEY_GETTERS, getOrderKey]) {
+  for (const getKey of listPairingKeyGetters(nowMs)) {
     const candidatesByKey = new Map([...unpaired].map((current) => [getKey(current), []]));
     for (const current of unpaired) candidatesByKey.get(getKey(current)).push(current);
     for (const pair of pairs) {
