@@ -1,5 +1,16 @@
 // A change set has, per record type name, one `{ action, id, before, after }` for each record that an import wrote.
-// `before` and `after` hold the stored fields, and are null for a created and a deleted record respectively.
+// `before` and `after` hold the type's `reportedFields`, and are null for a created and a deleted record respectively.
+
+export function createChangeSetEntry({ reportedFields }, { action, record, stored }) {
+  const before = stored ? {} : null;
+  const after = action === 'delete' ? null : {};
+  for (const field of reportedFields) {
+    // Equal values are kept once: an imported reference shares its string with other records, a stored one does not.
+    if (before) before[field] = stored[field] === record[field] ? record[field] : stored[field];
+    if (after) after[field] = record[field];
+  }
+  return { action, id: record.id, before, after };
+}
 
 /** Returns the ids of the updated records in `entries`, part of a change set, whose `field` has changed. */
 export function listIdsWithChangedField(entries, field) {
@@ -20,9 +31,11 @@ export function listAffectedRunIds(changeSet, typeNames) {
 /** Returns the ids of the participants to whom `changeSet` can have made a certificate visible. */
 export function listCertificateHolderIds({ documents, enrolments }) {
   const participantIds = new Set();
-  for (const { after } of documents)
+  for (const { after } of documents) {
     if (after?.kind === 'certificate') participantIds.add(after.participantId);
-  for (const { after } of enrolments)
+  }
+  for (const { after } of enrolments) {
     if (after?.status === 'completed') participantIds.add(after.participantId);
+  }
   return [...participantIds];
 }

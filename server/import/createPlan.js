@@ -18,6 +18,7 @@ export function createPlan(recordType, hasRow, context) {
 
   const plan = {
     changes: [],
+    deferredChanges: [],
     counts: { createdCount: 0, updatedCount: 0, unchangedCount: 0 },
     hasRow,
     /** The values that rejected records have in the first key column. */

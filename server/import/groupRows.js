@@ -1,7 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isIdentifier } from './referenceCache.js';
 
-export const BATCH_SIZE = 5000;
+// Small enough for a batch's objects to be collected while they are young, which bounds the heap.
+export const BATCH_SIZE = 1000;
 
 export function buildRowKey({ keyColumns }, cells) {
   return keyColumns.map((name) => cells[name]).join('\0');

@@ -1,12 +1,14 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { analyseTable } from '../queries/importRecords.js';
 import { createPlan } from './createPlan.js';
-import { BATCH_SIZE, groupRows } from './groupRows.js';
+import { groupRows } from './groupRows.js';
 import { loadGroups } from './loadGroups.js';
 import { planBatch } from './planBatch.js';
 import { planSnapshot, readSnapshotBaseline } from './planSnapshot.js';
 import { rejectInvalidLastLine, rejectShortenedLastLine } from './truncatedFiles.js';
 import { writeChanges } from './writeChanges.js';
+
+const MIN_ANALYSED_COUNT = 5000;
 
 /** Reviews, writes and counts the changes in `plan`, and removes them from it. */
 async function applyPlan(recordType, plan, context) {
@@ -34,13 +36,11 @@ async function importBatches(recordType, batches, plan, context) {
 
   while (batch) {
     const groups = await loadGroups(recordType, batch.groups, context);
-    const steps = [
-      recordType.reviewsAllChanges || applyPlan(recordType, plan, context),
-      planLoadedBatch(groups),
-    ];
+    const steps = [applyPlan(recordType, plan, context), planLoadedBatch(groups)];
     // A failure must not roll the transaction back while the write can still send a statement.
     await Promise.all(steps).finally(() => Promise.allSettled(steps));
   }
+  plan.changes = plan.changes.concat(plan.deferredChanges.splice(0));
   await applyPlan(recordType, plan, context);
 }
 
@@ -65,6 +65,6 @@ export async function importRecordType(recordType, sources, context) {
   await recordType.afterRows?.(plan, context);
 
   // Autovacuum cannot see uncommitted rows, and the rest of the import needs current statistics.
-  if (plan.counts.createdCount >= BATCH_SIZE) await analyseTable(context.transaction, recordType);
+  if (plan.counts.createdCount >= MIN_ANALYSED_COUNT) await analyseTable(context.transaction, recordType);
   return plan.counts;
 }

@@ -31,7 +31,8 @@ export async function planBatch(recordType, groups, plan, context) {
         continue;
       }
     }
-    if (chooseAction(recordType, change)) plan.changes.push(change);
-    else plan.counts.unchangedCount += 1;
+    if (!chooseAction(recordType, change)) plan.counts.unchangedCount += 1;
+    else if (recordType.defersChange?.(change, context)) plan.deferredChanges.push(change);
+    else plan.changes.push(change);
   }
 }

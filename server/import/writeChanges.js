@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { deleteRecords, insertRecords, updateRecords } from '../queries/importRecords.js';
+import { createChangeSetEntry } from './changeSet.js';
 import { BATCH_SIZE } from './groupRows.js';
 
 export const hasChangedField = ({ record, stored }, field) =>
@@ -26,8 +27,8 @@ const WRITERS_BY_ACTION = {
 };
 
 /**
- * Writes those of `candidates` (`{ record, stored }`) that change something, and adds them to `context.changeSet`
- * as `{ action, id, before, after }`. Every write of an import goes through here. Returns the added entries.
+ * Writes those of `candidates` (`{ record, stored }`) that change something, and adds them to `context.changeSet`.
+ * Every write of an import goes through here. Returns the added entries.
  */
 export async function writeChanges(recordType, candidates, context) {
   for (const change of candidates) change.action = chooseAction(recordType, change);
@@ -35,10 +36,7 @@ export async function writeChanges(recordType, candidates, context) {
   if (changes.length === 0) return [];
 
   await recordType.beforeWrite?.(changes, context);
-  const entries = changes.map(({ action, record, stored = null }) => {
-    record.id = stored?.id ?? randomUUID();
-    return { action, id: record.id, before: stored, after: action === 'delete' ? null : record };
-  });
+  for (const { record, stored } of changes) record.id = stored?.id ?? randomUUID();
   // The caller plans its next batch during the first statement, so that should be the longest.
   const writes = Object.entries(WRITERS_BY_ACTION)
     .map(([action, writer]) => ({
@@ -58,6 +56,7 @@ export async function writeChanges(recordType, candidates, context) {
   }
   await recordType.afterWrite?.(changes, context);
 
+  const entries = changes.map((change) => createChangeSetEntry(recordType, change));
   for (const entry of entries) context.changeSet[recordType.name].push(entry);
   return entries;
 }

@@ -4,6 +4,7 @@ import { claimDueEvaluationPushes } from '../../queries/pushes.js';
 import { claimCertificateNotices, claimWishlistNotices } from '../../services/dueNotices.js';
 import { enqueueDueInvitations } from '../../services/invitations.js';
 import { deliverDueMessages } from '../../services/messageDelivery.js';
+import { listCertificateHolderIds } from '../changeSet.js';
 import { listBookingNotices } from './listBookingNotices.js';
 import { listScheduleNotices } from './listScheduleNotices.js';
 
@@ -20,7 +21,10 @@ function summariseNotices(notices) {
 /** Stores the invitations, notices and messages that follow from `changeSet`, and returns them. */
 export async function notifyParticipants(changeSet, context) {
   const { transaction, options, config } = context;
-  const dueCertificateNotices = await claimCertificateNotices(transaction);
+  const dueCertificateNotices = await claimCertificateNotices(
+    transaction,
+    listCertificateHolderIds(changeSet),
+  );
   const dueWishlistNotices = await claimWishlistNotices(transaction);
 
   if (options.notify === false) {

@@ -19,6 +19,7 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  *   - `allowsShortening`: a value shorter than the stored one is no sign of a truncated file.
  * - `keyColumns`: the columns that identify a row; `['id']` by default. `formatKey(keyCells)` names a record.
  * - `derivedFields`: stored fields that have no column.
+ * - `reportedFields`: what the change set keeps of a type with very many records; all stored fields by default.
  * - `participantColumn`: the column that names the row's participant; `participantId` by default.
  * - `requiresEveryRow`: one invalid row rejects its record, whatever other rows with that key say.
  * - `snapshot`: `listStoredKeys` gives the records that a snapshot must list, `selectRemovals` the absent ones
@@ -32,7 +33,7 @@ export const DELETED_COLUMN = { type: FLAG, isOptional: true, defaultValue: fals
  * - `completeRecord(group, context)` edits `record`. It may be async, but runs no query.
  * - `validateRecord(group, context)` returns `{ column, message }` for an invalid record.
  * - `reviewChanges(changes, context, plan)` edits records or calls `plan.rejectChange`. It gets one batch at a
- *   time, or every change at once with `reviewsAllChanges`.
+ *   time, and at the end, together, the changes for which `defersChange(change, context)` is true.
  * - `beforeWrite(changes, context)` and `afterWrite(changes, context)` can run several times in one import.
  * - `afterRows(plan, context)`.
  */
@@ -45,7 +46,9 @@ export function defineRecordType({ columns, keyColumns = ['id'], derivedFields =
     ...column,
   }));
   const listFields = (isIncluded) => columnList.filter(isIncluded).map((column) => column.field);
+  const storedFields = [...listFields((column) => column.isStored), ...derivedFields];
   return {
+    reportedFields: storedFields,
     participantColumn: 'participantId',
     formatKey: ({ id }) => id,
     ...description,
@@ -53,7 +56,7 @@ export function defineRecordType({ columns, keyColumns = ['id'], derivedFields =
     keyColumns,
     derivedFields,
     keyFields: listFields((column) => column.isKey),
-    storedFields: [...listFields((column) => column.isStored), ...derivedFields],
+    storedFields,
   };
 }
 

@@ -46,6 +46,7 @@ export const enrolments = defineRecordType({
     completedAt: { type: START_INSTANT, isOptional: true },
     deleted: DELETED_COLUMN,
   },
+  reportedFields: ['participantId', 'runId', 'status'],
   requiresEveryRow: true,
   snapshot: {
     listStoredKeys: listOpenEnrolmentKeys,

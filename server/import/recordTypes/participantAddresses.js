@@ -1,13 +1,11 @@
 import { countParticipants, listAddressHolders } from '../../queries/importParticipants.js';
-import { EMAIL } from '../cells/columnTypes.js';
-import { forEachRow, readRow } from '../groupRows.js';
 import { hasCommonWord } from './participantNames.js';
 
 const MAX_CHANGED_COUNT = 10;
 const MAX_CHANGED_FRACTION = 0.02;
 
 const getAddress = ({ email, sharedEmail }) => email ?? sharedEmail;
-const changesStoredAddress = ({ record, stored, isRejected }) =>
+export const changesStoredAddress = ({ record, stored, isRejected }) =>
   stored && !isRejected && getAddress(record) !== getAddress(stored);
 
 /** Creates an index that finds, for an address, a participant other than a given one who has or claims it. */
@@ -63,13 +61,12 @@ async function rejectSuspiciousChanges(claims, holders, { transaction, errorLog 
 }
 
 /** An address that a skipped row gives too is shared, although that row is not applied. */
-async function addSkippedAddresses(addressIndex, { rejectedIds }, context) {
-  if (rejectedIds.size === 0) return;
-  await forEachRow(context.sourcesByType.participants, (source, rowIndex) => {
-    const { cells, isSuperseded } = readRow(source, rowIndex, context);
-    if (isSuperseded || !cells.email || !rejectedIds.has(cells.id)) return;
-    addressIndex.addAddress(EMAIL.schema.safeParse(cells.email).data, cells.id ?? '');
-  });
+function listSkippedHolders(addresses, { rejectedIds }, { repeatedAddresses }) {
+  return addresses.flatMap((address) =>
+    [...repeatedAddresses.get(address)]
+      .filter((externalId) => rejectedIds.has(externalId))
+      .map((externalId) => ({ address, externalId })),
+  );
 }
 
 /**
@@ -77,19 +74,22 @@ async function addSkippedAddresses(addressIndex, { rejectedIds }, context) {
  * or, because another stored or imported participant has it too, their `sharedEmail`.
  */
 export async function reviewAddresses(changes, context, plan) {
-  const { transaction, options, summary } = context;
+  const { transaction, options, repeatedAddresses, summary } = context;
   const claims = changes.filter(({ record, stored }) => record.email && record.email !== stored?.email);
   if (claims.length === 0) return;
-  const holders = await listAddressHolders(transaction, [
-    ...new Set(claims.map(({ record }) => record.email)),
-  ]);
+  const addresses = [...new Set(claims.map(({ record }) => record.email))].filter((email) =>
+    repeatedAddresses.has(email),
+  );
+  const holders = await listAddressHolders(transaction, addresses);
   if (!options.forceAddresses) await rejectSuspiciousChanges(claims, holders, context, plan);
 
   const acceptedClaims = claims.filter((change) => !change.isRejected);
   const changedIds = new Set(changes.filter(changesStoredAddress).map(({ stored }) => stored.externalId));
   const remainingHolders = holders.filter(({ externalId }) => !changedIds.has(externalId));
-  const addressIndex = createAddressIndex(remainingHolders, acceptedClaims);
-  await addSkippedAddresses(addressIndex, plan, context);
+  const addressIndex = createAddressIndex(
+    [...remainingHolders, ...listSkippedHolders(addresses, plan, context)],
+    acceptedClaims,
+  );
 
   for (const { record } of acceptedClaims) {
     const isShared = addressIndex.findOtherId(record) !== undefined;

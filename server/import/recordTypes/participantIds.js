@@ -3,48 +3,46 @@ import { EMAIL } from '../cells/columnTypes.js';
 import { BATCH_SIZE, forEachRow } from '../groupRows.js';
 import { isIdentifier } from '../referenceCache.js';
 
-const buildIdentity = (externalId, email) => [externalId.toLowerCase(), email].join('\0');
-
-/** Returns the sets of imported and stored ids that differ only in case and have the same address. */
-async function listCaseVariants(sources, transaction) {
-  const firstIdsByIdentity = new Map();
-  const variantsByIdentity = new Map();
-  function addSpelling(identity, externalId) {
-    const firstId = firstIdsByIdentity.get(identity);
-    if (firstId === undefined || firstId === externalId) return;
-    if (!variantsByIdentity.has(identity)) variantsByIdentity.set(identity, new Set([firstId]));
-    variantsByIdentity.get(identity).add(externalId);
+/** Returns, for each imported address that occurs under several imported or stored ids, the set of those ids. */
+export async function findRepeatedAddresses(sources, transaction) {
+  const firstIdsByAddress = new Map();
+  const idsByAddress = new Map();
+  function addOccurrence({ address, externalId }) {
+    if (!firstIdsByAddress.has(address)) firstIdsByAddress.set(address, externalId);
+    const firstId = firstIdsByAddress.get(address);
+    if (firstId !== externalId)
+      idsByAddress.set(address, (idsByAddress.get(address) ?? new Set([firstId])).add(externalId));
   }
 
-  const emails = new Set();
   await forEachRow(sources, (source, rowIndex) => {
-    const cells = source.getCells(rowIndex);
-    const email = cells.email && EMAIL.schema.safeParse(cells.email).data;
-    if (!email || !isIdentifier(cells.id)) return;
-    const identity = buildIdentity(cells.id, email);
-    if (firstIdsByIdentity.has(identity)) addSpelling(identity, cells.id);
-    else firstIdsByIdentity.set(identity, cells.id);
-    emails.add(email);
+    const { id: externalId, email } = source.getCells(rowIndex);
+    const address = email && EMAIL.schema.safeParse(email).data;
+    if (address && typeof externalId === 'string') addOccurrence({ address, externalId });
   });
-
-  const remainingEmails = [...emails];
-  while (remainingEmails.length > 0) {
-    for (const { externalId, address } of await listAddressHolders(
-      transaction,
-      remainingEmails.splice(-BATCH_SIZE),
-    )) {
-      addSpelling(buildIdentity(externalId, address), externalId);
-    }
+  const remainingAddresses = [...firstIdsByAddress.keys()];
+  while (remainingAddresses.length > 0) {
+    (await listAddressHolders(transaction, remainingAddresses.splice(-BATCH_SIZE))).forEach(addOccurrence);
   }
-  return [...variantsByIdentity.values()].map((externalIds) => [...externalIds].sort());
+  return idsByAddress;
+}
+
+/** Returns the groups of `externalIds` that differ only in case, each in sorted order. */
+function listCaseVariants(externalIds) {
+  const variantsByLowerCase = new Map();
+  for (const externalId of [...externalIds].filter(isIdentifier).sort()) {
+    const lowerCaseId = externalId.toLowerCase();
+    if (!variantsByLowerCase.has(lowerCaseId)) variantsByLowerCase.set(lowerCaseId, []);
+    variantsByLowerCase.get(lowerCaseId).push(externalId);
+  }
+  return [...variantsByLowerCase.values()].filter((variants) => variants.length > 1);
 }
 
 /**
  * Makes ids that differ only in case and have the same address reach one participant: the stored one or, so that
  * row order has no effect, the one whose id sorts last.
  */
-export async function addCaseAliases(sources, { transaction, participantAliases, isErased }) {
-  const variantSets = await listCaseVariants(sources, transaction);
+export async function addCaseAliases({ transaction, repeatedAddresses, participantAliases, isErased }) {
+  const variantSets = [...repeatedAddresses.values()].flatMap(listCaseVariants);
   if (variantSets.length === 0) return;
   const storedIds = new Set(await listStoredIds(transaction, variantSets.flat()));
   const isKnown = (externalId) =>

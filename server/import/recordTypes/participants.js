@@ -1,8 +1,8 @@
 import { replaceCredentials, setInvitedAt } from '../../queries/participants.js';
 import { createEnumerationType, EMAIL, IDENTIFIER, LANGUAGE_TAG, NAME } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
-import { reportMissingAddress, reviewAddresses } from './participantAddresses.js';
-import { addCaseAliases, storeCaseAliases } from './participantIds.js';
+import { changesStoredAddress, reportMissingAddress, reviewAddresses } from './participantAddresses.js';
+import { addCaseAliases, findRepeatedAddresses, storeCaseAliases } from './participantIds.js';
 import { chooseCapitalisation } from './participantNames.js';
 
 const hasChangedEmail = ({ record, stored }) => stored && record.email !== stored.email;
@@ -39,8 +39,12 @@ export const participants = defineRecordType({
     locale: { type: LANGUAGE_TAG, isOptional: true, ignoresSupersededRows: true, allowsShortening: true },
   },
   derivedFields: ['sharedEmail', 'previousEmails', 'hasChosenLocale'],
+  reportedFields: ['externalId'],
 
-  beforeRows: addCaseAliases,
+  async beforeRows(sources, context) {
+    context.repeatedAddresses = await findRepeatedAddresses(sources, context.transaction);
+    await addCaseAliases(context);
+  },
   selectRows: spreadRevocation,
   completeRecord({ record, stored, rows }, { options, summary }) {
     // Only an explicit reinstatement restores access; a stale export must not.
@@ -58,7 +62,9 @@ export const participants = defineRecordType({
     reportMissingAddress(record, summary);
   },
 
-  reviewsAllChanges: true,
+  // A changed or repeated address is judged together with all the others.
+  defersChange: ({ record, stored }, { repeatedAddresses }) =>
+    repeatedAddresses.has(record.email) || changesStoredAddress({ record, stored }),
   reviewChanges: reviewAddresses,
   beforeWrite(changes, { summary }) {
     for (const { record, stored } of changes.filter(hasChangedEmail)) {

@@ -57,7 +57,7 @@ export const questions = defineRecordType({
     return lacksOptions && { column: 'options', message: 'must list at least two choices, separated by |' };
   },
 
-  reviewsAllChanges: true,
+  defersChange: () => true,
   reviewChanges: reviewForms,
   beforeWrite: (changes, { transaction }) =>
     insertForms(
