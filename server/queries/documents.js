@@ -42,12 +42,14 @@ export function findVisibleDocument(database, participantId, documentId) {
 }
 
 /** Marks as announced, and returns, the visible certificates whose current content has not been announced. */
-export function claimUnannouncedCertificates(database) {
+export function claimUnannouncedCertificates(database, participantIds = null) {
   return database.queryRows(
     `UPDATE document SET announced_hash = document.content_hash
      FROM visible_document due
      WHERE due.id = document.id AND due.kind = 'certificate' AND due.announced_hash IS DISTINCT FROM due.content_hash
+       AND ($1::uuid[] IS NULL OR due.participant_id = ANY($1))
      RETURNING due.participant_id AS "participantId", due.run_id AS "runId",
                due.announced_hash IS NOT NULL AS "isReplacement"`,
+    [participantIds],
   );
 }

@@ -4,8 +4,9 @@ import { claimNewlyDatedWishlistItems } from '../queries/wishlistNotices.js';
 
 // Each function returns the notices that have become due since its last call, for insertNotices.
 
-export async function claimCertificateNotices(transaction) {
-  const unannouncedCertificates = await claimUnannouncedCertificates(transaction);
+/** New and replaced certificates are claimed only for `participantIds`, when that is given. */
+export async function claimCertificateNotices(transaction, participantIds) {
+  const unannouncedCertificates = await claimUnannouncedCertificates(transaction, participantIds);
   const expiringCertificates = await claimExpiringCertificates(transaction);
   return [
     ...unannouncedCertificates.map(({ participantId, runId, isReplacement }) => ({

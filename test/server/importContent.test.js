@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { importRecords } from '../../server/import/importRecords.js';
+import { createJsonSources } from '../../server/import/sources/jsonSources.js';
 import { getImportErrors, listItems } from '../support/assertions.js';
 import { formatHoursFromNow } from '../support/instants.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -115,4 +117,56 @@ test('a scheduled message is not marked as edited', async () => {
   const { id } = await server.insertMessage({ audience: 'all', sentAt: formatHoursFromNow(48) });
   await server.importRows({ messages: [{ id, body: 'Corrected' }] });
   assert.equal((await server.findRow('message', id)).edited_at, null);
+});
+
+async function countDocumentReads(transaction) {
+  const statement =
+    "SELECT (seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables WHERE relname = 'document'";
+  return (await transaction.queryRow(statement)).count;
+}
+
+test('importing one certificate does not read the stored ones', async () => {
+  const { participant, run } = await server.insertEnrolment({ status: 'completed' });
+  await server.database.query(
+    `WITH holder AS (
+       INSERT INTO participant (external_id, full_name) SELECT generate_series(1, 3000), 'Holder' RETURNING id
+     ),
+     completion AS (INSERT INTO enrolment (participant_id, run_id, status) SELECT id, $1, 'completed' FROM holder)
+     INSERT INTO document (external_id, storage_key, participant_id, run_id, kind, name, mime_type, file_extension,
+                           size_bytes, content_hash, announced_hash, published_at)
+     SELECT id, id, id, $1, 'certificate', 'Certificate', 'application/pdf', '.pdf', 1, 'hash', 'hash', now() FROM holder`,
+    [(await server.insertRun()).uuid],
+  );
+  await server.database.query('ANALYZE participant, enrolment, document');
+
+  const { storage } = server.dependencies;
+  let readCount;
+  const runTransaction = (callback) =>
+    storage.runTransaction(async (transaction, files) => {
+      const initialCount = await countDocumentReads(transaction);
+      const result = await callback(transaction, files);
+      readCount = (await countDocumentReads(transaction)) - initialCount;
+      return result;
+    });
+  const sources = createJsonSources(
+    {
+      documents: [
+        {
+          id: 'Single',
+          runId: run.id,
+          participantId: participant.id,
+          kind: 'certificate',
+          name: 'C',
+          file: 'c.pdf',
+        },
+      ],
+    },
+    { openFile: () => ({ sizeBytes: 6, readChunks: () => [Buffer.from('passed')] }) },
+  );
+  const report = await importRecords(
+    { ...server.dependencies, storage: { ...storage, runTransaction } },
+    sources,
+  );
+  assert.equal(report.certificateNoticeCount, 1);
+  assert.ok(readCount < 100, `readCount is ${readCount}`);
 });
