@@ -29,6 +29,21 @@ function isShortenedValue(column, { rows: [row], stored, timeZone }, context) {
   return isShortenedCell(column, row, storedValue, timeZone);
 }
 
+/** Returns whether `column` gives a document or message a recipient whose id is the start of another's. */
+async function isShortenedRecipient(column, { rows: [row], stored, references }, { transaction }) {
+  const recipient = column.name === row.source.recordType.participantColumn && references[column.name];
+  if (!recipient || recipient.id === stored?.[column.field]) return false;
+  const keyCells = { id: row.source.getCells(row.rowIndex)[column.name] };
+  return (await listKeyCompletions(transaction, column.references, keyCells, 'id')).length > 0;
+}
+
+async function describeShortening(column, group, plan, context) {
+  const symptom = 'is shorter than the stored one';
+  if (column.isKey) return (await isShortenedKey(column, group, plan, context)) && symptom;
+  if (isShortenedValue(column, group, context)) return symptom;
+  return (await isShortenedRecipient(column, group, context)) && "is the start of another participant's id";
+}
+
 /** Rejects the import when `source` ends without a line end, in a cell that is the start of its stored value. */
 export async function rejectShortenedLastLine(source, plan, context) {
   const { recordType, rowCount } = source;
@@ -37,11 +52,9 @@ export async function rejectShortenedLastLine(source, plan, context) {
   const [group] = await loadGroups(recordType, [[row]], context);
 
   for (const column of recordType.columns.filter(({ name }) => source.lastCellColumns.includes(name))) {
-    const isShortened = column.isKey
-      ? await isShortenedKey(column, group, plan, context)
-      : isShortenedValue(column, group, context);
-    if (!isShortened) continue;
-    const message = `is shorter than the stored one and has no line end after it, ${ADVICE}`;
+    const symptom = await describeShortening(column, group, plan, context);
+    if (!symptom) continue;
+    const message = `${symptom} and has no line end after it, ${ADVICE}`;
     throw context.errorLog.createRejection(locateRowError({ row, column: column.name, message }));
   }
 }

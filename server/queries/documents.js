@@ -47,7 +47,7 @@ export function claimUnannouncedCertificates(database, participantIds = null) {
     `UPDATE document SET announced_hash = document.content_hash
      FROM visible_document due
      WHERE due.id = document.id AND due.kind = 'certificate' AND due.announced_hash IS DISTINCT FROM due.content_hash
-       AND ($1::uuid[] IS NULL OR due.participant_id = ANY($1))
+       AND ($1::uuid[] IS NULL OR (due.participant_id = ANY($1) AND document.participant_id = ANY($1)))
      RETURNING due.participant_id AS "participantId", due.run_id AS "runId",
                due.announced_hash IS NOT NULL AS "isReplacement"`,
     [participantIds],

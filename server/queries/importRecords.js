@@ -59,11 +59,12 @@ export async function listKeyCompletions(database, { table, columns }, keyCells,
 
 /** Returns a sparse array that holds, at the index of each of `records`, the stored record with the same key. */
 export async function listStoredRecords(database, { table, keyFields, storedFields }, records) {
+  // LIMIT tells the planner when there are fewer records than the 100 that it assumes.
   const rows = await database.queryRows(
     `SELECT ordinality::int, ${formatSelectList(storedFields)}
-     FROM json_populate_recordset(NULL::${table}, $1) WITH ORDINALITY AS imported
+     FROM (SELECT * FROM json_populate_recordset(NULL::${table}, $1) WITH ORDINALITY LIMIT $2) imported
      JOIN ${table} stored USING (${formatColumnList(keyFields)})`,
-    [JSON.stringify(convertToRows(records, keyFields))],
+    [JSON.stringify(convertToRows(records, keyFields)), records.length],
   );
   const storedRecords = new Array(records.length);
   for (const row of rows) storedRecords[row.ordinality - 1] = row;

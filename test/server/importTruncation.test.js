@@ -90,6 +90,15 @@ test('a file that is cut before the participantId of a document is rejected', as
   }
 });
 
+test("a new document is rejected when its file ends in the start of another participant's id", async () => {
+  const text = 'id,runId,kind,name,file,participantId\nNew,R12,material,Marks,a.pdf,p12';
+  assert.match(
+    (await getImportErrors(checkFile('documents.csv', text)))[0].message,
+    /start of another participant's id/,
+  );
+  assert.equal((await checkFile('documents.csv', `${text}34`)).documents.createdCount, 1);
+});
+
 const COMPLETE_FILES = [
   ['is unchanged', 'id,room\nR12,Room 12'],
   ['changes its last cell', 'id,room\nR12,Room 2'],
