@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { OperatorError } from '../server/errors.js';
 import { createLogger } from '../server/logger.js';
+import { insertStaffMember } from '../server/queries/staffMembers.js';
 import { runProgram, waitForShutdownSignal } from '../server/runProgram.js';
 import { startServer } from '../server/startServer.js';
 import { dropDatabase, ensureDatabase } from './backend/databases.js';
@@ -11,8 +12,9 @@ import { listenOnLoopback } from './backend/listenOnLoopback.js';
 import { createPushSenderStandIn, startOutboxServer } from './backend/outboxServer.js';
 import { APP_PORT, createDevelopmentConfig, DEVELOPMENT_DATABASE, SERVER_PORT } from './backend/settings.js';
 import { startSmtpServer } from './backend/smtpServer.js';
+import { createStaffLink } from './backend/staffLink.js';
 import { loadSampleData } from './sampleData/loadSampleData.js';
-import { TEST_ACCOUNTS } from './testAccounts.js';
+import { SAMPLE_COORDINATOR_EMAIL, TEST_ACCOUNTS } from './testAccounts.js';
 
 async function assertPortIsFree(port, variableName) {
   const server = createServer();
@@ -30,6 +32,7 @@ function printInstructions(config) {
     [
       `\nApp:    http://localhost:${APP_PORT}`,
       `Server: ${config.publicUrl}`,
+      `Staff:  ${config.publicUrl}/staff (the panel beside the app signs in ${SAMPLE_COORDINATOR_EMAIL})`,
       '\nTest accounts:',
       ...accountLines,
       '\nData is kept between starts; "npm run dev -- --reset" reloads the sample data. Ctrl-C stops everything.\n',
@@ -58,9 +61,11 @@ async function runDevelopmentServers(startedServers) {
     emails: smtpServer.emails,
     pushes: pushSender.pushes,
     corsOrigins: config.corsOrigins,
+    createStaffLink: () => createStaffLink(server.dependencies, SAMPLE_COORDINATOR_EMAIL),
   });
   startedServers.push(outbox);
   await loadSampleData(server.dependencies);
+  await insertStaffMember(server.dependencies.database, SAMPLE_COORDINATOR_EMAIL);
 
   const expoProcess = spawnExpo(['start', 'dev', '--web', '--localhost', '--port', String(APP_PORT)], {
     EXPO_PUBLIC_API_URL: config.publicUrl,

@@ -5,3 +5,5 @@ export const TEST_ACCOUNTS = {
   empty: { email: 'robin.patel@example.com', password },
   revoked: { email: 'jamie.clarke@example.com', password },
 };
+
+export const SAMPLE_COORDINATOR_EMAIL = 'dana.whitfield@example.com';

@@ -8,7 +8,9 @@ import { createRequestLogger } from './middleware/logRequests.js';
 import { parseJsonBody } from './middleware/parseJsonBody.js';
 import { validateRequest } from './middleware/validateRequest.js';
 import { listRoutes } from './routes/listRoutes.js';
+import { createStaffRouter } from './routes/staff/createStaffRouter.js';
 import { PAGE_SCRIPT_SOURCE } from './templates/pageLayout.js';
+import { STAFF_SCRIPT_SOURCE } from './templates/staff/layout.js';
 
 // Responses hold personal data, which a phone's HTTP cache would keep after sign-out.
 function disableCaching(request, response, next) {
@@ -37,7 +39,7 @@ export function createApp(dependencies, participantDependencies) {
   app.use(
     helmet({
       contentSecurityPolicy: {
-        directives: { scriptSrc: [PAGE_SCRIPT_SOURCE], upgradeInsecureRequests: null },
+        directives: { scriptSrc: [PAGE_SCRIPT_SOURCE, STAFF_SCRIPT_SOURCE], upgradeInsecureRequests: null },
       },
     }),
   );
@@ -56,6 +58,7 @@ export function createApp(dependencies, participantDependencies) {
     );
   }
 
+  app.use(createStaffRouter(dependencies));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies));
   return app;

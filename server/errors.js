@@ -6,6 +6,7 @@ export const ERROR_CATALOGUE = {
   invalid_refresh_token: { status: 401, message: 'refreshToken is invalid' },
   invalid_api_key: { status: 401, message: 'the API key is missing, invalid or revoked' },
   access_revoked: { status: 403, message: 'access has been revoked', fields: { accessStatus: 'revoked' } },
+  csrf_check_failed: { status: 403, message: 'the form was not submitted from a current staff page' },
   not_found: { status: 404, message: 'not found' },
   evaluation_closed: { status: 409, message: 'the evaluation has closed' },
   already_submitted: { status: 409, message: 'a response has already been submitted' },

@@ -4,11 +4,15 @@ import cors from 'cors';
 import express from 'express';
 import { listenOnLoopback } from './listenOnLoopback.js';
 
-/** Serves the `emails` and `pushes` that the server has sent to the browser's panel and push stand-in. */
-export async function startOutboxServer({ emails, pushes, corsOrigins }) {
+/**
+ * Serves the `emails` and `pushes` that the server has sent to the browser's panel and push stand-in.
+ * /staff-link redirects to the result of `createStaffLink`.
+ */
+export async function startOutboxServer({ emails, pushes, corsOrigins, createStaffLink }) {
   const app = express()
     .use(cors({ origin: corsOrigins }))
-    .get('/', (request, response) => response.json({ emails, pushes }));
+    .get('/', (request, response) => response.json({ emails, pushes }))
+    .get('/staff-link', async (request, response) => response.redirect(await createStaffLink()));
   const httpServer = createServer(app);
   const port = await listenOnLoopback(httpServer);
   return { url: `http://127.0.0.1:${port}`, stop: () => httpServer.close().closeAllConnections() };

@@ -25,6 +25,7 @@ export function createDevelopmentConfig(smtpUrl) {
     DATABASE_URL: buildDatabaseUrl(DEVELOPMENT_DATABASE),
     SMTP_URL: smtpUrl,
     STORAGE_DIRECTORY: path.join(import.meta.dirname, '../storage'),
+    IMPORT_MAPPING_FILE: path.join(import.meta.dirname, '../../docs/examples/flat/mapping.json'),
     PORT: String(SERVER_PORT),
     CORS_ORIGINS: `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}`,
     LOG_LEVEL: 'warn',

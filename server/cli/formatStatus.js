@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { formatChangeCounts, formatEmailStatus } from '../templates/statusText.js';
 import { formatImportError } from './formatImportReport.js';
 import { joinTerminalLines } from './terminalText.js';
 
@@ -13,17 +14,6 @@ const formatSection = (heading, lines) => (lines.length > 0 ? ['', heading, ...i
 /** Returns `lines`, followed by the number of the `totalCount` items that they leave out. */
 function addRemainder(lines, totalCount) {
   return totalCount > lines.length ? [...lines, `(${totalCount - lines.length} not shown)`] : lines;
-}
-
-function formatChangeCounts({ counts, skippedRowCount }) {
-  const sumCounts = (name) =>
-    Object.values(counts).reduce((sum, entry) => sum + (entry[`${name}Count`] ?? 0), 0);
-  return [
-    ...['created', 'updated', 'deleted', 'unchanged'].map((name) => [sumCounts(name), name]),
-    [skippedRowCount, 'skipped'],
-  ]
-    .filter(([count]) => count > 0)
-    .map((entry) => entry.join(' '));
 }
 
 function formatAttempt(attempt, timeZone) {
@@ -50,16 +40,6 @@ function formatImports({ imports, lastImport, lastSnapshot }, timeZone) {
     ...(detailedAttempts.some(({ id }) => id === attempt.id) ? indentLines(formatErrors(attempt)) : []),
   ]);
   return lines.length > 0 ? lines : ['None recorded'];
-}
-
-function formatEmailStatus({ backlogCount, oldestAgeSeconds, stuckCount, expiredCount, lastError }) {
-  return [
-    `Waiting: ${backlogCount}`,
-    backlogCount > 0 && `Longest wait: ${Math.floor(oldestAgeSeconds / 60)} min`,
-    stuckCount > 0 && `Stuck: ${stuckCount}`,
-    expiredCount > 0 && `Given up in the last 30 days: ${expiredCount}`,
-    lastError && `Last error: ${lastError}`,
-  ].filter(Boolean);
 }
 
 function formatUndeliverableAddress({ email, participantId, reason }) {

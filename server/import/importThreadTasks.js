@@ -6,6 +6,7 @@ import { createLogger } from '../logger.js';
 import { parseInput } from '../middleware/validateRequest.js';
 import { openWorkload } from '../workloads.js';
 import { importRecords } from './importRecords.js';
+import { importStagedUpload } from './importStagedUpload.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
 import { createJsonSources } from './sources/jsonSources.js';
 
@@ -55,3 +56,5 @@ export const importJson = defineTask(({ text, options }) => {
   });
   return importRecords(dependencies, sources, options);
 });
+
+export const importUpload = defineTask((input) => importStagedUpload(dependencies, input));

@@ -13,7 +13,12 @@ export function convertToApiError(error) {
   return new ApiError('internal_error');
 }
 
-export function createErrorHandler({ config, logger }) {
+function sendPageOrJson(response, apiError, config) {
+  if (response.locals.isPage) response.send(renderErrorPage(config, apiError));
+  else response.type('json').json(apiError);
+}
+
+export function createErrorHandler({ config, logger }, sendErrorBody = sendPageOrJson) {
   // Express recognises an error handler by its four parameters.
   return (error, request, response, _next) => {
     // The client has disconnected, which dropped its queued work or ended its download.
@@ -26,7 +31,6 @@ export function createErrorHandler({ config, logger }) {
 
     response.status(apiError.status);
     if (apiError.retryAfterSeconds !== undefined) response.set('Retry-After', apiError.retryAfterSeconds);
-    if (response.locals.isPage) response.send(renderErrorPage(config, apiError));
-    else response.type('json').json(apiError);
+    sendErrorBody(response, apiError, config);
   };
 }

@@ -18,14 +18,15 @@ export async function insertImportAttempt(database, { id, origin, isSnapshot, is
   );
 }
 
-/** Stores the `result` of attempt `id` and returns the attempt. */
+/** Stores the `result` of attempt `id` and returns the attempt. `isDryRun` marks one that a review rolled back. */
 export function completeImportAttempt(database, id, result) {
-  const { outcome, counts = {}, skippedRowCount = 0, errorCount, errors } = result;
+  const { outcome, counts = {}, skippedRowCount = 0, errorCount, errors, isDryRun } = result;
   return database.queryRow(
     `UPDATE import_attempt
-     SET finished_at = now(), outcome = $2, counts = $3, skipped_row_count = $4, error_count = $5, errors = $6
+     SET finished_at = now(), outcome = $2, counts = $3, skipped_row_count = $4, error_count = $5, errors = $6,
+         is_dry_run = coalesce($7, is_dry_run)
      WHERE id = $1 RETURNING ${ATTEMPT_FIELDS}`,
-    [id, outcome, counts, skippedRowCount, errorCount, JSON.stringify(errors)],
+    [id, outcome, counts, skippedRowCount, errorCount, JSON.stringify(errors), isDryRun],
   );
 }
 

@@ -16,9 +16,9 @@ const PARTICIPANT_QUERY = `
 const LIST_QUERIES = {
   enrolments: `
     SELECT course_run.external_id AS "runId", title AS course, served_starts_at AS "startsAt", status,
-           completed_at AS "completedAt"
+           completed_at AS "completedAt", time_zone AS "timeZone"
     FROM enrolment JOIN course_run ON course_run.id = run_id JOIN course ON course.id = course_id
-    WHERE participant_id = $1 ORDER BY served_starts_at`,
+    JOIN venue ON venue.id = venue_id WHERE participant_id = $1 ORDER BY served_starts_at`,
   documents: `
     SELECT document.external_id AS id, course_run.external_id AS "runId", kind, name,
            'files/' || storage_key AS file, published_at AS "publishedAt", expires_at AS "expiresAt",
@@ -57,6 +57,9 @@ const LIST_QUERIES = {
   wishlist: `
     SELECT external_id AS "courseId", title AS course, added_at AS "addedAt"
     FROM wishlist_item JOIN course ON course.id = course_id WHERE participant_id = $1 ORDER BY added_at`,
+  wishlistRemovals: `
+    SELECT external_id AS "courseId", title AS course, added_at AS "addedAt"
+    FROM wishlist_removal JOIN course ON course.id = course_id WHERE participant_id = $1`,
   consents: `
     SELECT opted_in AS "marketingOptIn", source, changed_at AS "changedAt"
     FROM marketing_consent WHERE participant_id = $1 ORDER BY changed_at`,
@@ -72,14 +75,17 @@ const LIST_QUERIES = {
     FROM outbox_email WHERE recipient_key = $1::text ORDER BY id`,
   undeliverableAddresses:
     'SELECT address, reason, rejected_at AS "rejectedAt" FROM undeliverable_address WHERE participant_id = $1',
+  staffActions: `
+    SELECT summary, staff_email AS "staffEmail", created_at AS "createdAt"
+    FROM staff_action WHERE participant_id = $1 ORDER BY created_at`,
   sentPushes: 'SELECT event_at AS "eventAt" FROM sent_push WHERE participant_id = $1 ORDER BY 1',
 };
 
-/** Returns everything stored about `participantId`, except password and token hashes. */
-export async function inspectParticipant(database, participantId) {
+/** Returns everything stored about `participantId`, except password and token hashes, or only the lists `listNames`. */
+export async function inspectParticipant(database, participantId, listNames = Object.keys(LIST_QUERIES)) {
   const inspection = await database.queryRow(PARTICIPANT_QUERY, [participantId]);
-  for (const [listName, statement] of Object.entries(LIST_QUERIES)) {
-    inspection[listName] = await database.queryRows(statement, [participantId]);
+  for (const listName of listNames) {
+    inspection[listName] = await database.queryRows(LIST_QUERIES[listName], [participantId]);
   }
-  return { ...inspection, messages: inspection.messages.map((message) => renderMessage(message)) };
+  return { ...inspection, messages: inspection.messages?.map((message) => renderMessage(message)) };
 }

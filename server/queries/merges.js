@@ -19,6 +19,7 @@ const MOVE_STATEMENTS = [
   buildMoveStatement('evaluation_response', 'evaluation_id'),
   buildMoveStatement('wishlist_item', 'course_id'),
   buildMoveStatement('marketing_consent'),
+  buildMoveStatement('staff_action'),
   buildMoveStatement('sent_push', 'subject_id, event_at'),
   'UPDATE participant_alias SET participant_id = $2, is_superseded = true WHERE participant_id = $1',
   'INSERT INTO participant_alias (external_id, participant_id) SELECT external_id, $2 FROM participant WHERE id = $1',

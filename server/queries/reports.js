@@ -23,7 +23,8 @@ export function listEvaluationResults(database, runId) {
                UNION SELECT participant_id FROM evaluation_response WHERE evaluation_id = evaluation.id
              ) eligible) AS "eligibleCount",
             to_json(ARRAY(SELECT fields FROM (
-              SELECT external_id AS id, type, label, options, sort_order IS NULL AS "isRemoved", ARRAY(
+              SELECT external_id AS id, type, label, options, low_label AS "lowLabel", high_label AS "highLabel",
+                     sort_order IS NULL AS "isRemoved", ARRAY(
                 SELECT answers -> question.external_id FROM evaluation_response
                 WHERE evaluation_id = evaluation.id AND answers ? question.external_id ORDER BY 1
               ) AS answers
@@ -34,22 +35,20 @@ export function listEvaluationResults(database, runId) {
   );
 }
 
-/** The copies of one automatic notice count as one message. */
-export async function listMessageReadCounts(database, runId) {
+/** Lists the messages about `runId` with their read counts. The copies of one automatic notice count as one. */
+export async function listRunMessages(database, runId) {
   const rows = await database.queryRows(
-    `SELECT external_id AS id, ${MESSAGE_TEXT_FIELDS}, sent_at AS "sentAt", "recipientCount", "readCount"
+    `SELECT external_id AS id, ${MESSAGE_TEXT_FIELDS}, sent_at AS "sentAt", delivered_at IS NULL AS "isScheduled",
+            "recipientCount", "readCount"
      FROM (
-       SELECT min(id::text)::uuid AS id, count(*)::int AS "recipientCount", count(read_at)::int AS "readCount"
-       FROM visible_message JOIN message USING (id)
+       SELECT min(id::text)::uuid AS id, count(viewer_id)::int AS "recipientCount", count(read_at)::int AS "readCount"
+       FROM message LEFT JOIN (SELECT id, viewer_id FROM visible_message WHERE run_id = $1) inbox USING (id)
        LEFT JOIN message_read ON message_id = message.id AND message_read.participant_id = viewer_id
-       WHERE visible_message.run_id = $1
-       GROUP BY external_id, notice_kind, title, message.sent_at
+       WHERE run_id = $1
+       GROUP BY external_id, notice_kind, title, sent_at
      ) counted JOIN message USING (id)
      ORDER BY sent_at, sequence_number`,
     [runId],
   );
-  return rows.map((row) => {
-    const { body, sessionIds, ...counts } = renderMessage(row);
-    return counts;
-  });
+  return rows.map((row) => renderMessage(row));
 }

@@ -54,9 +54,12 @@ export function listRunSummaries(database, { period, searchWords = [], limit, of
 /** Lists the documents of `runId` and of its course, whether or not anyone can open them. */
 export function listRunDocuments(database, runId) {
   return database.queryRows(
-    `SELECT document.id, document.external_id AS "externalId", kind, name, file_extension AS "fileExtension",
-            size_bytes AS "sizeBytes", content_hash AS "contentHash", published_at AS "publishedAt",
-            expires_at AS "expiresAt", course_id IS NOT NULL AS "isCourseWide", status AS "enrolmentStatus",
+    `SELECT document.external_id AS "externalId", kind, name, file_extension AS "fileExtension",
+            size_bytes AS "sizeBytes", content_hash AS "contentHash",
+            expires_at AS "expiresAt", course_id IS NOT NULL AS "isCourseWide",
+            EXISTS (
+              SELECT FROM visible_document WHERE visible_document.id = document.id AND visible_document.run_id = $1 OFFSET 0
+            ) AS "isVisible",
             participant.external_id AS "participantExternalId", full_name AS "fullName"
      FROM (
        SELECT * FROM document WHERE run_id = $1 AND participant_id IS NULL
@@ -64,19 +67,18 @@ export function listRunDocuments(database, runId) {
        UNION ALL SELECT * FROM document WHERE course_id = (SELECT course_id FROM course_run WHERE id = $1)
      ) document
      LEFT JOIN participant ON participant.id = document.participant_id
-     LEFT JOIN enrolment ON enrolment.participant_id = participant.id AND enrolment.run_id = $1
      ORDER BY full_name NULLS FIRST, name, document.external_id`,
     [runId],
   );
 }
 
-const WITHDRAWAL_FIELDS = 'external_id AS "externalId", run_id AS "runId", participant_id AS "participantId"';
+const WITHDRAWAL_FIELDS = 'run_id AS "runId", participant_id AS "participantId"';
 
-export function findDocument(database, documentId) {
+export function findDocument(database, externalId) {
   return database.queryRow(
     `SELECT ${WITHDRAWAL_FIELDS}, kind, name, file_extension AS "fileExtension", storage_key AS "storageKey"
-     FROM document WHERE id = $1`,
-    [documentId],
+     FROM document WHERE external_id = $1`,
+    [externalId],
   );
 }
 
@@ -84,4 +86,22 @@ export function findDocument(database, documentId) {
 export function findProviderMessage(database, externalId) {
   const statement = `SELECT ${WITHDRAWAL_FIELDS}, title FROM message WHERE external_id = $1`;
   return database.queryRow(statement, [externalId]);
+}
+
+/** Returns the title, run and participant of the records that the provider status lists under `externalIds`. */
+export function listRecordDescriptions(database, externalIds) {
+  return database.queryRows(
+    `SELECT type, record.external_id AS id, record.title, course.title AS "courseTitle",
+            course_run.external_id AS "runId", participant.external_id AS "participantId", full_name AS "fullName"
+     FROM (
+       SELECT 'messages' AS type, external_id, title, run_id, participant_id FROM message
+       UNION ALL SELECT 'documents', external_id, name, run_id, participant_id FROM document
+       UNION ALL SELECT 'evaluations', external_id, coalesce(title, 'Evaluation'), run_id, NULL FROM evaluation
+     ) record
+     LEFT JOIN course_run ON course_run.id = run_id
+     LEFT JOIN course ON course.id = course_id
+     LEFT JOIN participant ON participant.id = participant_id
+     WHERE record.external_id = ANY($1)`,
+    [externalIds],
+  );
 }

@@ -79,7 +79,7 @@ export function deleteSurplusUploads(transaction, staffEmail, maxCount) {
 }
 
 const NEW_ATTEMPT =
-  'attempt_number = attempt_number + 1, heartbeat_at = now(), processed_row_count = 0, total_row_count = 0';
+  'attempt_number = attempt_number + 1, heartbeat_at = now(), processed_row_count = 0, total_row_count = 0, report = NULL';
 
 /** Starts a dry run with `options` and returns the upload, unless it is running or has been applied. */
 export function claimUploadCheck(database, id, options) {

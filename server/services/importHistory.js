@@ -24,6 +24,7 @@ function summariseReport(report) {
     outcome: report.skippedRowCount > 0 ? 'skipped_rows' : 'applied',
     counts: Object.fromEntries(typeNames.map((name) => [name, report[name]])),
     skippedRowCount: report.skippedRowCount,
+    isDryRun: report.isDryRun,
     ...summariseErrors(report),
   };
 }

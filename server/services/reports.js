@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify';
 import { RATING_VALUES } from '../../utils/domain/evaluations.js';
 import { requireRecord } from '../errors.js';
 import { openExportCursor } from '../queries/exports.js';
-import { findRunByExternalId, listEvaluationResults, listMessageReadCounts } from '../queries/reports.js';
+import { findRunByExternalId, listEvaluationResults, listRunMessages } from '../queries/reports.js';
 import { createWorkQueue } from '../workQueue.js';
 
 // An export occupies a connection until its reader has received the last row.
@@ -54,12 +54,18 @@ function summariseQuestion({ answers, options, ...question }) {
   };
 }
 
-export async function buildRunReport(database, externalRunId) {
-  const { id, ...run } = await requireRun(database, externalRunId);
-  const evaluations = (await listEvaluationResults(database, id)).map(({ questions, ...evaluation }) => ({
+export async function summariseEvaluations(database, runId) {
+  return (await listEvaluationResults(database, runId)).map(({ questions, ...evaluation }) => ({
     ...evaluation,
     responseRate: evaluation.responseCount / Math.max(evaluation.eligibleCount, 1),
     questions: questions.map(summariseQuestion),
   }));
-  return { runId: externalRunId, ...run, evaluations, messages: await listMessageReadCounts(database, id) };
+}
+
+export async function buildRunReport(database, externalRunId) {
+  const { id, ...run } = await requireRun(database, externalRunId);
+  const messages = (await listRunMessages(database, id))
+    .filter(({ recipientCount }) => recipientCount > 0)
+    .map(({ body, sessionIds, isScheduled, ...counts }) => counts);
+  return { runId: externalRunId, ...run, evaluations: await summariseEvaluations(database, id), messages };
 }

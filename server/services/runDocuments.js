@@ -58,9 +58,10 @@ function buildDocumentRow({ run, kind, expiresAt }, document, replacedDocument) 
 
 function assertDistinctDocuments(rows) {
   const fileNamesById = new Map();
-  for (const { id, file } of rows) {
+  for (const { id, file, kind } of rows) {
     if (fileNamesById.has(id)) {
-      const message = `${fileNamesById.get(id)} and ${file} would replace each other. Change or leave out one of them.`;
+      const conflict = kind === 'certificate' ? 'are for the same person' : 'would replace each other';
+      const message = `${fileNamesById.get(id)} and ${file} ${conflict}. Change or leave out one of them.`;
       throw createValidationError([{ field: '', message }]);
     }
     fileNamesById.set(id, file);

@@ -10,11 +10,12 @@ function renderColorVariables(colorScheme) {
   return `:root{color-scheme:${colorScheme};${declarations.join('')}}`;
 }
 
-const STYLE_SHEET = [
+export const COLOR_STYLE_SHEET = [
   renderColorVariables('light'),
   `@media (prefers-color-scheme: dark){${renderColorVariables('dark')}}`,
-  readFileSync(new URL('page.css', import.meta.url), 'utf8'),
 ].join('\n');
+
+const STYLE_SHEET = COLOR_STYLE_SHEET + readFileSync(new URL('page.css', import.meta.url), 'utf8');
 
 const PAGE_SCRIPT = `document.getElementById('show-password')?.addEventListener('change', (event) => {
   document.getElementById('password').type = event.target.checked ? 'text' : 'password';

@@ -12,6 +12,8 @@ const questionResultSchema = z.object({
   id: z.string(),
   type: z.string(),
   label: z.string(),
+  lowLabel: z.string().nullable(),
+  highLabel: z.string().nullable(),
   isRemoved: z.boolean(),
   counts: z.array(z.object({ answer: z.union([z.int(), z.string()]), count: z.int() })).optional(),
   average: z.number().optional(),
@@ -44,27 +46,34 @@ const runReportSchema = z.object({
   ),
 });
 
+/** Completes a `route` whose path has the `:name` of the export that it sends. */
+export function defineExportRoute(database, route) {
+  return {
+    ...route,
+    method: 'get',
+    params: z.object({ name: z.enum(EXPORT_NAMES) }),
+    query: z.object({ runId: IDENTIFIER.schema.optional() }),
+    async handle({ params, query }, response) {
+      const selection = {
+        exportName: params.name,
+        runId: query.runId,
+        signal: createDisconnectSignal(response),
+      };
+      await writeExport(database, selection, () =>
+        response.setTimeout(EXPORT_IDLE_TIMEOUT_MS).attachment(`${params.name}.csv`),
+      );
+    },
+  };
+}
+
 export function createAdminReportRoutes({ database }) {
   return [
-    {
-      method: 'get',
+    defineExportRoute(database, {
       path: '/admin/exports/:name',
       summary: 'Download an export as CSV',
       access: 'apiKey',
-      params: z.object({ name: z.enum(EXPORT_NAMES) }),
-      query: z.object({ runId: IDENTIFIER.schema.optional() }),
       responses: { 200: 'text/csv' },
-      async handle({ params, query }, response) {
-        const selection = {
-          exportName: params.name,
-          runId: query.runId,
-          signal: createDisconnectSignal(response),
-        };
-        await writeExport(database, selection, () =>
-          response.setTimeout(EXPORT_IDLE_TIMEOUT_MS).attachment(`${params.name}.csv`),
-        );
-      },
-    },
+    }),
     {
       method: 'get',
       path: '/admin/runs/:id/report',
