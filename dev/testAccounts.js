@@ -6,4 +6,4 @@ export const TEST_ACCOUNTS = {
   revoked: { email: 'jamie.clarke@example.com', password },
 };
 
-export const SAMPLE_COORDINATOR_EMAIL = 'dana.whitfield@example.com';
+export const SAMPLE_COORDINATOR_EMAIL = 'nora.quinn@example.com';

@@ -1,12 +1,10 @@
 import { importRecords } from '../../server/import/importRecords.js';
-import { evaluations } from '../../server/import/recordTypes/evaluations.js';
 import { createJsonSources } from '../../server/import/sources/jsonSources.js';
-import { insertEvaluationResponse } from '../../server/queries/evaluations.js';
-import { listReferences } from '../../server/queries/importRecords.js';
 import { findAccountByEmail, replaceCredentials } from '../../server/queries/participants.js';
 import { hashPassword } from '../../server/services/passwordHashing.js';
 import { TEST_ACCOUNTS } from '../testAccounts.js';
 import { buildSampleCourses, SAMPLE_VENUES } from './catalogue.js';
+import { insertSampleResponse, loadSampleClassmates } from './classmates.js';
 import { buildSampleDocuments } from './documents.js';
 import { buildSampleEvaluations, SAMPLE_QUESTIONS, SAMPLE_RESPONSE } from './evaluations.js';
 import { buildSampleMessages } from './messages.js';
@@ -47,13 +45,6 @@ export async function loadSampleData(dependencies) {
   await importRecords(dependencies, createJsonSources({ sessions: [buildMovedSession()] }));
 
   // An import cannot write for a participant, and this evaluation has closed.
-  const [evaluation] = await listReferences(database, evaluations, 'externalId', [
-    SAMPLE_RESPONSE.evaluationId,
-  ]);
-  const { id: participantId } = await findAccountByEmail(database, participant.email);
-  await insertEvaluationResponse(database, {
-    ...SAMPLE_RESPONSE,
-    participantId,
-    evaluationId: evaluation.id,
-  });
+  await insertSampleResponse(database, { ...SAMPLE_RESPONSE, participantId: participant.id });
+  await loadSampleClassmates(dependencies);
 }
