@@ -49,6 +49,9 @@ CREATE TABLE staged_file (
   UNIQUE (upload_id, name)
 );
 
+-- The hash of the id, audience and content of a message or document that staff have withdrawn.
+CREATE TABLE withdrawn_record (hash text PRIMARY KEY);
+
 -- A run's page lists the personal documents and messages of all its participants.
 CREATE INDEX ON document (run_id) WHERE participant_id IS NOT NULL;
 CREATE INDEX ON message (run_id) WHERE run_id IS NOT NULL;

@@ -39,7 +39,7 @@ export function listEvaluationResults(database, runId) {
 export async function listRunMessages(database, runId) {
   const rows = await database.queryRows(
     `SELECT external_id AS id, ${MESSAGE_TEXT_FIELDS}, sent_at AS "sentAt", delivered_at IS NULL AS "isScheduled",
-            "recipientCount", "readCount"
+            "recipientCount", "readCount", (SELECT full_name FROM participant WHERE id = participant_id) AS "fullName"
      FROM (
        SELECT min(id::text)::uuid AS id, count(viewer_id)::int AS "recipientCount", count(read_at)::int AS "readCount"
        FROM message LEFT JOIN (SELECT id, viewer_id FROM visible_message WHERE run_id = $1) inbox USING (id)

@@ -27,7 +27,9 @@ export async function sendProviderMessage(
 }
 
 export function withdrawProviderMessage(dependencies, externalId) {
-  return importRecords(dependencies, createJsonSources({ messages: [{ id: externalId, deleted: true }] }));
+  return importRecords(dependencies, createJsonSources({ messages: [{ id: externalId, deleted: true }] }), {
+    isWithdrawal: true,
+  });
 }
 
 /** Summarises the result of listMessageChannels. */

@@ -66,6 +66,12 @@ export async function buildRunReport(database, externalRunId) {
   const { id, ...run } = await requireRun(database, externalRunId);
   const messages = (await listRunMessages(database, id))
     .filter(({ recipientCount }) => recipientCount > 0)
-    .map(({ body, sessionIds, isScheduled, ...counts }) => counts);
+    .map(({ id: messageId, title, sentAt, recipientCount, readCount }) => ({
+      id: messageId,
+      title,
+      sentAt,
+      recipientCount,
+      readCount,
+    }));
   return { runId: externalRunId, ...run, evaluations: await summariseEvaluations(database, id), messages };
 }

@@ -105,7 +105,11 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
     { openFile: (fileCell) => openFile(rows[Number.parseInt(fileCell, 10)].file) },
   );
   try {
-    return await importRecords(dependencies, sources, { dryRun, reviewOutcome: assertEnrolmentsWereActive });
+    return await importRecords(dependencies, sources, {
+      dryRun,
+      restoresWithdrawn: true,
+      reviewOutcome: assertEnrolmentsWereActive,
+    });
   } catch (error) {
     if (!(error instanceof ImportRejectedError)) throw error;
     const sentences = error.details.map(({ row, column, value, message }) =>
@@ -118,5 +122,7 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
 }
 
 export function withdrawDocument(dependencies, externalId) {
-  return importRecords(dependencies, createJsonSources({ documents: [{ id: externalId, deleted: true }] }));
+  return importRecords(dependencies, createJsonSources({ documents: [{ id: externalId, deleted: true }] }), {
+    isWithdrawal: true,
+  });
 }

@@ -140,3 +140,40 @@ test('a material named after a person is proposed as personal, and a shared one 
   await staff.submitForm('/staff/documents/withdraw', { id }).expect(303);
   assert.deepEqual(await listDocumentTexts(other), ['manual']);
 });
+
+test('an import restores a withdrawn document or message only once its content has changed', async () => {
+  const [run, participant] = await insertRunWithParticipants('Una Voss');
+  const importContent = async (content) => {
+    const report = await server.importFiles({
+      'documents.csv': `id,runId,participantId,kind,name,file\nD1,${run.id},,material,Notes,a.pdf\n`,
+      'messages.csv': `id,audience,runId,title,body\nM1,run,${run.id},News,${content}\n`,
+      'a.pdf': content,
+    });
+    return [
+      report.withdrawnRecordCount,
+      await listDocumentTexts(participant),
+      await listMessageTexts(participant),
+    ];
+  };
+  await importContent('wrong');
+  await staff.submitForm('/staff/documents/withdraw', { id: 'D1' }).expect(303);
+  await staff.submitForm('/staff/messages/withdraw', { id: 'M1' }).expect(303);
+  assert.deepEqual(await importContent('wrong'), [2, [], []]);
+  assert.deepEqual(await importContent('right'), [0, ['right'], [['News', 'right']]]);
+});
+
+test('a withdrawn document can be uploaded and published again', async () => {
+  const [run, participant] = await insertRunWithParticipants('Ari Blom');
+  const publishFile = async () =>
+    staff
+      .submitForm(`${await stageFiles(run, 'material', { 'Map.pdf': 'map' })}/publish`, {
+        audience0: 'run',
+        name0: 'Map',
+      })
+      .expect(303);
+  await publishFile();
+  const { id } = await server.database.queryRow("SELECT external_id AS id FROM document WHERE name = 'Map'");
+  await staff.submitForm('/staff/documents/withdraw', { id }).expect(303);
+  await publishFile();
+  assert.deepEqual(await listDocumentTexts(participant), ['map']);
+});

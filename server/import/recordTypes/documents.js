@@ -15,6 +15,7 @@ import { courses } from './courses.js';
 import { defineRecordType, DELETED_COLUMN, hasFilledCell } from './defineRecordType.js';
 import { participants } from './participants.js';
 import { runs } from './runs.js';
+import { createWithdrawalGuard } from './withdrawals.js';
 
 export const MAX_DOCUMENT_MEGABYTES = 200;
 
@@ -105,6 +106,8 @@ export const documents = defineRecordType({
     const { fileError } = group.record;
     return findAudienceError(group) ?? (fileError && { column: 'file', message: fileError });
   },
+
+  reviewChanges: createWithdrawalGuard(['kind', 'runId', 'courseId', 'participantId', 'contentHash']),
 
   async beforeWrite(changes, { files }) {
     for (const { action, record, stored } of changes.filter((change) => !change.record.storageKey)) {

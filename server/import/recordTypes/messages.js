@@ -9,6 +9,7 @@ import {
 import { defineRecordType, DELETED_COLUMN, reparseStoredText } from './defineRecordType.js';
 import { participants } from './participants.js';
 import { runs } from './runs.js';
+import { createWithdrawalGuard } from './withdrawals.js';
 
 function validateRecipient({ record, stored }) {
   const { audience, participantId, runId } = record;
@@ -59,6 +60,7 @@ export const messages = defineRecordType({
     if (isEdited) group.record.editedAt = now;
   },
   validateRecord: (group, context) => validateRecipient(group) ?? validateSentAt(group, context),
+  reviewChanges: createWithdrawalGuard(['audience', 'runId', 'participantId', 'title', 'body']),
   async afterWrite(changes, { transaction, now }) {
     const scheduledRecords = changes.map(({ record }) => record).filter(({ sentAt }) => sentAt > now);
     for (const runAt of new Set(scheduledRecords.map(({ sentAt }) => sentAt.toISOString()))) {

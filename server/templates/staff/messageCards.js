@@ -63,10 +63,13 @@ export function renderMessageFormCard(viewer, { pagePath, recipients, draft = { 
   );
 }
 
-function renderMessageRow({ config }, { id, title, body, sentAt, isScheduled, readCount, recipientCount }) {
+function renderMessageRow(
+  { config },
+  { id, title, body, fullName, sentAt, isScheduled, readCount, recipientCount },
+) {
   return renderRow({
     title,
-    details: [formatInstant(sentAt, config.providerTimeZone)],
+    details: [formatInstant(sentAt, config.providerTimeZone), id && fullName && `Only to ${fullName}`],
     trailing: [
       isScheduled
         ? renderBadge('Scheduled')

@@ -104,3 +104,8 @@ dd {
   display: block;
   font-size: 0.75rem;
 }
+@container (max-width: 14rem) {
+  .chart-rows li {
+    display: block;
+  }
+}

@@ -129,7 +129,7 @@ tbody tr,
 .date-tile b {
   font-size: 1.25rem;
 }
-@container (max-width: 26rem) {
+@container (16rem <= width <= 26rem) {
   .date-tile ~ .row-trailing {
     margin-left: calc(3rem + 12px);
   }

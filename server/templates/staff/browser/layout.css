@@ -21,7 +21,7 @@ main {
   padding: 24px var(--gutter) 48px;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 12vw);
   font-weight: 800;
   line-height: 1.2;
 }
@@ -56,8 +56,8 @@ form {
   gap: 16px;
 }
 .site-header {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 8px 16px;
   padding: 12px var(--gutter);
@@ -66,6 +66,7 @@ form {
 }
 .brand {
   display: flex;
+  flex: 1 1 11rem;
   align-items: center;
   gap: 12px;
   line-height: 1.3;
@@ -78,7 +79,8 @@ form {
 .site-header nav {
   display: flex;
   flex-wrap: wrap;
-  grid-area: 2 / 1 / auto / -1;
+  flex-basis: 100%;
+  order: 1;
   gap: 4px;
 }
 .site-header nav a {
@@ -120,11 +122,9 @@ form {
   margin-inline: -12px;
 }
 @media (min-width: 60rem) {
-  .site-header {
-    grid-template-columns: minmax(0, 1fr) auto auto;
-  }
   .site-header nav {
-    grid-area: auto;
+    flex-basis: auto;
+    order: 0;
   }
   .site-header nav a {
     flex: none;
