@@ -32,7 +32,9 @@ window.standIns = { phone, device };
 enableScreens();
 
 registerRootComponent(() => (
-  <DevelopmentLayout panel={<Panel phone={phone} outbox={outbox} services={services} />}>
+  <DevelopmentLayout
+    panel={<Panel phone={phone} outbox={outbox} outboxUrl={outboxUrl} services={services} />}
+  >
     <App services={services} />
   </DevelopmentLayout>
 ));

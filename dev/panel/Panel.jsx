@@ -1,6 +1,6 @@
 import { useStore } from '@/hooks/useStore';
 import { splitTextLinks } from '@/utils/domain/textLinks';
-import { TEST_ACCOUNTS } from '../testAccounts';
+import { SAMPLE_COORDINATOR_EMAIL, TEST_ACCOUNTS } from '../testAccounts';
 import NotificationSection from './NotificationSection';
 
 const SWITCH_LABELS = {
@@ -40,7 +40,7 @@ function SentEmail({ email }) {
   );
 }
 
-export default function Panel({ phone, outbox, services }) {
+export default function Panel({ phone, outbox, outboxUrl, services }) {
   const phoneState = useStore(phone);
   const { emails } = useStore(outbox);
 
@@ -67,6 +67,11 @@ export default function Panel({ phone, outbox, services }) {
           {name}
         </button>
       ))}
+
+      <h2>Staff pages</h2>
+      <button title={SAMPLE_COORDINATOR_EMAIL} onClick={() => window.open(`${outboxUrl}/staff-link`)}>
+        Open as the sample coordinator
+      </button>
 
       <h2>Phone</h2>
       {Object.entries(SWITCH_LABELS).map(([stateName, label]) => (
