@@ -33,7 +33,13 @@ const addEvaluationFields = (evaluation) => ({
  */
 export const RESOURCES = {
   enrolments: { path: '/me/enrolments', isValid: isList, migrations: [migrateItems(addScheduleFields)] },
-  documents: { path: '/documents', isValid: isList, migrations: [] },
+  documents: {
+    path: '/documents',
+    isValid: isList,
+    migrations: [
+      migrateItems((document) => ({ ...document, courseId: null, renewal: null, nextRuns: null })),
+    ],
+  },
   evaluations: {
     path: '/evaluations',
     isValid: isList,

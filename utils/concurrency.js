@@ -2,8 +2,6 @@ import pLimit from 'p-limit';
 
 export function ignoreError() {}
 
-export const createSerialExecutor = () => pLimit(1);
-
 /** Wraps `task` so that its runs never overlap, and the calls made during a run share the next one. */
 export function coalesceCalls(task) {
   const runSerially = pLimit(1);

@@ -1,3 +1,5 @@
+import { RENEWAL_PERIOD_DAYS } from '../../utils/domain/limits.js';
+
 /** Returns the ids of the participants whose data includes one of the runs, courses or venues of a SyncScope. */
 export async function listAffectedParticipantIds(
   database,
@@ -12,8 +14,12 @@ export async function listAffectedParticipantIds(
      SELECT to_json(ARRAY(
        SELECT participant_id FROM enrolment JOIN affected_run USING (run_id)
        UNION SELECT participant_id FROM wishlist_item WHERE course_id = ANY($2 || $3::uuid[])
+       -- A certificate that is due for renewal lists the course's next runs.
+       UNION SELECT participant_id FROM document JOIN course_run ON course_run.id = run_id
+             WHERE course_run.course_id = ANY($3) AND kind = 'certificate'
+               AND expires_at BETWEEN now() AND now() + make_interval(days => $5)
      )) AS ids`,
-    [runIds, courseIds, wishlistCourseIds, venueIds],
+    [runIds, courseIds, wishlistCourseIds, venueIds, RENEWAL_PERIOD_DAYS],
   );
   return ids;
 }

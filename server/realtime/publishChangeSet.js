@@ -1,3 +1,4 @@
+import { listIdsWithChangedField } from '../import/changeSet.js';
 import { publishSyncRequired } from '../queries/events.js';
 import { listLinkingMessages, listRunIdsOfForms } from '../queries/syncScopes.js';
 
@@ -11,10 +12,6 @@ function* iterateStates(changes) {
 
 const omitCreations = (changes) => changes.filter(({ action }) => action !== 'create');
 const listExistingIds = (changes) => omitCreations(changes).map(({ id }) => id);
-const listIdsWithChangedField = (changes, field) =>
-  changes
-    .filter(({ before, after }) => before && after && before[field] !== after[field])
-    .map(({ id }) => id);
 
 /** Sends `sync.required`, when `transaction` commits, to the apps whose data an import's `changeSet` changes. */
 export async function publishChangeSet(transaction, changeSet) {

@@ -20,17 +20,17 @@ test('the inbox keeps its scroll position when a message arrives and an old one 
   await app.signIn(participant);
   await app.pressControl(/^Messages/, 'tab');
   const row = app.page.locator('[aria-label^="Message 420,"]');
-  await expect
-    .poll(
-      async () => {
-        const lastRenderedRow = app.page.locator('[aria-label^="Message "]').last();
-        await lastRenderedRow.evaluate((element) => element.scrollIntoView({ block: 'end' }));
-        return row.count();
-      },
-      { intervals: [100], timeout: 120_000 },
-    )
-    .toBe(1);
-  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  // The list renders only the rows near the viewport.
+  await app.page.waitForFunction(
+    () => {
+      const targetRow = document.querySelector('[aria-label^="Message 420,"]');
+      const lastRow = [...document.querySelectorAll('[aria-label^="Message "]')].at(-1);
+      (targetRow ?? lastRow)?.scrollIntoView({ block: 'center' });
+      return Boolean(targetRow);
+    },
+    undefined,
+    { timeout: 120_000 },
+  );
 
   await server.insertMessage({ participantId: participant.id });
   await expect(app.getControl('Messages, 501 unread', 'tab')).toBeVisible();

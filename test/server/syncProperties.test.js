@@ -37,7 +37,7 @@ const ACTIONS = {
   replaceDocument: ({ run }, app, number) =>
     server.insertDocument(run, { id: run.id, content: `%PDF-1.4 ${number}` }),
   scheduleDocument: ({ run }) => server.insertDocument(run, { publishedAt: formatScheduledInstant() }),
-  deleteDocument: ({ run }) => server.insertDocument(run, { id: run.id, deleted: 'true' }),
+  deleteDocument: ({ run }) => importRow('documents', { id: run.id, deleted: true }),
   issueCertificate: (scenario) => server.insertCertificate(scenario),
   addEvaluation: ({ run, savedRun }, app, number) =>
     server.insertEvaluation(pickItem([run, savedRun], number)),
