@@ -69,7 +69,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/{unit,screens,device}/**', 'test/support/app/**'],
+    files: ['test/{unit,screens}/**', 'test/support/app/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);
