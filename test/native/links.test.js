@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import vm from 'node:vm';
-import { testOnPhones } from '../support/native/createNativePhone.js';
+import { testOnIos, testOnPhones } from '../support/native/createNativePhone.js';
 import { buildEnrolment, buildMessage } from '../support/records.js';
 
 /** Runs the script that `webView` injects, in a page that is 240 points high, and returns the page's document. */
@@ -73,3 +73,14 @@ testOnPhones(
     assert.ok(phone.listViews('RCTView').some(({ props }) => props.height === 240));
   },
 );
+
+testOnIos('a navigation that the script has missed opens outside too', async (phone) => {
+  await phone.signIn({ enrolments: [buildEnrolment({ practicalInfo: 'Ring 0117 496 0123' })] });
+  await phone.pressControls(/^First Aid,/);
+  const [webView] = phone.listViews('RNCWebView');
+  for (const url of ['about:blank', 'tel:01174960123', 'file:///documents/']) {
+    webView.dispatchEvent('topShouldStartLoadWithRequest', { url });
+  }
+  await phone.advanceTime();
+  assert.deepEqual(phone.linking.openedUrls, ['tel:01174960123']);
+});
