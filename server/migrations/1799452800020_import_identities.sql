@@ -2,9 +2,7 @@ ALTER TABLE participant
   -- The imported address of a participant who shares it with another, and therefore has no email.
   ADD shared_email text,
   -- The addresses that imports have replaced. An outdated export must not restore one.
-  ADD previous_emails text[],
-  -- Set once the app has sent a locale, which imports then leave alone.
-  ADD has_chosen_locale boolean NOT NULL DEFAULT false;
+  ADD previous_emails text[];
 CREATE INDEX ON participant (shared_email) WHERE shared_email IS NOT NULL;
 
 -- False for a spelling of the participant's id that differs only in case. Its rows count like any other.

@@ -1,5 +1,4 @@
 ALTER TABLE participant
-  ADD email_messages boolean NOT NULL DEFAULT true,
   -- Set by the invite command. With INVITATIONS=manual it admits the participant to unrequested e-mail.
   ADD manually_invited boolean NOT NULL DEFAULT false;
 

@@ -25,10 +25,13 @@ $$;
 
 -- updated_at stands for the columns of the participant record.
 CREATE TRIGGER publish_changed_row AFTER UPDATE ON participant
+FOR EACH ROW WHEN ((OLD.updated_at, OLD.locale) IS DISTINCT FROM (NEW.updated_at, NEW.locale))
+EXECUTE FUNCTION publish_changed_row();
+CREATE TRIGGER publish_changed_row AFTER UPDATE ON account
 FOR EACH ROW WHEN (
-  (OLD.updated_at, OLD.locale, OLD.push_reminders, OLD.push_messages, OLD.push_evaluations, OLD.email_messages)
+  (OLD.updated_at, OLD.chosen_locale, OLD.push_reminders, OLD.push_messages, OLD.push_evaluations, OLD.email_messages)
   IS DISTINCT FROM
-  (NEW.updated_at, NEW.locale, NEW.push_reminders, NEW.push_messages, NEW.push_evaluations, NEW.email_messages)
+  (NEW.updated_at, NEW.chosen_locale, NEW.push_reminders, NEW.push_messages, NEW.push_evaluations, NEW.email_messages)
 ) EXECUTE FUNCTION publish_changed_row();
 
 CREATE TRIGGER publish_changed_row AFTER INSERT OR UPDATE OR DELETE ON wishlist_item

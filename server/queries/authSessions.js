@@ -1,9 +1,6 @@
-const RETAINED_SUCCESSOR_COUNT = 10;
+import { lockAccounts } from './accounts.js';
 
-/** Excludes deleteAuthSessions until `transaction` ends. It does not wait for an update of the participant. */
-export async function lockParticipantForSignIn(transaction, participantId) {
-  await transaction.query('SELECT FROM participant WHERE id = $1 FOR KEY SHARE', [participantId]);
-}
+const RETAINED_SUCCESSOR_COUNT = 10;
 
 export async function insertAuthSession(database, participantId) {
   const { id } = await database.queryRow(
@@ -86,6 +83,6 @@ export async function deleteAuthSessionByRefreshHash(database, refreshHash) {
 
 /** Deletes every authSession of `participantIds`, including one that a concurrent sign-in is inserting. */
 export async function deleteAuthSessions(transaction, participantIds) {
-  await transaction.query('SELECT FROM participant WHERE id = ANY($1) FOR UPDATE', [participantIds]);
+  await lockAccounts(transaction, participantIds);
   await transaction.query('DELETE FROM auth_session WHERE participant_id = ANY($1)', [participantIds]);
 }

@@ -5,6 +5,7 @@ export const IS_UNDELIVERABLE = `EXISTS (
   SELECT FROM undeliverable_address WHERE address = participant.email AND participant_id = participant.id
 )`;
 
+/** A select list on `participant_account participant`. */
 export const RECIPIENT_FIELDS = `
   participant.id, external_id AS "externalId", email, full_name AS "fullName",
   access_status = 'revoked' AS "isRevoked", password_hash IS NOT NULL AS "hasPassword",
@@ -18,7 +19,7 @@ export const RECIPIENT_FIELDS = `
 export const LOCKED_RECIPIENT = 'FROM participant WHERE id = $1 AND email = $2 FOR KEY SHARE SKIP LOCKED';
 
 export function findRecipient(database, participantId) {
-  const text = `SELECT ${RECIPIENT_FIELDS} FROM participant WHERE id = $1`;
+  const text = `SELECT ${RECIPIENT_FIELDS} FROM participant_account participant WHERE id = $1`;
   return database.queryRow({ name: 'find_recipient', text }, [participantId]);
 }
 
@@ -27,7 +28,7 @@ export function listRunRecipients(database, runId) {
   return database.queryRows(
     `SELECT ${RECIPIENT_FIELDS},
             EXISTS (SELECT FROM duplicate_enrolment WHERE enrolment_id = enrolment.id) AS "isDuplicate"
-     FROM enrolment JOIN participant ON participant.id = enrolment.participant_id
+     FROM enrolment JOIN participant_account participant ON participant.id = enrolment.participant_id
      WHERE run_id = $1 AND status <> 'cancelled' ORDER BY full_name, external_id`,
     [runId],
   );

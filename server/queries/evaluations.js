@@ -13,7 +13,7 @@ const VISIBLE_EVALUATIONS = `
   SELECT evaluation.id, evaluation.run_id AS "runId", title,
          format_instant(opens_at) AS "opensAt", format_instant(closes_at) AS "closesAt",
          CASE WHEN response.id IS NULL AND closes_at > now() THEN NOT EXISTS (
-           SELECT FROM enrolment JOIN participant ON participant.id = enrolment.participant_id
+           SELECT FROM enrolment JOIN account USING (participant_id)
            WHERE enrolment.run_id = evaluation.run_id AND ${IS_ELIGIBLE_FOR_EVALUATION} AND password_hash IS NOT NULL
            OFFSET ${MIN_ANONYMOUS_GROUP_SIZE - 1}
          ) END AS "isSmallGroup",
@@ -49,6 +49,11 @@ export function findVisibleEvaluation(database, participantId, evaluationId) {
   );
 }
 
+/** Keeps `evaluationId` from being deleted until `transaction` ends. */
+export async function lockEvaluation(transaction, evaluationId) {
+  await transaction.query('SELECT FROM evaluation WHERE id = $1 FOR KEY SHARE', [evaluationId]);
+}
+
 /** Returns the stored response, or undefined when the participant already has one. */
 export function insertEvaluationResponse(database, { participantId, evaluationId, answers }) {
   return database.queryRow(
@@ -60,10 +65,10 @@ export function insertEvaluationResponse(database, { participantId, evaluationId
   );
 }
 
-export async function listAnsweredEvaluationIds(database, evaluationIds) {
+export async function listAnsweredEvaluationIds(database, evaluations) {
   const rows = await database.queryRows(
     'SELECT DISTINCT evaluation_id AS id FROM evaluation_response WHERE evaluation_id = ANY($1)',
-    [evaluationIds],
+    [evaluations.map(({ id }) => id)],
   );
   return rows.map((row) => row.id);
 }

@@ -29,12 +29,14 @@ const EXPORT_QUERIES = {
   wishlists: `
     SELECT course.external_id AS "courseId", title AS course, participant.external_id AS "participantId", email,
            full_name AS "fullName", marketing_opt_in AS "marketingOptIn", added_at AS "addedAt"
-    FROM wishlist_item JOIN participant ON participant.id = participant_id JOIN course ON course.id = course_id
+    FROM wishlist_item
+    JOIN participant_account participant ON participant.id = participant_id
+    JOIN course ON course.id = course_id
     WHERE ${IS_IN_RUN} ORDER BY title, added_at`,
   participants: `
     SELECT external_id AS id, email, full_name AS "fullName", access_status AS "accessStatus",
-           marketing_opt_in AS "marketingOptIn", invited_at AS "invitedAt", signed_in_at AS "lastSignInAt"
-    FROM participant LEFT JOIN last_sign_in ON participant_id = id
+           marketing_opt_in AS "marketingOptIn", invited_at AS "invitedAt", last_sign_in_at AS "lastSignInAt"
+    FROM participant_account participant
     WHERE ${IS_IN_RUN} ORDER BY external_id`,
 };
 

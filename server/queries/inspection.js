@@ -9,9 +9,8 @@ const PARTICIPANT_QUERY = `
          email_messages AS "emailMessages", locale, shared_email AS "sharedEmail",
          coalesce(previous_emails, '{}') AS "previousEmails",
          ARRAY(SELECT external_id FROM participant_alias WHERE participant_id = $1 ORDER BY 1) AS "otherIds",
-         (SELECT signed_in_at FROM last_sign_in WHERE participant_id = $1) AS "lastSignInAt",
-         created_at AS "createdAt", updated_at AS "updatedAt"
-  FROM participant WHERE id = $1`;
+         last_sign_in_at AS "lastSignInAt", created_at AS "createdAt", updated_at AS "updatedAt"
+  FROM participant_account WHERE id = $1`;
 
 const LIST_QUERIES = {
   enrolments: `

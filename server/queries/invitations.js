@@ -6,17 +6,18 @@ const IS_BOOKED = `status = ANY($1)
   AND NOT EXISTS (SELECT FROM duplicate_enrolment WHERE enrolment_id = enrolment.id)`;
 
 /** Marks as invited, and returns, the participants who are due their first invitation. */
-export function claimDueInvitations(database, { isPilotOnly }) {
+export function claimDueInvitations(database, { isPilotOnly, readdressedIds }) {
   return database.queryRows(
     `UPDATE participant SET invited_at = statement_timestamp()
-     WHERE invited_at IS NULL AND password_hash IS NULL AND access_status = 'active' AND email IS NOT NULL
+     WHERE invited_at IS NULL AND access_status = 'active' AND email IS NOT NULL
+       AND (id = ANY($3) OR (SELECT password_hash FROM account WHERE participant_id = participant.id) IS NULL)
        AND NOT ${IS_UNDELIVERABLE} AND (NOT $2 OR ${IS_IN_PILOT})
        AND id IN (
          SELECT participant_id FROM enrolment JOIN course_run ON course_run.id = run_id
          WHERE served_ends_at >= now() AND ${IS_BOOKED}
        )
      RETURNING id, email`,
-    [ACTIVE_ENROLMENT_STATUSES, isPilotOnly],
+    [ACTIVE_ENROLMENT_STATUSES, isPilotOnly, readdressedIds],
   );
 }
 

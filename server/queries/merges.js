@@ -1,3 +1,5 @@
+import { lockAccounts } from './accounts.js';
+
 // In each statement, $1 is the participant whose id is superseded and $2 the one whose row remains.
 
 /** Builds the statement that moves the rows of `table`, except those whose `keyColumns` $2 already has. */
@@ -26,7 +28,20 @@ const MOVE_STATEMENTS = [
 ];
 
 const selectPreference = (column) =>
-  `${column} = CASE WHEN has_signed_in($2) THEN participant.${column} ELSE superseded.${column} END`;
+  `${column} = CASE WHEN has_signed_in($2) THEN account.${column} ELSE superseded.${column} END`;
+
+const REPLACE_ACCOUNT = `
+  WITH superseded AS (DELETE FROM account WHERE participant_id = $1 RETURNING *)
+  UPDATE account SET
+    avatar_key = coalesce(account.avatar_key, superseded.avatar_key),
+    chosen_locale = coalesce(account.chosen_locale, superseded.chosen_locale),
+    ${['push_reminders', 'push_messages', 'push_evaluations'].map(selectPreference)},
+    email_messages = account.email_messages AND superseded.email_messages,
+    marketing_opt_in = coalesce(
+      (SELECT opted_in FROM marketing_consent WHERE participant_id = $2 ORDER BY changed_at DESC LIMIT 1), false
+    )
+  FROM superseded WHERE account.participant_id = $2
+  RETURNING nullif(superseded.avatar_key, account.avatar_key) AS "unusedAvatarKey"`;
 
 const REPLACE_PARTICIPANT = `
   WITH superseded AS (DELETE FROM participant WHERE id = $1 RETURNING *)
@@ -38,17 +53,15 @@ const REPLACE_PARTICIPANT = `
     ),
     access_status = CASE superseded.access_status WHEN 'revoked' THEN 'revoked' ELSE participant.access_status END,
     created_at = least(participant.created_at, superseded.created_at),
-    avatar_key = coalesce(participant.avatar_key, superseded.avatar_key),
-    locale = coalesce(participant.locale, superseded.locale),
-    ${['push_reminders', 'push_messages', 'push_evaluations'].map(selectPreference)},
-    marketing_opt_in = coalesce(
-      (SELECT opted_in FROM marketing_consent WHERE participant_id = $2 ORDER BY changed_at DESC LIMIT 1), false
-    )
-  FROM superseded WHERE participant.id = $2
-  RETURNING nullif(superseded.avatar_key, participant.avatar_key) AS "unusedAvatarKey"`;
+    locale = coalesce(participant.locale, superseded.locale)
+  FROM superseded WHERE participant.id = $2`;
 
 /** Moves the records of `supersededId` to `participantId` and deletes the former. Returns `{ unusedAvatarKey }`. */
 export async function mergeParticipantRows(transaction, supersededId, participantId) {
-  for (const statement of MOVE_STATEMENTS) await transaction.query(statement, [supersededId, participantId]);
-  return transaction.queryRow(REPLACE_PARTICIPANT, [supersededId, participantId]);
+  const participantIds = [supersededId, participantId];
+  await lockAccounts(transaction, participantIds);
+  for (const statement of MOVE_STATEMENTS) await transaction.query(statement, participantIds);
+  const { unusedAvatarKey } = await transaction.queryRow(REPLACE_ACCOUNT, participantIds);
+  await transaction.query(REPLACE_PARTICIPANT, participantIds);
+  return { unusedAvatarKey };
 }

@@ -1,3 +1,5 @@
+import { ensureAccounts } from './accounts.js';
+
 export const PREFS_FIELDS = `
   push_reminders AS "pushReminders", push_messages AS "pushMessages", push_evaluations AS "pushEvaluations",
   email_messages AS "emailMessages",
@@ -7,24 +9,25 @@ export const PREFS_FIELDS = `
   ) AS "deviceTokens"`;
 
 export function findNotificationPrefs(database, participantId) {
-  const text = `SELECT ${PREFS_FIELDS} FROM participant WHERE id = $1`;
+  const text = `SELECT ${PREFS_FIELDS} FROM participant_account WHERE id = $1`;
   return database.queryRow({ name: 'find_notification_prefs', text }, [participantId]);
 }
 
 /** Stores the given flags; one that is undefined keeps its value. */
-export function updateNotificationPrefs(
+export async function updateNotificationPrefs(
   database,
   participantId,
   { pushReminders, pushMessages, pushEvaluations, emailMessages },
 ) {
+  await ensureAccounts(database, [participantId]);
   return database.queryRow(
     {
       name: 'update_notification_prefs',
       text: `
-        UPDATE participant
+        UPDATE account
         SET push_reminders = coalesce($2, push_reminders), push_messages = coalesce($3, push_messages),
             push_evaluations = coalesce($4, push_evaluations), email_messages = coalesce($5, email_messages)
-        WHERE id = $1 RETURNING ${PREFS_FIELDS}`,
+        WHERE participant_id = $1 RETURNING ${PREFS_FIELDS}`,
     },
     [participantId, pushReminders, pushMessages, pushEvaluations, emailMessages],
   );

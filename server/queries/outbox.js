@@ -26,14 +26,12 @@ export async function deleteParticipantEmails(database, { id, email }) {
   );
 }
 
-/** Gives the e-mails and e-mail choices of `supersededId` to `survivingId`, before a merge deletes the former. */
+/** Gives the e-mails and the manual invitation of `supersededId` to `survivingId`, before a merge deletes the former. */
 export async function transferParticipantEmails(transaction, { supersededId, survivingId }) {
   await transaction.query(
     `WITH deleted AS (DELETE FROM undeliverable_address WHERE participant_id = $1),
      moved AS (UPDATE outbox_email SET participant_id = $2 WHERE recipient_key = $1::text)
-     UPDATE participant
-     SET email_messages = participant.email_messages AND superseded.email_messages,
-         manually_invited = participant.manually_invited OR superseded.manually_invited
+     UPDATE participant SET manually_invited = participant.manually_invited OR superseded.manually_invited
      FROM participant superseded WHERE superseded.id = $1 AND participant.id = $2`,
     [supersededId, survivingId],
   );

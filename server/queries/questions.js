@@ -12,14 +12,15 @@ export function listFormQuestions(database, formIds) {
   );
 }
 
-export async function listAnsweredQuestionIds(database, questionIds) {
+/** Returns the ids of those of `questions` that have an answer, even if they have been deleted. */
+export async function listAnsweredQuestionIds(database, questions) {
   const rows = await database.queryRows(
-    `SELECT id FROM question
-     WHERE id = ANY($1) AND EXISTS (
+    `SELECT id FROM json_to_recordset($1) AS question(id uuid, "formId" text, "externalId" text)
+     WHERE EXISTS (
        SELECT FROM evaluation JOIN evaluation_response ON evaluation_id = evaluation.id
-       WHERE evaluation.form_id = question.form_id AND answers ? question.external_id
+       WHERE form_id = "formId" AND answers ? "externalId"
      )`,
-    [questionIds],
+    [JSON.stringify(questions)],
   );
   return rows.map((row) => row.id);
 }

@@ -8,7 +8,7 @@ export function listRunParticipants(database, runId) {
   return database.queryRows(
     `SELECT ${ACCOUNT_STATE_FIELDS}, get_served_status(status, run_id) AS status,
             ARRAY(SELECT external_id FROM participant_alias WHERE participant_id = participant.id) AS "otherIds"
-     FROM enrolment JOIN participant ON participant.id = enrolment.participant_id
+     FROM enrolment JOIN participant_account participant ON participant.id = enrolment.participant_id
      WHERE run_id = $1 ORDER BY enrolment.status = 'cancelled', fold_text(full_name), external_id`,
     [runId],
   );
@@ -18,7 +18,7 @@ export function searchParticipants(database, { searchWords, limit, offset }) {
   const isMatch = buildSearchCondition(['full_name', 'coalesce(email, shared_email)', 'external_id'], '$1');
   return database.queryRows(
     `SELECT ${ACCOUNT_STATE_FIELDS} FROM (
-       SELECT * FROM participant WHERE ${isMatch} ORDER BY fold_text(full_name), external_id LIMIT $2 OFFSET $3
+       SELECT * FROM participant_account WHERE ${isMatch} ORDER BY fold_text(full_name), external_id LIMIT $2 OFFSET $3
      ) participant`,
     [searchWords, limit, offset],
   );

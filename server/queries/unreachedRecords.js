@@ -26,7 +26,8 @@ export function listUnreachedMessages(database, externalIds = null) {
           THEN 'its participant cannot sign in'
         WHEN audience = 'run' AND ${hasNoReachableEnrolment(isInAudience)}
           THEN 'its run has no participant who can sign in'
-        WHEN audience = 'marketing' AND NOT EXISTS (SELECT FROM participant WHERE marketing_opt_in AND ${CAN_SIGN_IN})
+        WHEN audience = 'marketing'
+          AND NOT EXISTS (SELECT FROM participant_account WHERE marketing_opt_in AND ${CAN_SIGN_IN})
           THEN 'nobody has opted in to marketing'
         WHEN audience = 'all' AND NOT EXISTS (SELECT FROM participant WHERE ${CAN_SIGN_IN})
           THEN 'no participant can sign in'

@@ -20,9 +20,9 @@ const FIND_VERSION_SOURCES = {
            ${hashList(LIST_EVALUATIONS)} AS evaluations,
            ${hashList(LIST_WISHLIST)} AS wishlist,
            (SELECT to_json(page) FROM (${LIST_MESSAGES.text}) page) AS "messagePage",
-           (SELECT to_json(prefs) FROM (SELECT ${PREFS_FIELDS} FROM participant WHERE id = $1) prefs) AS prefs,
+           (SELECT to_json(prefs) FROM (SELECT ${PREFS_FIELDS} FROM participant_account WHERE id = $1) prefs) AS prefs,
            profile.*
-    FROM (SELECT ${PARTICIPANT_FIELDS} FROM participant WHERE id = $1) profile`,
+    FROM (SELECT ${PARTICIPANT_FIELDS} FROM participant_account WHERE id = $1) profile`,
 };
 
 /**

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { MAX_AVATAR_SIDE_PIXELS } from '../../utils/domain/limits.js';
 import { ApiError, requireRecord } from '../errors.js';
 import { lockAvatarKey, updateAvatarKey } from '../queries/avatars.js';
+import { findParticipant } from '../queries/participants.js';
 import { createWorkQueue } from '../workQueue.js';
 
 const MAX_MEGAPIXELS = 25;
@@ -45,6 +46,7 @@ export function replaceAvatar(storage, participantId, jpegBytes) {
     const previousKey = await lockAvatarKey(transaction, participantId);
     if (previousKey) await files.releaseFile(previousKey);
     const avatarKey = jpegBytes && (await files.addFile(jpegBytes));
-    return requireRecord(await updateAvatarKey(transaction, participantId, avatarKey));
+    await updateAvatarKey(transaction, participantId, avatarKey);
+    return requireRecord(await findParticipant(transaction, participantId));
   });
 }

@@ -5,14 +5,25 @@ import {
   selectGivenAnswers,
 } from '../../utils/domain/evaluations.js';
 import { ApiError, createValidationError, requireRecord } from '../errors.js';
-import { findVisibleEvaluation, insertEvaluationResponse } from '../queries/evaluations.js';
+import { findVisibleEvaluation, insertEvaluationResponse, lockEvaluation } from '../queries/evaluations.js';
 import { acquireSharedTransactionLock, acquireTransactionLock } from '../queries/locks.js';
+import { StaleReadError } from './exclusiveTransactions.js';
 
 const FORM_LOCK_NAME = 'evaluation forms';
 
-/** Makes submissions wait until `transaction` ends, so that no answer arrives for a form that it changes. */
-export function suspendSubmissions(transaction) {
-  return acquireTransactionLock(transaction, FORM_LOCK_NAME);
+/**
+ * Returns the ids that `listAnsweredIds(transaction, records)` gives, as a Set. Submissions go on meanwhile: if
+ * another of `records` has an answer when the exclusive `transaction` is about to commit, it starts again.
+ */
+export async function readAnsweredIds(transaction, listAnsweredIds, records) {
+  if (records.length === 0) return new Set();
+  const answeredIds = new Set(await listAnsweredIds(transaction, records));
+  const unansweredRecords = records.filter(({ id }) => !answeredIds.has(id));
+  transaction.runBeforeCommit(async () => {
+    await acquireTransactionLock(transaction, FORM_LOCK_NAME);
+    if ((await listAnsweredIds(transaction, unansweredRecords)).length > 0) throw new StaleReadError();
+  });
+  return answeredIds;
 }
 
 function listAnswerErrors(questions, answers) {
@@ -35,6 +46,8 @@ function listAnswerErrors(questions, answers) {
 
 export function submitEvaluationResponse(database, { participantId, evaluationId, answers }) {
   return database.runTransaction(async (transaction) => {
+    // In this order, as an import that deletes the evaluation takes them.
+    await lockEvaluation(transaction, evaluationId);
     await acquireSharedTransactionLock(transaction, FORM_LOCK_NAME);
     const evaluation = requireRecord(await findVisibleEvaluation(transaction, participantId, evaluationId));
     if (evaluation.response) throw new ApiError('already_submitted');

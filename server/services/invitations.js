@@ -8,10 +8,14 @@ import { cancelPendingEmails } from '../queries/outbox.js';
 import { findRunByExternalId } from '../queries/reports.js';
 import { runExclusiveTransaction } from './exclusiveTransactions.js';
 
-/** Enqueues the first invitation of every participant who is due one, and returns them as `{ id, email }`. */
-export async function enqueueDueInvitations(transaction, config) {
+/**
+ * Enqueues the first invitation of every participant who is due one, and returns them as `{ id, email }`.
+ * `readdressedIds` count as having no password, because `transaction` deletes it when it commits.
+ */
+export async function enqueueDueInvitations(transaction, config, readdressedIds) {
   const invitees = await claimDueInvitations(transaction, {
     isPilotOnly: config.invitationMode === 'manual',
+    readdressedIds,
   });
   await enqueueEmails(transaction, 'automaticInvitation', invitees);
   return invitees;

@@ -1,6 +1,7 @@
 import { ApiError } from '../errors.js';
 import { enqueueEmails } from '../outbox/enqueue.js';
-import { findAccountByEmail, lockAccount, replaceCredentials } from '../queries/participants.js';
+import { lockAccounts } from '../queries/accounts.js';
+import { findAccountByEmail, replaceCredentials } from '../queries/participants.js';
 import {
   deletePasswordToken,
   findPasswordTokenOwner,
@@ -38,9 +39,9 @@ export function createPasswordResetService({ database }) {
     if (!owner) throw new ApiError('invalid_reset_token');
     const passwordHash = await hashPassword(password, signal);
     await database.runTransaction(async (transaction) => {
-      const isFirstUse =
-        (await lockAccount(transaction, owner)) && (await deletePasswordToken(transaction, tokenHash));
-      if (!isFirstUse) throw new ApiError('invalid_reset_token');
+      await lockAccounts(transaction, [owner.id]);
+      // Another request may have used the token, or an import changed the address, during the hashing.
+      if (!(await findPasswordTokenOwner(transaction, tokenHash))) throw new ApiError('invalid_reset_token');
       await replaceCredentials(transaction, [owner.id], passwordHash);
       await insertPasswordToken(transaction, {
         recipient: owner,

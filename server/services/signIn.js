@@ -1,5 +1,5 @@
 import { ApiError } from '../errors.js';
-import { lockParticipantForSignIn } from '../queries/authSessions.js';
+import { findParticipant } from '../queries/participants.js';
 import { findSignInAccount, recordSignIn } from '../queries/signIns.js';
 import { startAuthSession } from './authSessions.js';
 import { verifyPassword } from './passwordHashing.js';
@@ -38,9 +38,9 @@ export function createSignInService({ database }) {
     if (account.accessStatus === 'revoked') throw new ApiError('access_revoked');
 
     return database.runTransaction(async (transaction) => {
-      await lockParticipantForSignIn(transaction, account.id);
-      const participant = await recordSignIn(transaction, account.id, account.passwordHash);
-      if (!participant) throw new ApiError('invalid_credentials');
+      const isPasswordCurrent = await recordSignIn(transaction, account.id, account.passwordHash);
+      if (!isPasswordCurrent) throw new ApiError('invalid_credentials');
+      const participant = await findParticipant(transaction, account.id);
       signal.throwIfAborted();
       return { ...(await startAuthSession(transaction, account.id)), participant };
     });

@@ -203,11 +203,8 @@ test('6,000 addresses shifted by a row are rejected with 1,000 errors, their cou
 
 test('an imported locale applies until the app has chosen one', async () => {
   const { id, uuid } = await server.insertParticipant({ locale: 'de_at' });
-  assert.equal((await server.findRow('participant', id)).locale, 'de-AT');
-  await server.database.query(
-    "UPDATE participant SET locale = 'fr', has_chosen_locale = true WHERE id = $1",
-    [uuid],
-  );
+  assert.equal((await server.findRow('participant_account', id)).locale, 'de-AT');
+  await server.database.query("UPDATE account SET chosen_locale = 'fr' WHERE participant_id = $1", [uuid]);
   await importParticipants([{ id, locale: 'pl' }]);
-  assert.equal((await server.findRow('participant', id)).locale, 'fr');
+  assert.equal((await server.findRow('participant_account', id)).locale, 'fr');
 });

@@ -146,7 +146,7 @@ test('an unsubscribe link sets no password, and stops working when the address c
   });
   await server.api.post(path).expect(400, /This link has expired/);
   await server.api.post('/unsubscribe').expect(400, /This link has expired/);
-  assert.equal((await server.findRow('participant', recipient.id)).email_messages, true);
+  assert.equal((await server.findRow('participant_account', recipient.id)).email_messages, true);
 });
 
 test('an expiring certificate is e-mailed only to those who have signed in, and a wishlist date to nobody', async () => {
@@ -172,7 +172,7 @@ test('listMessageChannels predicts who gets a run message by e-mail', async () =
   const recipients = [await insertRecipient({ run, hasDevice: true })];
   for (const statement of [
     'SELECT $1::uuid',
-    'UPDATE participant SET email_messages = false WHERE id = $1',
+    'UPDATE account SET email_messages = false WHERE participant_id = $1',
     'UPDATE participant SET email = NULL WHERE id = $1',
     "UPDATE participant SET access_status = 'revoked' WHERE id = $1",
     "INSERT INTO undeliverable_address SELECT email, id, '550 5.1.1' FROM participant WHERE id = $1",

@@ -22,7 +22,7 @@ async function recordFailures(ipAddress, { addressCount, failureCount }) {
 
 async function insertParticipantWithOldPassword() {
   const participant = await server.insertParticipant();
-  await server.database.query("UPDATE participant SET password_changed_at = now() - interval '1 hour'");
+  await server.database.query("UPDATE account SET password_changed_at = now() - interval '1 hour'");
   return participant;
 }
 

@@ -43,7 +43,10 @@ export function createFixtures(dependencies, url) {
     const participant = buildParticipantRow(fields);
     await importRows({ participants: [participant] });
     const uuid = await findUuid('participant', participant.id);
-    await database.query('UPDATE participant SET password_hash = $2 WHERE id = $1', [uuid, passwordHash]);
+    await database.query('INSERT INTO account (participant_id, password_hash) VALUES ($1, $2)', [
+      uuid,
+      passwordHash,
+    ]);
     return { ...participant, uuid, ...(await signIn(participant)) };
   }
 

@@ -1,3 +1,4 @@
+import { generateId } from './fixtures.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Resolves with the number of connections to the test's database that match the SQL `condition`. */
@@ -28,4 +29,11 @@ export async function runWhileWriteIsBlocked({ database }, table, startWork, cal
     await callback(work);
   });
   return work;
+}
+
+/** Calls `callback` while an import that has written `rowsByType`, except its evaluations, is uncommitted. */
+export function runDuringImport(server, rowsByType, options, callback) {
+  const messages = [{ id: generateId(), audience: 'all', title: 'Title', body: 'Body' }];
+  const startImport = () => server.importRows({ ...rowsByType, messages }, options);
+  return runWhileWriteIsBlocked(server, 'message', startImport, callback);
 }

@@ -4,7 +4,7 @@ import { claimDueEvaluationPushes } from '../../queries/pushes.js';
 import { claimCertificateNotices, claimWishlistNotices } from '../../services/dueNotices.js';
 import { enqueueDueInvitations } from '../../services/invitations.js';
 import { deliverDueMessages } from '../../services/messageDelivery.js';
-import { listCertificateHolderIds } from '../changeSet.js';
+import { listCertificateHolderIds, listIdsWithChangedField } from '../changeSet.js';
 import { listBookingNotices } from './listBookingNotices.js';
 import { listScheduleNotices } from './listScheduleNotices.js';
 
@@ -35,7 +35,11 @@ export async function notifyParticipants(changeSet, context) {
   }
 
   // A participant's invitation precedes their other e-mail.
-  const invitations = await enqueueDueInvitations(transaction, config);
+  const invitations = await enqueueDueInvitations(
+    transaction,
+    config,
+    listIdsWithChangedField(changeSet.participants, 'email'),
+  );
   const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
   const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
   const changeNotices = await insertNotices(transaction, [

@@ -1,5 +1,5 @@
 import { listAnsweredEvaluationIds } from '../../queries/evaluations.js';
-import { suspendSubmissions } from '../../services/evaluations.js';
+import { readAnsweredIds } from '../../services/evaluations.js';
 import { END_INSTANT, IDENTIFIER, NAME, START_INSTANT } from '../cells/columnTypes.js';
 import { defineRecordType, DELETED_COLUMN, validateInterval } from './defineRecordType.js';
 import { questions } from './questions.js';
@@ -14,10 +14,8 @@ function findDetachingColumn({ record, stored }) {
 /** Returns those of `changes` that delete an evaluation with responses, or give it another run or form. */
 export async function listDetachingChanges(changes, transaction) {
   const candidates = changes.filter(findDetachingColumn);
-  if (candidates.length === 0) return [];
-  await suspendSubmissions(transaction);
-  const candidateIds = candidates.map(({ stored }) => stored.id);
-  const answeredIds = new Set(await listAnsweredEvaluationIds(transaction, candidateIds));
+  const storedRecords = candidates.map(({ stored }) => stored);
+  const answeredIds = await readAnsweredIds(transaction, listAnsweredEvaluationIds, storedRecords);
   return candidates.filter(({ stored }) => answeredIds.has(stored.id));
 }
 

@@ -38,8 +38,8 @@ export const participants = defineRecordType({
     },
     locale: { type: LANGUAGE_TAG, isOptional: true, ignoresSupersededRows: true, allowsShortening: true },
   },
-  derivedFields: ['sharedEmail', 'previousEmails', 'hasChosenLocale'],
-  reportedFields: ['externalId'],
+  derivedFields: ['sharedEmail', 'previousEmails'],
+  reportedFields: ['externalId', 'email'],
 
   async beforeRows(sources, context) {
     context.repeatedAddresses = await findRepeatedAddresses(sources, context.transaction);
@@ -49,8 +49,6 @@ export const participants = defineRecordType({
   completeRecord({ record, stored, rows }, { options, summary }) {
     // Only an explicit reinstatement restores access; a stale export must not.
     if (stored?.accessStatus === 'revoked') record.accessStatus = 'revoked';
-    record.hasChosenLocale ??= false;
-    if (record.hasChosenLocale) record.locale = stored.locale;
     if (record.email) return;
     // Clearing a shared address can hand it, and so an account, to the last participant who has it.
     if (
@@ -79,7 +77,8 @@ export const participants = defineRecordType({
     // The previous address may have been a stranger's.
     const participantIds = changes.filter(hasChangedEmail).map(({ stored }) => stored.id);
     if (participantIds.length === 0) return;
-    await replaceCredentials(transaction, participantIds, null);
+    // Deferred, so that a long import or a dry run does not lock these accounts.
+    transaction.runBeforeCommit(() => replaceCredentials(transaction, participantIds, null));
     await setInvitedAt(transaction, participantIds, null);
   },
   afterRows: storeCaseAliases,

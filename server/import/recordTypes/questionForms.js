@@ -1,5 +1,5 @@
 import { listAnsweredQuestionIds, listFormQuestions } from '../../queries/questions.js';
-import { suspendSubmissions } from '../../services/evaluations.js';
+import { readAnsweredIds } from '../../services/evaluations.js';
 import { hasChangedField } from '../writeChanges.js';
 
 const MAX_QUESTION_COUNT = 100;
@@ -61,9 +61,8 @@ export async function reviewForms(changes, { transaction, options }, plan) {
     return !amendedFormIds.has(formId) && !plan.hasRow(keyCells) && !plan.matchesRejectedRow(keyCells);
   });
   const redefinitions = changes.filter((change) => findMeaningError(change, options));
-  const affectedIds = [...absentQuestions, ...redefinitions.map(({ stored }) => stored)].map(({ id }) => id);
-  if (affectedIds.length > 0) await suspendSubmissions(transaction);
-  const answeredIds = new Set(await listAnsweredQuestionIds(transaction, affectedIds));
+  const affectedQuestions = [...absentQuestions, ...redefinitions.map(({ stored }) => stored)];
+  const answeredIds = await readAnsweredIds(transaction, listAnsweredQuestionIds, affectedQuestions);
 
   for (const change of redefinitions.filter(({ stored }) => answeredIds.has(stored.id))) {
     plan.rejectChange(change, findMeaningError(change, options));
