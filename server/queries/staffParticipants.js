@@ -24,15 +24,16 @@ export function searchParticipants(database, { searchWords, limit, offset }) {
   );
 }
 
-/** Lists those outside `runId` whose address, or whose first and last name, occurs somewhere in `text`. */
-export function listMentionedParticipants(database, runId, text) {
+/** Lists those outside `runId` whose id, address, or first and last name occurs in `fileNames`. */
+export function listMentionedParticipants(database, runId, fileNames) {
   const isWordMentioned = (position) =>
     `strpos(fold_text($2), split_part(translate(fold_text(full_name), '-,.()''', '      '), ' ', ${position})) > 0`;
   return database.queryRows(
     `SELECT external_id AS "externalId", email, full_name AS "fullName" FROM participant
-     WHERE (strpos(fold_text($2), fold_text(email)) > 0 OR ${isWordMentioned(-1)} AND ${isWordMentioned(1)})
+     WHERE (strpos('/' || $2, '/' || external_id || '.') > 0 OR strpos(fold_text($2), fold_text(email)) > 0
+         OR ${isWordMentioned(-1)} AND ${isWordMentioned(1)})
        AND id NOT IN (SELECT participant_id FROM enrolment WHERE run_id = $1)`,
-    [runId, text],
+    [runId, fileNames.join('/')],
   );
 }
 

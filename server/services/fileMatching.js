@@ -64,17 +64,19 @@ function createCandidate(participant) {
 
 function listMatchingCandidates(fileName, enrolled, unenrolled) {
   const baseName = path.parse(fileName).name.normalize('NFC');
-  const idOwner = enrolled.find(({ ids }) => ids.includes(baseName));
+  const candidates = [...enrolled, ...unenrolled];
+  const idOwner = candidates.find(({ ids }) => ids.includes(baseName));
   if (idOwner) return [idOwner];
 
   const text = foldText(baseName);
-  const addressOwners = listAddressOwners(text, [...enrolled, ...unenrolled]);
+  const addressOwners = listAddressOwners(text, candidates);
   // The words of a known address or of any domain name nobody else.
   const spellings = listSpellings(removeAddresses(text, addressOwners).replace(DOMAIN_PATTERN, ' '));
+  // The name beside its owner's address does not also stand for their namesake.
   const nameOwners = enrolled.filter(
     (candidate) =>
       hasName(spellings, candidate) &&
-      !addressOwners.some((owner) => hasName(owner.nameSpellings, candidate)),
+      !addressOwners.some((owner) => hasName(spellings, owner) && hasName(owner.nameSpellings, candidate)),
   );
   // A namesake in another run is no competing match, but Mary Ann Lee is one for Ann Lee.
   const longerNameOwners = unenrolled.filter(

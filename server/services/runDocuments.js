@@ -17,7 +17,7 @@ export const buildCertificateName = (run) => `${[...run.title].slice(0, 140).joi
 /** Returns the `participants` of `run`, and the `matches` that matchFileNames finds for `fileNames`. */
 export async function matchRunFiles(database, run, fileNames) {
   const participants = await listRunParticipants(database, run.id);
-  const otherParticipants = await listMentionedParticipants(database, run.id, fileNames.join('/'));
+  const otherParticipants = await listMentionedParticipants(database, run.id, fileNames);
   return { participants, matches: matchFileNames(fileNames, participants, otherParticipants) };
 }
 
@@ -40,31 +40,37 @@ async function findReplacedDocument(storedDocuments, document, openFile) {
   return candidates.find((stored) => stored.contentHash === contentHash);
 }
 
-function buildDocumentRow({ run, kind, expiresAt }, document, replacedDocument) {
+function buildDocumentRow({ run, kind, expiresAt, storedIdDigest }, document, replacedDocument) {
   const { fileName, name, participantExternalId = '', isCourseWide } = document;
   const scope = isCourseWide ? { courseId: run.courseExternalId } : { runId: run.externalId };
-  // Derived, so that two concurrent publications of one document do not store it twice.
-  const digest = hash('sha256', JSON.stringify([scope, participantExternalId, name])).slice(0, 16);
+  // Derived, so that two concurrent publications of one document do not store it twice. storedIdDigest keeps it
+  // apart from the id of a document that had this name before it was renamed.
+  const digest = hash('sha256', JSON.stringify([scope, participantExternalId, name, storedIdDigest])).slice(
+    0,
+    16,
+  );
   return {
     id: replacedDocument?.externalId ?? `${kind}-${digest}`,
     ...scope,
     participantId: participantExternalId,
     kind,
-    name: escapeCell(replacedDocument?.name ?? name),
+    name: escapeCell(name),
     file: fileName,
     ...(expiresAt && { expiresAt }),
   };
 }
 
 function assertDistinctDocuments(rows) {
-  const fileNamesById = new Map();
-  for (const { id, file, kind } of rows) {
-    if (fileNamesById.has(id)) {
-      const conflict = kind === 'certificate' ? 'are for the same person' : 'would replace each other';
-      const message = `${fileNamesById.get(id)} and ${file} ${conflict}. Change or leave out one of them.`;
-      throw createValidationError([{ field: '', message }]);
+  const fileNamesByKey = new Map();
+  for (const { id, file, kind, name, participantId, courseId } of rows) {
+    for (const key of [id, JSON.stringify([name, participantId, courseId])]) {
+      if (fileNamesByKey.has(key)) {
+        const conflict = kind === 'certificate' ? 'are for the same person' : 'would replace each other';
+        const message = `${fileNamesByKey.get(key)} and ${file} ${conflict}. Change or leave out one of them.`;
+        throw createValidationError([{ field: '', message }]);
+      }
+      fileNamesByKey.set(key, file);
     }
-    fileNamesById.set(id, file);
   }
 }
 
@@ -84,15 +90,11 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
   const storedDocuments = (await listRunDocuments(dependencies.database, run.id)).filter(
     (stored) => stored.kind === kind,
   );
+  const storedIdDigest = hash('sha256', storedDocuments.map(({ externalId }) => externalId).join());
   const rows = [];
   for (const document of documents) {
-    rows.push(
-      buildDocumentRow(
-        publication,
-        document,
-        await findReplacedDocument(storedDocuments, document, openFile),
-      ),
-    );
+    const replacedDocument = await findReplacedDocument(storedDocuments, document, openFile);
+    rows.push(buildDocumentRow({ ...publication, storedIdDigest }, document, replacedDocument));
   }
   assertDistinctDocuments(rows);
 

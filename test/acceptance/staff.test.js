@@ -3,7 +3,9 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import { FLAT_EXAMPLE_DIRECTORY, test } from '../support/browser/staffPages.js';
 import { CLASS_PARTICIPANTS, enrolClass } from '../support/classFixture.js';
+import { buildParticipantRow } from '../support/fixtures.js';
 import { buildInterval } from '../support/instants.js';
+import { listDocumentTexts } from '../support/participantViews.js';
 
 test('a class is messaged in at most three clicks, and the message is read and withdrawn', async ({
   staff,
@@ -71,6 +73,28 @@ test('20 certificates named after people are published in at most five clicks', 
   );
   await app.pressControl('Open certificate for First Aid');
   expect(await (await download).text()).toBe('%PDF P-1012');
+});
+
+test('a match can be corrected among 60 files for a class of 200', async ({ staff, server }) => {
+  const { participant, run } = await server.insertEnrolment();
+  const participants = Array.from({ length: 199 }, () => buildParticipantRow());
+  const enrolments = participants.map(({ id }) => ({
+    participantId: id,
+    runId: run.id,
+    status: 'confirmed',
+  }));
+  await server.importRows({ participants: participants.map((row) => ({ ...row, email: '' })), enrolments });
+  const entries = participants.slice(0, 59).map(({ id }) => [`${id}.pdf`, id]);
+  await staff.signIn();
+  await staff.pressControl('First Aid', 'link');
+  await staff.chooseFiles('Certificate files', { ...Object.fromEntries(entries), 'scan.pdf': 'scan' });
+  await staff.pressControl('Upload certificates');
+
+  await staff.getField('For: scan.pdf').focus();
+  await staff.getField('For: scan.pdf').selectOption({ label: `Test Person (${participant.email})` });
+  await staff.pressControl('Publish certificates');
+  await expect(staff.page.getByRole('status')).toHaveText('Published 60 certificates.');
+  expect(await listDocumentTexts(participant)).toEqual(['scan']);
 });
 
 test('a flat export is checked and applied, and its course appears in the app', async ({

@@ -49,6 +49,8 @@ const EXPECTED_RESULTS = {
   'ann@lee.example.pdf': 'noMatch',
   'mary-ann@example.com.pdf': 'P2',
   'ann@example.com Joann Price.pdf': 'ambiguous',
+  'mary-ann@example.com Ann Lee.pdf': 'ambiguous',
+  'X1.pdf': 'notEnrolled',
   'zoe_muller_weiss.pdf': 'P4',
   ['Zoë Müller-Weiß.pdf'.normalize('NFD')]: 'P4',
   'Sean OBrien.pdf': 'P5',

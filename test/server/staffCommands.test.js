@@ -136,6 +136,22 @@ test('a certificate that an import has stored under another name is not stored t
   assert.deepEqual(await listDocumentTexts(enrolment.participant), ['a']);
 });
 
+test('the same file under a new name is renamed, and its former name is free again', async () => {
+  const run = await server.insertRun();
+  const participant = await insertRunParticipant(run, 'Lia Moss');
+  await importCertificates(run, { 'Lia Moss.pdf': 'a' });
+  await importCertificates(run, { 'Lia Moss.pdf': 'a' }, '--name', 'Defibrillator');
+  await importCertificates(run, { 'Lia Moss.pdf': 'b' });
+  assert.deepEqual(await listDocumentTexts(participant), ['a', 'b']);
+});
+
+test('a file named after the id of a namesake in another run is not published', async () => {
+  const run = await server.insertRun();
+  await insertRunParticipant(run, 'Kai Wood');
+  await server.insertParticipant({ id: 'kai-wood-2', fullName: 'Kai Woodward' });
+  assert.match((await importCertificates(run, { 'kai-wood-2.pdf': 'a' })).stdout, /who is not in this run/);
+});
+
 test('an empty file, an invalid date or a directory without a match publishes nothing', async () => {
   const run = await server.insertRun();
   const participant = await insertRunParticipant(run, 'Ola Berg');

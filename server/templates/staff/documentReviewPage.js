@@ -10,10 +10,13 @@ import {
   renderList,
   renderNote,
 } from './components.js';
-import { renderButton, renderForm, renderInput, renderSelect } from './forms.js';
+import { renderButton, renderForm, renderInput, renderOptions, renderSelect } from './forms.js';
 import { renderStaffPage } from './layout.js';
 import { buildUploadPath } from './paths.js';
 import { formatCount, formatDateSpan, formatFileSize, joinDetails } from './text.js';
+
+// Beyond this many options in all, each list starts with its current choice and is filled in when it is used.
+const MAX_OPTION_COUNT = 10_000;
 
 function describeAudience({ participant, isCourseWide }) {
   if (participant) return `${participant.fullName} (${participant.email ?? participant.externalId})`;
@@ -72,10 +75,13 @@ export function renderDocumentReviewPage(viewer, review) {
     ['', 'Nobody: leave this file out'],
     ...audiences.map((audience) => [encodeAudience(audience), describeAudience(audience)]),
   ];
+  const sharesOptions = audienceOptions.length * upload.files.length > MAX_OPTION_COUNT;
+  const listOptions = (audience) =>
+    audienceOptions.filter(([value]) => !sharesOptions || value === '' || value === audience);
 
   function renderFileCard(title, hasAudience) {
     const rows = choices.documents.flatMap(({ audience }, index) =>
-      Boolean(audience) === hasAudience ? [renderFileRow(review, audienceOptions, index)] : [],
+      Boolean(audience) === hasAudience ? [renderFileRow(review, listOptions(audience), index)] : [],
     );
     return rows.length > 0 && renderCard({ title, count: rows.length }, renderList(rows));
   }
@@ -97,6 +103,7 @@ export function renderDocumentReviewPage(viewer, review) {
     renderForm(
       viewer,
       { action: `${uploadPath}/publish` },
+      sharesOptions && html`<template data-options>${renderOptions(audienceOptions)}</template>`,
       renderFileCard('Needs your choice', false),
       isCertificate && renderMissingFileCard(review),
       renderFileCard(isCertificate ? 'Matched' : 'Ready', true),

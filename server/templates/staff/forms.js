@@ -55,14 +55,21 @@ export function renderTextArea({ value, ...field }) {
 }
 
 /** `options` are `[value, label]` pairs. */
-export function renderSelect({ options, value: selectedValue = '', ...field }) {
-  const renderOption = ([value, label]) =>
-    html`<option value="${value}" ${String(value) === String(selectedValue) && 'selected'}>${label}</option>`;
+export function renderOptions(options, selectedValue) {
+  return options.map(
+    ([value, label]) =>
+      html`<option value="${value}" ${String(value) === String(selectedValue) && 'selected'}>
+        ${label}
+      </option>`,
+  );
+}
+
+export function renderSelect({ options, value = '', ...field }) {
   return renderField(
     field,
     (attributes) =>
       html`<select ${attributes}>
-        ${options.map(renderOption)}
+        ${renderOptions(options, value)}
       </select>`,
   );
 }

@@ -1,4 +1,4 @@
-// This module runs in the browser. Every page also works without it.
+// This module runs in the browser.
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -44,6 +44,17 @@ for (const input of document.querySelectorAll('[type=file]')) {
 for (const button of document.querySelectorAll('[data-back]')) {
   button.hidden = history.length < 2;
   button.addEventListener('click', () => history.back());
+}
+
+for (const template of document.querySelectorAll('[data-options]')) {
+  const fillOptions = ({ target: select }) => {
+    if (!select.matches('select') || select.length === template.content.childElementCount) return;
+    const { value } = select;
+    select.replaceChildren(template.content.cloneNode(true));
+    select.value = value;
+  };
+  for (const eventName of ['pointerdown', 'focusin'])
+    {template.closest('form').addEventListener(eventName, fillOptions);}
 }
 
 async function pollProgress(element) {
