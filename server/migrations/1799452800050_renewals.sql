@@ -19,7 +19,10 @@ BEGIN
       WHEN EXISTS (
         SELECT FROM enrolment JOIN course_run booked_run ON booked_run.id = enrolment.run_id
         WHERE enrolment.participant_id = certificate.participant_id AND booked_run.course_id = run.course_id
-          AND status IN ('confirmed', 'attending') AND booked_run.served_ends_at >= now()
+          AND (status IN ('confirmed', 'attending') AND booked_run.served_ends_at >= now()
+            -- A later run still counts while its certificate is being issued.
+            OR status IN ('confirmed', 'attending', 'completed') AND booked_run.served_starts_at > certificate.published_at
+              AND booked_run.served_ends_at >= now() - interval '14 days' AND booked_run.id <> run.id)
       ) THEN 'booked'
     END
     FROM document certificate JOIN course_run run ON run.id = certificate.run_id

@@ -90,6 +90,27 @@ test('cancelling the renewal booking brings the notice', async () => {
   assert.equal(await countNotices(participant), 1);
 });
 
+test('a renewal that was attended in the last 14 days holds the notice back until its certificate arrives', async () => {
+  const noticeCounts = [];
+  for (const [elapsedDayCount, status] of [
+    [2, 'completed'],
+    [2, 'no_show'],
+    [16, 'completed'],
+  ]) {
+    const enrolment = await server.insertEnrolment({ status: 'completed', ...buildInterval(-9000) });
+    const { participant, run } = enrolment;
+    await server.insertEnrolment({
+      participant,
+      status,
+      courseId: run.courseId,
+      ...buildInterval(-24 * elapsedDayCount),
+    });
+    await server.insertCertificate(enrolment, { publishedAt: run.endsAt, expiresAt: formatDaysFromNow(30) });
+    noticeCounts.push(await countNotices(participant));
+  }
+  assert.deepEqual(noticeCounts, [0, 1, 1]);
+});
+
 test('a certificate for another qualification of the same run is no renewal', async () => {
   const enrolment = await insertExpiringCertificate(30);
   await server.insertCertificate(enrolment, { name: 'Theory exam', expiresAt: formatDaysFromNow(1000) });
