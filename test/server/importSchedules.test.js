@@ -44,6 +44,7 @@ const GENERATED_SCHEDULES = [
     ['03-01T00:00 03-01T23:59', '03-02T00:00 03-02T23:59'],
   ],
   ['gives none when no day matches', { sessionDays: 'Wed' }, []],
+  ['gives none to a run from 09:00 to 08:00', { sessionDays: 'daily', endsAt: '2091-03-27 08:00' }, []],
   ['gives none when it is empty', { sessionDays: '' }, []],
 ];
 

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
-import { getDayIndex, getWallClock } from '../../../utils/domain/localTime.js';
+import { DAY_MS, MAX_OVERNIGHT_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
+import { getDayIndex, getInstant, getWallClock } from '../../../utils/domain/localTime.js';
 import { listRecordsByField } from '../../queries/importRecords.js';
 import { listGeneratingRuns } from '../../queries/importSchedules.js';
 import { listWeekdayNumbers } from '../cells/sessionDays.js';
@@ -10,23 +10,19 @@ import { writeChanges } from '../writeChanges.js';
 const RUN_BATCH_SIZE = 500;
 const EMPTY_FIELDS = Object.fromEntries(courseSessions.storedFields.map((field) => [field, null]));
 
-const getOffsetMs = (instantMs, timeZone) =>
-  getWallClock(instantMs, timeZone) - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
-
 /** Returns one interval per day of `sessionDays` in the run, from its start's clock time to its end's. */
 function listDailyIntervals({ startsAt, endsAt, sessionDays, timeZone }) {
-  if (!sessionDays) return [];
-  const weekdayNumbers = listWeekdayNumbers(sessionDays);
   // The days are counted on wall clocks, so that a clock change shifts no course session.
-  const startOffsetMs = getOffsetMs(startsAt.getTime(), timeZone);
-  const firstStartMs = startsAt.getTime() + startOffsetMs;
-  const lastEndMs = endsAt.getTime() + getOffsetMs(endsAt.getTime(), timeZone);
+  const [firstStartMs, lastEndMs] = [startsAt, endsAt].map(
+    (instant) => getWallClock(instant, timeZone).getTime() + (instant % MINUTE_MS),
+  );
   const durationMs = (lastEndMs - firstStartMs) % DAY_MS || DAY_MS;
-  function convertToInstant(wallClockMs) {
-    const approximateOffsetMs = getOffsetMs(wallClockMs - startOffsetMs, timeZone);
-    return new Date(wallClockMs - getOffsetMs(wallClockMs - approximateOffsetMs, timeZone));
-  }
+  // A run from Monday 14:00 to Friday 12:00 has no daily hours.
+  const hasDailyHours = (firstStartMs % DAY_MS) + durationMs <= DAY_MS || durationMs <= MAX_OVERNIGHT_MS;
+  if (!sessionDays || !hasDailyHours) return [];
 
+  const weekdayNumbers = listWeekdayNumbers(sessionDays);
+  const convertToInstant = (wallClockMs) => getInstant(new Date(wallClockMs), timeZone);
   const intervals = [];
   for (let startMs = firstStartMs; startMs < lastEndMs; startMs += DAY_MS) {
     if (!weekdayNumbers.includes(new Date(startMs).getUTCDay() || 7)) continue;
