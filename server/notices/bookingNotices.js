@@ -1,6 +1,6 @@
 import { formatRemainingSessions, formatTime } from './sessionText.js';
 
-// `previous` and `current` each span a run and have the location of its first course session.
+// `previous` and `current` each span a run and have its first physical venue, if any.
 const formatRun = (summary) =>
   summary.venue ? `${formatTime(summary)} at ${summary.venue.name}` : `${formatTime(summary)} online`;
 

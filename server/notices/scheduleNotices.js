@@ -67,7 +67,7 @@ const CHANGE_TYPES = {
     title: 'Session cancelled',
     describe: ({ previous }) => `The session on ${formatTime(previous)} is cancelled.`,
   },
-  sessionsListed: {
+  replaced: {
     title: 'Time changed',
     describe: ({ previous }) => `The session times below replace the earlier time (${formatTime(previous)}).`,
   },

@@ -1,14 +1,20 @@
-import { formatClock, formatDateRange, formatZoneName } from '../../utils/domain/dateText.js';
-import { getLocalInterval } from '../../utils/domain/localTime.js';
+import { formatClock, formatDate, formatDateRange, formatZoneName } from '../../utils/domain/dateText.js';
+import { getDayIndex, getLocalInterval } from '../../utils/domain/localTime.js';
 import { formatRoom } from '../../utils/domain/venues.js';
 
 // Every `summary` here is a result of summariseCourseSession.
 
+const formatDayAndClock = (wallClock) =>
+  `${formatDate(wallClock, { hasWeekday: true })}, ${formatClock(wallClock)}`;
+
 export function formatTime(summary) {
   const { start, end, lastMinute, isAllDay } = getLocalInterval(summary, summary.timeZone);
-  const days = formatDateRange(start, lastMinute, { hasWeekday: true });
-  if (isAllDay) return days;
-  const time = `${days}, ${formatClock(start)}–${formatClock(end)}`;
+  if (isAllDay) return formatDateRange(start, lastMinute, { hasWeekday: true });
+  // One range of hours after several days would suggest those hours on each of them.
+  const time =
+    getDayIndex(start) === getDayIndex(lastMinute)
+      ? `${formatDayAndClock(start)}–${formatClock(end)}`
+      : `${formatDayAndClock(start)} – ${formatDayAndClock(end)}`;
   return summary.namesZone ? `${time} ${formatZoneName(summary.timeZone)}` : time;
 }
 

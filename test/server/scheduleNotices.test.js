@@ -12,6 +12,7 @@ after(server.stop);
 const [MONDAY, TUESDAY, WEDNESDAY] = ['Monday 5', 'Tuesday 6', 'Wednesday 7'].map(
   (day) => `${day} March 2091, 09:00–15:00`,
 );
+const MONDAY_TO_TUESDAY = 'Monday 5 March 2091, 09:00 – Tuesday 6 March 2091, 15:00';
 const ONE_DAY_RUN = buildMarchInterval(5);
 
 /** Imports `buildRows(run)` for a new run with `runFields`, and returns its participant with their `notices`. */
@@ -21,7 +22,9 @@ async function importChange(runFields, buildRows) {
   return { participant, notices: await listItems(participant, '/messages') };
 }
 
-const addSession = (fields) => (run) => ({ sessions: [{ id: generateId(), runId: run.id, ...fields }] });
+const addSessions =
+  (...fieldList) =>
+  (run) => ({ sessions: fieldList.map((fields) => ({ id: generateId(), runId: run.id, ...fields })) });
 const updateRun = (fields) => (run) => ({ runs: [{ ...run, ...fields }] });
 const updateVenue = (fields) => (run) => ({ venues: [{ ...run.venue, ...fields }] });
 const updateSessions =
@@ -35,13 +38,13 @@ const ANNOUNCED_CHANGES = [
   [
     'an earlier first session',
     ONE_DAY_RUN,
-    addSession(buildMarchInterval(5, '08:00')),
+    addSessions(buildMarchInterval(5, '08:00')),
     ['Time changed', `The session times below replace the earlier time (${MONDAY}).`],
   ],
   [
     'a first session with a room',
     ONE_DAY_RUN,
-    addSession({ ...ONE_DAY_RUN, room: '9' }),
+    addSessions({ ...ONE_DAY_RUN, room: '9' }),
     ['Room changed', 'The course is in Room 9.'],
   ],
   [
@@ -50,7 +53,36 @@ const ANNOUNCED_CHANGES = [
     updateSessions({ deleted: true }, { deleted: true }),
     [
       'Schedule changed',
-      'The earlier sessions no longer apply. The course is now listed for Monday 5 March – Tuesday 6 March 2091, 09:00–15:00.',
+      `The earlier sessions no longer apply. The course is now listed for ${MONDAY_TO_TUESDAY}.`,
+    ],
+  ],
+  [
+    'a move together with the loss of all sessions',
+    TWO_DAY_RUN,
+    (run) => ({
+      ...updateSessions({ deleted: true }, { deleted: true })(run),
+      ...updateVenue({ address: '4 Ferry Road' })(run),
+    }),
+    [
+      'Schedule changed',
+      'The venue is now Harbour Centre, 4 Ferry Road (was Harbour Centre, 12 Quay Street).',
+      `The earlier sessions no longer apply. The course is now listed for ${MONDAY_TO_TUESDAY}.`,
+    ],
+  ],
+  [
+    'a first list of sessions whose second day starts earlier',
+    { ...TWO_DAY_RUN, sessions: [] },
+    addSessions(buildMarchInterval(5), buildMarchInterval(6, '08:00')),
+    ['Time changed', `The session times below replace the earlier time (${MONDAY_TO_TUESDAY}).`],
+  ],
+  [
+    'a merge, which cancels no time,',
+    { ...ONE_DAY_RUN, sessions: [buildMarchInterval(5, '09:00', '12:00'), buildMarchInterval(5, '13:00')] },
+    updateSessions(ONE_DAY_RUN, { deleted: true }),
+    [
+      'Time changed',
+      `Your session is now on ${MONDAY} (was Monday 5 March 2091, 09:00–12:00).`,
+      'The session times below replace the earlier time (Monday 5 March 2091, 13:00–15:00).',
     ],
   ],
   [
@@ -156,7 +188,17 @@ const UNANNOUNCED_CHANGES = [
     { ...TWO_DAY_RUN, venue: { timeZone: 'Europe/Oslo' } },
     updateVenue({ timeZone: 'Europe/Paris' }),
   ],
-  ['a session that repeats its run', ONE_DAY_RUN, addSession(ONE_DAY_RUN)],
+  ['a session that repeats its run', ONE_DAY_RUN, addSessions(ONE_DAY_RUN)],
+  [
+    "sessions that keep to their run's hours",
+    { ...TWO_DAY_RUN, sessions: [] },
+    updateRun({ sessionDays: 'daily' }),
+  ],
+  [
+    'another zone for dates without a time',
+    { startsAt: '2091-03-05', endsAt: '2091-03-06' },
+    (run) => ({ ...updateVenue({ timeZone: 'Europe/Oslo' })(run), runs: [run] }),
+  ],
   ["a session's title", TWO_DAY_RUN, updateSessions({ title: 'Day 1' })],
   [
     'the markup of practical information',
@@ -241,6 +283,18 @@ test('a booking moved to a new run makes one notice with both dates', async () =
     [
       `Your booking for First Aid is now on ${WEDNESDAY} at Harbour Centre (was ${MONDAY} at Harbour Centre).`,
     ],
+  );
+});
+
+test("a blended course's booking notice gives its start, its end and its classroom", async () => {
+  const webinar = { ...buildMarchInterval(5, '18:00', '19:00'), joinUrl: 'https://meet.example.com/a' };
+  const { notices } = await importChange(
+    { ...TWO_DAY_RUN, sessions: [webinar, buildMarchInterval(6)] },
+    updateRun({ cancelled: true }),
+  );
+  assert.equal(
+    notices[0].body,
+    'Your booking for First Aid on Monday 5 March 2091, 18:00 – Tuesday 6 March 2091, 15:00 at Harbour Centre is cancelled.',
   );
 });
 

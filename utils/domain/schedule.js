@@ -57,6 +57,12 @@ export function buildSchedule(run) {
     .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt));
 }
 
+/** Returns the interval from the first start to the last end of `schedule`. */
+export function getSpan(schedule) {
+  const endMs = Math.max(...schedule.map(({ endsAt }) => Date.parse(endsAt)));
+  return { startsAt: schedule[0].startsAt, endsAt: new Date(endMs).toISOString() };
+}
+
 /** Returns whether `interval`, a run or a course session, is over at `nowMs`. */
 export function hasEnded(interval, nowMs) {
   return Date.parse(interval.endsAt) < nowMs;

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../../../utils/domain/durations.js';
-import { getWallClock } from '../../../utils/domain/localTime.js';
-import { hasEnded, pairCourseSessions } from '../../../utils/domain/schedule.js';
+import { DAY_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
+import { getDayIndex, getLocalInterval, getWallClock } from '../../../utils/domain/localTime.js';
+import { getSpan, hasEnded, pairCourseSessions } from '../../../utils/domain/schedule.js';
 import { splitAddressLink } from '../../../utils/domain/venues.js';
 import { isSameText } from '../../foldText.js';
 
@@ -14,7 +14,7 @@ export function getJoinDetails({ venue, joinUrl }) {
 }
 
 // A changed zone moves the time that participants read, even when the instant stays.
-function hasTimeChanged(previous, current, field, nowMs) {
+function hasBoundChanged(previous, current, field, nowMs) {
   const [previousMs, currentMs] = [Date.parse(previous[field]), Date.parse(current[field])];
   if (Math.max(previousMs, currentMs) < nowMs) return false;
   if (Math.abs(previousMs - currentMs) >= MINUTE_MS) return true;
@@ -23,6 +23,18 @@ function hasTimeChanged(previous, current, field, nowMs) {
     getWallClock(currentMs, previous.timeZone).getTime() !==
       getWallClock(currentMs, current.timeZone).getTime()
   );
+}
+
+function hasTimeChanged(previous, current, nowMs) {
+  if (!['startsAt', 'endsAt'].some((field) => hasBoundChanged(previous, current, field, nowMs))) return false;
+  // Dates without a time are the same in any zone.
+  const [before, after] = [previous, current].map((interval) =>
+    getLocalInterval(interval, interval.timeZone),
+  );
+  const hasSameDays = ['start', 'lastMinute'].every(
+    (bound) => getDayIndex(before[bound]) === getDayIndex(after[bound]),
+  );
+  return !(before.isAllDay && after.isAllDay && hasSameDays);
 }
 
 function hasVenueChanged(previous, current) {
@@ -54,26 +66,46 @@ function listLocationChanges(previous, current) {
     .map((type) => ({ type, previous, current }));
 }
 
-function comparePair([previous, current], nowMs) {
+const doOverlap = (left, right) => left.startsAt < right.endsAt && right.startsAt < left.endsAt;
+
+function comparePair([previous, current], currentSchedule, nowMs) {
   if ([previous, current].every((courseSession) => !courseSession || hasEnded(courseSession, nowMs))) {
     return [];
   }
-  if (!current) return [{ type: 'cancelled', previous }];
   if (!previous) return [{ type: 'added', current }];
-  const isOtherTime = ['startsAt', 'endsAt'].some((field) => hasTimeChanged(previous, current, field, nowMs));
+  if (!current) {
+    // After a merge or a renumbering, participants are still expected at the time of the removed course session.
+    const isReplaced = currentSchedule.some((other) => doOverlap(previous, other) && !hasEnded(other, nowMs));
+    return [{ type: isReplaced ? 'replaced' : 'cancelled', previous }];
+  }
   return [
-    ...(isOtherTime ? [{ type: 'time', previous, current }] : []),
+    ...(hasTimeChanged(previous, current, nowMs) ? [{ type: 'time', previous, current }] : []),
     ...listLocationChanges(previous, current),
   ];
 }
 
-// Course sessions that start and end with their run only spell out the times that participants already have.
+/** Returns whether a day of `schedule` starts or ends after `nowMs` at another time on the clock than `wholeRun`. */
+function hasOtherDailyHours(wholeRun, schedule, nowMs) {
+  const getRunClock = (instant) => getWallClock(instant, wholeRun.timeZone);
+  const sessionsByDay = {};
+  for (const courseSession of schedule) {
+    (sessionsByDay[getDayIndex(getRunClock(courseSession.startsAt))] ??= []).push(courseSession);
+  }
+  const isOtherClockTime = (day, field) =>
+    Date.parse(day[field]) >= nowMs &&
+    (getRunClock(day[field]) - getRunClock(wholeRun[field])) % DAY_MS !== 0;
+  return Object.values(sessionsByDay)
+    .map(getSpan)
+    .some((day) => isOtherClockTime(day, 'startsAt') || isOtherClockTime(day, 'endsAt'));
+}
+
+// Course sessions that keep to their run's dates and hours only spell out the times that participants already have.
 function compareWithWholeRun(wholeRun, schedule, nowMs) {
   const isOtherTime =
-    hasTimeChanged(wholeRun, schedule[0], 'startsAt', nowMs) ||
-    hasTimeChanged(wholeRun, schedule.at(-1), 'endsAt', nowMs);
+    hasTimeChanged(wholeRun, { ...schedule[0], ...getSpan(schedule) }, nowMs) ||
+    hasOtherDailyHours(wholeRun, schedule, nowMs);
   return [
-    ...(isOtherTime ? [{ type: 'sessionsListed', previous: wholeRun }] : []),
+    ...(isOtherTime ? [{ type: 'replaced', previous: wholeRun }] : []),
     ...schedule
       .filter((courseSession) => !hasEnded(courseSession, nowMs))
       .flatMap((courseSession) => listLocationChanges(wholeRun, courseSession)),
@@ -90,12 +122,14 @@ export function compareSchedules(previousSchedule, currentSchedule, nowMs) {
     return compareWithWholeRun(previousFirst, currentSchedule, nowMs);
   }
   const changes = pairCourseSessions(previousSchedule, currentSchedule, nowMs).flatMap((pair) =>
-    comparePair(pair, nowMs),
+    comparePair(pair, currentSchedule, nowMs),
   );
   if (previousFirst.isWholeRun === currentFirst.isWholeRun || changes.length === 0) return changes;
 
-  const affectsFuture =
-    Date.parse(currentFirst.startsAt) > nowMs ||
-    previousSchedule.some((previous) => !hasEnded(previous, nowMs));
-  return affectsFuture ? [{ type: 'sessionsRemoved', current: currentFirst }] : [];
+  const previousNext = previousSchedule.find((previous) => !hasEnded(previous, nowMs));
+  if (!previousNext && Date.parse(currentFirst.startsAt) <= nowMs) return [];
+  return [
+    { type: 'sessionsRemoved', current: currentFirst },
+    ...listLocationChanges(previousNext ?? previousFirst, currentFirst),
+  ];
 }

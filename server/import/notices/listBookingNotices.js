@@ -1,4 +1,5 @@
 import { ACTIVE_ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
+import { getSpan } from '../../../utils/domain/schedule.js';
 import { filterNotifiableEnrolments, filterSignedInParticipants } from '../../queries/schedules.js';
 import { loadRunVersions } from './loadRunVersions.js';
 import { summariseCourseSession, summariseRemainingSessions } from './noticeParameters.js';
@@ -33,8 +34,11 @@ async function listOpenBookings(transaction, changeSet, changes) {
 /** Creates the function that makes the notice of a booking. `previous` is the run that it has left, if any. */
 function createNoticeBuilder(context) {
   const summariseRun = ({ schedule }) => ({
-    ...summariseCourseSession(schedule[0], context.config.providerTimeZone),
-    endsAt: schedule.at(-1).endsAt,
+    ...summariseCourseSession(
+      schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0],
+      context.config.providerTimeZone,
+    ),
+    ...getSpan(schedule),
     link: null,
   });
   const buildParameters = (kind, current, previous) => ({

@@ -73,7 +73,7 @@ function buildParameters(versions, context) {
   const summaries = sessionChanges.map((change) => summariseChange(change, context.config.providerTimeZone));
   const changes = mergeSharedChanges(summaries, remaining.sessionCount);
   const changedSessions = sessionChanges
-    .flatMap(({ type, current }) => (type === 'sessionsListed' ? schedule : (current ?? [])))
+    .flatMap(({ previous, current }) => current ?? (previous.isWholeRun ? schedule : []))
     .filter((courseSession) => !hasEnded(courseSession, nowMs));
   return {
     changes: [...changes.slice(0, MAX_LISTED_COUNT), ...infoChanges],
