@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { parseEventNotes } from '@/utils/calendarNotes';
-import { collectRecords, mayEventBeSkipped, planCalendarSteps } from '@/utils/calendarPlan';
+import { planCalendarSteps } from '@/utils/calendarPlan';
+import { collectRecords, mayEventBeSkipped } from '@/utils/calendarRecords';
 import { buildSchedule, hasEnded } from '@/utils/domain/schedule';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 

@@ -1,17 +1,7 @@
 import { buildCalendarEvents, buildEventUpdate, findWrittenDetails } from './calendarEvents.js';
-import { parseEventNotes } from './calendarNotes.js';
+import { identifyEvent, listTrackedEvents } from './calendarRecords.js';
 import { isEnrolmentUpcoming } from './domain/enrolments.js';
 import { hasEnded, pairCourseSessions } from './domain/schedule.js';
-
-/**
- * The details that the app last wrote for a course session, whether or not the user has kept the event.
- *
- * @typedef {object} EventRecord
- * @property {string} [courseId] Version 1.0.0 did not store it.
- * @property {string} [calendarId] Where the event was last seen.
- * @property {object | null} [removedEvent] While the enrolment is cancelled, the `title`, `location` and `notes` of
- *   the event that the app deleted, or null when the user had deleted it.
- */
 
 /**
  * One change, after which `record` replaces `previousRecord`. Either may be absent.
@@ -23,23 +13,6 @@ import { hasEnded, pairCourseSessions } from './domain/schedule.js';
  * @property {object} [event] The event to update or delete.
  * @property {object} [fields] The details to create or update.
  */
-
-/** Joins `events` and `records` by event link. Those with an event come first, so that they are paired first. */
-function listTrackedEvents(records, events) {
-  const getEventLink = ({ notes }) => parseEventNotes(notes).eventLink;
-  const foundLinks = new Set(events.map(getEventLink));
-  return [
-    ...events.map((event) => ({ event, record: records[getEventLink(event)] })),
-    ...Object.values(records).flatMap((record) => (foundLinks.has(getEventLink(record)) ? [] : { record })),
-  ]
-    .map(({ event, record }) => ({ ...describeDetails(record ?? event), event, record }))
-    .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt));
-}
-
-function describeDetails({ notes, startsAt, endsAt }) {
-  const { courseSessionId, runId, eventCount } = parseEventNotes(notes);
-  return { id: courseSessionId, runId, eventCount, startsAt, endsAt };
-}
 
 /** Returns the enrolment that `tracked` follows: its own or, once that is cancelled, another in the same course. */
 function findFollowedEnrolment(tracked, { enrolments, recordedRunIds, nowMs }) {
@@ -88,7 +61,7 @@ function planEvent({ event, record: previousRecord }, details, { isRequested, is
 
 function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
   const expectedEvents = Object.values(buildCalendarEvents([enrolment])).map((details) => ({
-    ...describeDetails(details),
+    ...identifyEvent(details),
     details,
   }));
   const pairs = pairCourseSessions(trackedEvents, expectedEvents, nowMs);
@@ -132,20 +105,4 @@ export function planCalendarSteps({ enrolments, records, events, requestedRunId,
       .filter((enrolment) => enrolment.run.id === requestedRunId || followedEnrolments.includes(enrolment))
       .flatMap((enrolment) => planEnrolment(enrolment, listFollowers(enrolment), { requestedRunId, nowMs })),
   ];
-}
-
-/** Returns whether the missing event of `step` may be in one of `skippedCalendarIds`, rather than deleted. */
-export function mayEventBeSkipped({ event, previousRecord }, skippedCalendarIds) {
-  if (event || !previousRecord || previousRecord.removedEvent !== undefined) return false;
-  return skippedCalendarIds.some((calendarId) => calendarId === (previousRecord.calendarId ?? calendarId));
-}
-
-/** Returns the EventRecords, by event link, once `appliedSteps` of all `steps` have been applied. */
-export function collectRecords(steps, appliedSteps = steps) {
-  const pendingSteps = steps.filter((step) => !appliedSteps.includes(step));
-  return Object.fromEntries(
-    [...pendingSteps.map((step) => step.previousRecord), ...appliedSteps.map((step) => step.record)]
-      .filter(Boolean)
-      .map((record) => [parseEventNotes(record.notes).eventLink, record]),
-  );
 }

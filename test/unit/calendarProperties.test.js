@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildCalendarEvents } from '@/utils/calendarEvents';
-import { collectRecords, planCalendarSteps } from '@/utils/calendarPlan';
+import { planCalendarSteps } from '@/utils/calendarPlan';
+import { collectRecords } from '@/utils/calendarRecords';
 import { buildInterval } from '../support/instants';
 import { buildEnrolment } from '../support/records';
 
