@@ -1,9 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run } from 'graphile-worker';
-import { createPool } from '../database.js';
 import { unlockWorkerPoolJobs } from '../queries/jobs.js';
 import { createQueueLogger } from './queueLogger.js';
+import { createQueuePool } from './queuePool.js';
 import { createTasks } from './tasks.js';
 
 const JOB_CONCURRENCY = 4;
@@ -30,11 +30,7 @@ function buildRunnerOptions(dependencies) {
  */
 export function startWorker(dependencies) {
   const { database, logger } = dependencies;
-  const pgPool = createPool(dependencies, {
-    application_name: 'courseday job queue',
-    max: JOB_CONCURRENCY,
-    statement_timeout: 5000,
-  });
+  const pgPool = createQueuePool(dependencies, JOB_CONCURRENCY);
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
   const waitBeforeRestart = () =>
@@ -51,13 +47,11 @@ export function startWorker(dependencies) {
         );
         const runner = await run({ ...buildRunnerOptions(dependencies), pgPool, events });
         await Promise.race([runner.promise, once(events, 'worker:getJob:error'), stopRequested]);
-        // Stopping a runner while its connections are failing makes it release one twice, which ends the process.
-        await waitBeforeRestart();
         await runner.stop();
       } catch (error) {
         logger.error({ error }, 'job worker failed');
-        await waitBeforeRestart();
       }
+      await waitBeforeRestart();
     }
     await pgPool.end();
   }

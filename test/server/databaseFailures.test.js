@@ -15,6 +15,9 @@ async function startOwnServer(context, options) {
   return server;
 }
 
+const countJobs = async (client) =>
+  (await client.query('SELECT FROM graphile_worker.jobs WHERE key IS NULL')).rowCount;
+
 test('a process that repeatedly loses its connections completes every job and invitation', async (context) => {
   const server = await startOwnServer(context, { settings: { SMTP_MAX_PER_MINUTE: '100000' } });
   const run = await server.insertRun();
@@ -27,17 +30,15 @@ test('a process that repeatedly loses its connections completes every job and in
 
   const client = await connectClient(server.environment.DATABASE_URL);
   try {
-    const countJobs = async () =>
-      (await client.query('SELECT FROM graphile_worker.jobs WHERE key IS NULL')).rowCount;
     await server.runAdmin('import', directory);
     await enqueueJobs(client, 'sendMessagePushes', Array(2000).fill({ messageIds: [] }));
     for (const remainingCount of [1900, 1400, 900]) {
-      await waitUntil(async () => (await countJobs()) < remainingCount);
+      await waitUntil(async () => (await countJobs(client)) < remainingCount);
       proxy.setMode('refuse');
       await supertest(serverProcess.url).get('/health').expect(503);
       proxy.setMode('forward');
     }
-    await waitUntil(async () => (await countJobs()) === 0, 60_000);
+    await waitUntil(async () => (await countJobs(client)) === 0, 60_000);
   } finally {
     await client.end();
   }
@@ -66,6 +67,30 @@ test('ten transactions on unresponsive connections delay no read, and time out',
 
   proxy.setStallPattern(undefined);
   await postRefresh().expect(200);
+});
+
+test('jobs resume although the connections of the job queue stay unresponsive', async (context) => {
+  const server = await startOwnServer(context);
+  const { proxy } = await startProxiedProcess(context, server);
+  proxy.setStallPattern(/graphile_worker|get_job/);
+  await waitUntil(() => proxy.getStalledCount() >= 3);
+  proxy.setStallPattern(undefined);
+
+  const client = await connectClient(server.environment.DATABASE_URL);
+  try {
+    await enqueueJobs(client, 'sendMessagePushes', [{ messageIds: [] }]);
+    await waitUntil(async () => (await countJobs(client)) === 0, 90_000);
+  } finally {
+    await client.end();
+  }
+});
+
+test('a job runner that stops while its LISTEN is unanswered does not crash the process', async (context) => {
+  const { proxy, serverProcess } = await startProxiedProcess(context, await startOwnServer(context));
+  proxy.setStallPattern(/(?<!UN)LISTEN "jobs/);
+  proxy.setMode('forward');
+  await waitUntil(() => proxy.getStalledCount() > 0);
+  assert.equal((await serverProcess.stopProcess()).exitCode, 0);
 });
 
 test('two statements with one prepared name are a defect, not an outage', async (context) => {
