@@ -1,4 +1,5 @@
 export const CLAIM_SECONDS = 15;
+export const OUTAGE_RETRY_DELAY = "interval '8 seconds'";
 
 const CLAIM_DURATION = `interval '${CLAIM_SECONDS} seconds'`;
 const CLAIMED_FIELDS = `
@@ -54,8 +55,8 @@ export async function finishEmail(database, email, { state, isCounted, reason, a
 }
 
 /**
- * Releases `email` for another attempt: in 8 seconds or, when `isDeferred`, after a tenth of the time for which
- * it has been deferred, from 10 seconds to 15 minutes.
+ * Releases `email` for another attempt: after OUTAGE_RETRY_DELAY or, when `isDeferred`, after a tenth of the time
+ * for which it has been deferred, from 10 seconds to 15 minutes.
  */
 export async function rescheduleEmail(database, email, { isDeferred, reason }) {
   await database.query(
@@ -64,7 +65,7 @@ export async function rescheduleEmail(database, email, { isDeferred, reason }) {
        deferred_since = CASE WHEN $3 THEN coalesce(deferred_since, now()) END,
        next_attempt_at = now() + CASE
          WHEN $3 THEN least(greatest((now() - deferred_since) / 10, '10 seconds'), '15 minutes')
-         ELSE '8 seconds'
+         ELSE ${OUTAGE_RETRY_DELAY}
        END
      WHERE ${IS_OWN_CLAIM}`,
     [email.id, email.attemptNumber, isDeferred, reason],

@@ -1,20 +1,22 @@
 import { RETENTION_START } from './outbox.js';
+import { OUTAGE_RETRY_DELAY } from './outboxAttempts.js';
 
 const STUCK_THRESHOLD = "now() - interval '15 minutes'";
 
-/**
- * Returns the figures of the e-mails that are due. One is stuck when the SMTP server was unavailable at its last
- * attempt, when it has been deferred for 15 minutes, or when it has waited that long and no process is sending.
- * `expiredCount` counts the e-mails that were given up, for as long as the outbox keeps them.
- */
+const STUCK_CONDITIONS = [
+  // The SMTP server was unavailable at its last attempt, and has accepted no e-mail since.
+  `last_error IS NOT NULL AND deferred_since IS NULL AND next_attempt_at - ${OUTAGE_RETRY_DELAY} >
+     (SELECT coalesce(max(finished_at), '-infinity') FROM outbox_email WHERE state = 'sent')`,
+  `deferred_since < ${STUCK_THRESHOLD}`,
+  // No process is sending.
+  `next_attempt_at < ${STUCK_THRESHOLD} AND NOT EXISTS (SELECT FROM outbox_attempt WHERE counted_until > ${STUCK_THRESHOLD})`,
+];
+
+/** Returns the figures of the e-mails that are due, and as `expiredCount` the retained ones that were given up. */
 export function getOutboxStatus(database) {
   return database.queryRow(
     `SELECT count(*)::int AS "backlogCount",
-            count(*) FILTER (WHERE
-              (last_error IS NOT NULL AND coalesce(deferred_since, '-infinity') < ${STUCK_THRESHOLD})
-              OR (next_attempt_at < ${STUCK_THRESHOLD}
-                AND NOT EXISTS (SELECT FROM outbox_attempt WHERE counted_until > ${STUCK_THRESHOLD}))
-            )::int AS "stuckCount",
+            count(*) FILTER (WHERE ${STUCK_CONDITIONS.join(' OR ')})::int AS "stuckCount",
             coalesce(extract(epoch FROM now() - min(due_at)), 0)::int AS "oldestAgeSeconds",
             (SELECT last_error FROM outbox_email WHERE state = 'pending' AND last_error IS NOT NULL
              ORDER BY next_attempt_at DESC LIMIT 1) AS "lastError",

@@ -6,6 +6,7 @@ import { claimBulkEmails } from '../../server/queries/outboxAttempts.js';
 import { getOutboxStatus } from '../../server/queries/outboxStatus.js';
 import { INVITATION_SUBJECT, RESET_SUBJECT, startOutboxTestServer } from '../support/outbox.js';
 import { extractPasswordToken } from '../support/startTestServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const SESSION = { startsAt: '2091-03-05 09:00', endsAt: '2091-03-05 15:00' };
 
@@ -81,6 +82,18 @@ test('the last e-mail is right when a session moves during an SMTP outage and mo
     ['11:00', '09:00'],
   );
   assert.equal((await getOutboxStatus(server.database)).stuckCount, 0);
+});
+
+test('e-mail that waits for the rate after an outage is not stuck', async (context) => {
+  const server = await startOutboxTestServer(context, { settings: { SMTP_MAX_PER_MINUTE: '1' } });
+  const countStuckEmails = async () => (await getOutboxStatus(server.database)).stuckCount;
+  server.mailbox.isAvailable = false;
+  await server.importInvitees(await server.insertRun(), 2);
+  await waitUntil(async () => (await countStuckEmails()) === 2);
+  server.mailbox.isAvailable = true;
+
+  await waitUntil(async () => (await getOutboxStatus(server.database)).backlogCount === 1, 60_000);
+  assert.equal(await countStuckEmails(), 0);
 });
 
 test('a requested link does not wait for an earlier e-mail to the same person', async (context) => {
