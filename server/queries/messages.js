@@ -82,7 +82,8 @@ function buildMarkReadStatement(eventField, selectedIds) {
       WITH target AS (SELECT * FROM visible_message WHERE viewer_id = $1 AND id = $2 LIMIT 1),
       inserted AS (
         INSERT INTO message_read (participant_id, message_id)
-        SELECT $1, id FROM (${selectedIds}) selected ORDER BY id
+        -- The lock leaves out a message that an import is deleting, which would violate the foreign key.
+        SELECT $1, id FROM message WHERE id = ANY(ARRAY(${selectedIds})) ORDER BY id FOR KEY SHARE
         ON CONFLICT DO NOTHING RETURNING 1
       )
       SELECT CASE WHEN EXISTS (SELECT FROM inserted) THEN

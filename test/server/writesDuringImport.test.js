@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createImage } from '../support/images.js';
-import { runDuringImport, runWhileWriteIsBlocked } from '../support/locks.js';
+import { countConnections, runDuringImport, runWhileWriteIsBlocked } from '../support/locks.js';
 import { INVITATION_SUBJECT, startOutboxTestServer } from '../support/outbox.js';
 import { extractPasswordToken } from '../support/startTestServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const NEW_PASSWORD = 'another long password';
 
@@ -96,4 +97,18 @@ test('an evaluation that is answered while an import gives it another form rejec
   await assert.rejects(runWhileWriteIsBlocked(server, 'message', startImport, submitResponse), (error) =>
     /has responses/.test(error.details[0].message),
   );
+});
+
+test('marking a message read succeeds while an import deletes it', async () => {
+  const participant = await server.insertParticipant();
+  const { id, uuid } = await server.insertMessage({ participantId: participant.id });
+  const startImport = () => server.importRows({ messages: [{ id, deleted: true }] });
+  let pendingStatus;
+  await runWhileWriteIsBlocked(server, 'participant', startImport, async () => {
+    pendingStatus = participant.api.put(`/messages/${uuid}/read`).then(({ status }) => status);
+    await waitUntil(() =>
+      countConnections(server, "wait_event = 'transactionid' AND application_name = 'courseday lock waits'"),
+    );
+  });
+  assert.equal(await pendingStatus, 204);
 });
