@@ -65,11 +65,19 @@ function formatDuplicate({ id, otherId, fullName, runIds }) {
   return `${fullName} in ${runIds.join(', ')}. If this is one person, run: merge ${id} ${otherId}`;
 }
 
+function formatMissingFiles({ count, records }) {
+  const lines = records.map(({ type, id }) =>
+    type === 'photo' ? `Photo of participant ${id}` : `Document ${id}: import it again`,
+  );
+  return addRemainder(lines, count);
+}
+
 export function formatStatus(status, timeZone) {
   return joinTerminalLines([
     ...(status.isHealthy
       ? ['No problem with imports or e-mail.']
       : status.problems.map((code) => PROBLEM_TEXTS[code])),
+    ...formatSection('Files missing from STORAGE_DIRECTORY', formatMissingFiles(status.missingFiles)),
     ...formatSection('Recent imports', formatImports(status, timeZone)),
     ...formatSection('E-mail', formatEmailStatus(status.email)),
     ...formatSection(

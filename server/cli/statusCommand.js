@@ -1,9 +1,9 @@
-import { getProviderStatus } from '../services/providerStatus.js';
+import { getOperatorStatus } from '../services/providerStatus.js';
 import { formatStatus } from './formatStatus.js';
 
-async function runStatus({ config, database }) {
-  const status = await getProviderStatus(database);
-  console.log(formatStatus(status, config.providerTimeZone));
+async function runStatus(dependencies) {
+  const status = await getOperatorStatus(dependencies);
+  console.log(formatStatus(status, dependencies.config.providerTimeZone));
   if (!status.isHealthy) process.exitCode = 1;
 }
 

@@ -8,3 +8,16 @@ export async function listUnreferencedStorageKeys(database, storageKeys) {
   );
   return rows.map((row) => row.key);
 }
+
+/** Lists the documents and photos, or those of `storageKeys`, under the provider's id of the document or participant. */
+export function listFileReferences(database, storageKeys = null) {
+  return database.queryRows(
+    `SELECT * FROM (
+       SELECT 'document' AS type, external_id AS id, storage_key AS "storageKey" FROM document
+       UNION ALL
+       SELECT 'photo', external_id, avatar_key FROM participant_account WHERE avatar_key IS NOT NULL
+     ) reference
+     WHERE $1::text[] IS NULL OR "storageKey" = ANY($1) ORDER BY type, id`,
+    [storageKeys],
+  );
+}

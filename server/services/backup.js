@@ -23,9 +23,12 @@ function dumpDatabase(databaseUrl, outputPath) {
 
 /** Creates `outputDirectory` with a dump of the database and every file that the dump references. */
 export async function writeBackup({ config, storage }, outputDirectory) {
-  await mkdir(outputDirectory, { mode: 0o700 }).catch((error) => {
+  try {
+    await mkdir(path.dirname(outputDirectory), { recursive: true });
+    await mkdir(outputDirectory, { mode: 0o700 });
+  } catch (error) {
     throw new OperatorError(`${outputDirectory} cannot be created (${error.code}). Name a new directory.`);
-  });
+  }
 
   try {
     await storage.runWithoutDeletions(async () => {

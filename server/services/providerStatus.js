@@ -6,6 +6,7 @@ import {
 } from '../queries/importHistory.js';
 import { getOutboxStatus, listUndeliverableAddresses } from '../queries/outboxStatus.js';
 import { listParticipantsWithoutAddress, listUnreachedRecords } from '../queries/unreachedRecords.js';
+import { findMissingFiles } from './missingFiles.js';
 
 const RECENT_IMPORT_COUNT = 10;
 
@@ -31,4 +32,10 @@ export async function getProviderStatus(database) {
     unreachedRecords: await listUnreachedRecords(database),
     duplicateParticipants: await listDuplicateParticipants(database),
   };
+}
+
+/** Adds to getProviderStatus what only the operator of the server can repair. */
+export async function getOperatorStatus(dependencies) {
+  const providerStatus = await getProviderStatus(dependencies.database);
+  return { ...providerStatus, missingFiles: await findMissingFiles(dependencies) };
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { chmod, readFile, writeFile } from 'node:fs/promises';
+import { chmod, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { startScript } from '../support/processes.js';
+import { startScript, startServerProcess } from '../support/processes.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -16,7 +16,7 @@ async function startBackup(dumpScript) {
   const directory = createTemporaryDirectory({ pg_dump: `#!/bin/sh\ncd "$(dirname "$0")"\n${dumpScript}` });
   await chmod(path.join(directory, 'pg_dump'), 0o700);
   const resolvePath = (...segments) => path.join(directory, ...segments);
-  const { completion } = startScript('server/cli/index.js', ['backup', resolvePath('backup')], {
+  const { completion } = startScript('server/cli/index.js', ['backup', resolvePath('backups/today')], {
     ...server.environment,
     PATH: [directory, process.env.PATH].join(path.delimiter),
   });
@@ -36,7 +36,7 @@ test('a backup has a file that is added after its start and replaced before its 
   await writeFile(resolvePath('finish'), '');
 
   assert.equal((await completion).exitCode, 0);
-  assert.equal(await readFile(resolvePath('backup/files', storageKey), 'utf8'), 'first');
+  assert.equal(await readFile(resolvePath('backups/today/files', storageKey), 'utf8'), 'first');
   assert.doesNotMatch(await readFile(resolvePath('arguments'), 'utf8'), /:[^/]*@/);
 
   await server.runPeriodicTask('reconcileOrphanedJournals');
@@ -47,7 +47,7 @@ test('a failed dump is reported and leaves no partial backup', async () => {
   const { resolvePath, completion } = await startBackup('echo "server version mismatch" >&2; exit 1');
   const { exitCode, stderr } = await completion;
   assert.deepEqual([exitCode, stderr], [1, 'No backup was made: server version mismatch\n']);
-  assert.equal(existsSync(resolvePath('backup')), false);
+  assert.equal(existsSync(resolvePath('backups/today')), false);
 });
 
 test('a directory that exists is refused and left as it is', async () => {
@@ -58,4 +58,19 @@ test('a directory that exists is refused and left as it is', async () => {
     [1, `${directory} cannot be created (EEXIST). Name a new directory.\n`],
   );
   assert.equal(await readFile(path.join(directory, 'database.dump'), 'utf8'), 'previous');
+});
+
+test('a file that a restore lacks is logged at the start and listed by status, until it is imported again', async () => {
+  const run = await server.insertRun();
+  const { id } = await server.insertDocument(run);
+  const { storage_key: storageKey } = await server.findRow('document', id);
+  await rm(path.join(server.dependencies.storage.fileDirectory, storageKey));
+
+  const { stdout } = await (await startServerProcess(server.environment)).stopProcess();
+  assert.match(stdout, /"count":1,.*files are missing/);
+  assert.match((await server.runAdmin('status')).stdout, new RegExp(`Document ${id}: import it again`));
+
+  await server.insertDocument(run, { id });
+  const { body } = await (await server.createAdminApi()).get('/admin/status');
+  assert.deepEqual(body.missingFiles, { count: 0, records: [] });
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FAILURE_OUTCOMES } from '../../queries/importHistory.js';
-import { getProviderStatus } from '../../services/providerStatus.js';
+import { getOperatorStatus } from '../../services/providerStatus.js';
 import { instantSchema } from '../schemas.js';
 
 const importAttemptSchema = z.object({
@@ -52,9 +52,10 @@ const statusSchema = z.object({
   duplicateParticipants: z.array(
     z.object({ id: z.string(), otherId: z.string(), fullName: z.string(), runIds: z.array(z.string()) }),
   ),
+  missingFiles: createSampleSchema({ type: z.enum(['document', 'photo']), id: z.string() }),
 });
 
-export function createAdminMonitoringRoutes({ database, metrics }) {
+export function createAdminMonitoringRoutes({ database, metrics, storage }) {
   return [
     {
       method: 'get',
@@ -63,7 +64,7 @@ export function createAdminMonitoringRoutes({ database, metrics }) {
       access: 'apiKey',
       responses: { 200: statusSchema },
       async handle(input, response) {
-        response.json(await getProviderStatus(database));
+        response.json(await getOperatorStatus({ database, storage }));
       },
     },
     {
