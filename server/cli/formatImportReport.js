@@ -1,13 +1,11 @@
 import { SUMMARY_LABELS } from '../import/createSummary.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
-
-// Keeps control characters in a provider's text from reaching the terminal.
-const removeControlCharacters = (line) => line.replace(/\p{Cc}/gu, ' ');
+import { joinTerminalLines } from './terminalText.js';
 
 export function formatImportError({ file, row, column, value, message }) {
   const location = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
   const subject = column ? `${value ? JSON.stringify(value) : 'a value'} ` : '';
-  return removeControlCharacters(`${location}: ${subject}${message}.`);
+  return joinTerminalLines([`${location}: ${subject}${message}.`]);
 }
 
 function appendRemainder(recordNames, count) {
@@ -43,7 +41,7 @@ function formatAddressChange({ id, fullName, previousEmail, email }) {
 
 export function formatImportReport(report) {
   const { records, addressChanges, errors, errorCount } = report;
-  return [
+  return joinTerminalLines([
     ...RECORD_TYPES.filter(({ name }) => report[name]).flatMap(({ name }) =>
       formatRecordType(name, report[name], records[name]),
     ),
@@ -59,7 +57,5 @@ export function formatImportReport(report) {
     ),
     ...(report.outgoing ?? []).map(({ email, title }) => `Would send to ${email}: ${title}`),
     ...(report.isDryRun ? ['Dry run: nothing was stored or sent.'] : []),
-  ]
-    .map(removeControlCharacters)
-    .join('\n');
+  ]);
 }

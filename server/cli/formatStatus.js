@@ -3,6 +3,8 @@ import { formatChangeCounts, formatEmailStatus } from '../templates/statusText.j
 import { formatImportError } from './formatImportReport.js';
 import { joinTerminalLines } from './terminalText.js';
 
+const quoteArgument = (text) => (/^[\w.@+-]+$/.test(text) ? text : `'${text.replaceAll("'", "'\\''")}'`);
+
 const PROBLEM_TEXTS = {
   last_import_failed: 'PROBLEM: The last import was not applied.',
   email_stuck: 'PROBLEM: E-mail is stuck. Check that the server is running and that SMTP_URL works.',
@@ -62,7 +64,7 @@ function formatParticipantsWithoutAddress({ count, records }) {
 }
 
 function formatDuplicate({ id, otherId, fullName, runIds }) {
-  return `${fullName} in ${runIds.join(', ')}. If this is one person, run: merge ${id} ${otherId}`;
+  return `${fullName} in ${runIds.join(', ')}. If this is one person, run: merge ${quoteArgument(id)} ${quoteArgument(otherId)}`;
 }
 
 function formatMissingFiles({ count, records }) {

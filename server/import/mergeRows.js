@@ -52,22 +52,31 @@ function findMissingValueError(column, rows, stored) {
   return { row, column: name, message };
 }
 
+const isWellFormed = ({ errors }) => errors.every(({ column }) => column);
+
+/** Parses `rows`, and skips the invalid ones where the others describe the record. Adds what rejects it to `errors`. */
+function parseRows(recordType, { rows, timeZone }, errors, plan, context) {
+  const parsedRows = rows.map((row) => parseRow(row, timeZone, context));
+  const invalidRows = parsedRows.filter((parsed) => parsed.errors.length > 0);
+  if (invalidRows.length === 0) return parsedRows;
+  if (recordType.requiresEveryRow || invalidRows.length === parsedRows.length) {
+    for (const parsed of invalidRows) errors.push(...parsed.errors);
+    return parsedRows;
+  }
+
+  // The readable cells of an invalid row still conflict, since it may describe another person under the same id.
+  mergeValues(recordType, parsedRows.filter(isWellFormed), errors);
+  for (const parsed of invalidRows) plan.skipRows([parsed.row], parsed.errors);
+  return parsedRows.filter((parsed) => parsed.errors.length === 0);
+}
+
 /**
  * Parses the `rows` that share a key and merges them into one record, which lacks the fields that they leave open.
  * Returns undefined when the record is rejected.
  */
 export function mergeRows(recordType, { rows, stored, timeZone }, plan, context) {
-  let parsedRows = rows.map((row) => parseRow(row, timeZone, context));
   const errors = [];
-  const skipsInvalidRows =
-    !recordType.requiresEveryRow && parsedRows.some((parsed) => parsed.errors.length === 0);
-  for (const { row, errors: rowErrors } of parsedRows) {
-    if (rowErrors.length === 0) continue;
-    if (skipsInvalidRows) plan.skipRows([row], rowErrors);
-    else errors.push(...rowErrors);
-  }
-  if (skipsInvalidRows) parsedRows = parsedRows.filter((parsed) => parsed.errors.length === 0);
-
+  let parsedRows = parseRows(recordType, { rows, timeZone }, errors, plan, context);
   const isValid = errors.length === 0;
   if (isValid && parsedRows.length > 1) parsedRows = recordType.selectRows?.(parsedRows) ?? parsedRows;
   const record = isValid && mergeValues(recordType, parsedRows, errors);
@@ -76,7 +85,7 @@ export function mergeRows(recordType, { rows, stored, timeZone }, plan, context)
   const mergedRows = parsedRows.map(({ row }) => row);
   for (const column of recordType.columns) {
     const error = (column.isKey || !isDeletion) && findMissingValueError(column, mergedRows, stored);
-    if (error) errors.push(error);
+    if (error) errors.push({ ...error, isUnreported: !parsedRows.some(isWellFormed) });
   }
   if (errors.length === 0) return record;
   plan.rejectRecord(rows, errors);

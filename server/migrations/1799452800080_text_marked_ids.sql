@@ -15,5 +15,13 @@ BEGIN
   END LOOP;
 END $$;
 
+WITH renamed AS (
+  UPDATE evaluation_form marked SET id = substr(id, 2)
+  WHERE id ~ '^''[0-9=+@-]' AND NOT EXISTS (SELECT FROM evaluation_form WHERE id = substr(marked.id, 2))
+  RETURNING id
+),
+moved_question AS (UPDATE question SET form_id = renamed.id FROM renamed WHERE form_id = '''' || renamed.id)
+UPDATE evaluation SET form_id = renamed.id FROM renamed WHERE form_id = '''' || renamed.id;
+
 -- Later migrations run in this transaction, and cannot alter a table that has a pending constraint check.
 SET CONSTRAINTS ALL IMMEDIATE;

@@ -43,18 +43,33 @@ const REPLACE_ACCOUNT = `
   FROM superseded WHERE account.participant_id = $2
   RETURNING nullif(superseded.avatar_key, account.avatar_key) AS "unusedAvatarKey"`;
 
+// An address that $2 shares with nobody but $1, or that $1 owns, becomes its own. The address of $1 otherwise
+// remains only when $2 has none at all.
+const SELECT_ADDRESS = `
+  SELECT CASE WHEN is_own THEN address END AS email, CASE WHEN NOT is_own THEN address END AS shared_email
+  FROM participant remaining, participant superseded,
+       coalesce(remaining.email, remaining.shared_email, superseded.email, superseded.shared_email) address,
+       LATERAL (
+         SELECT (address IN (remaining.email, superseded.email)) IS TRUE OR (
+           remaining.shared_email IS NOT DISTINCT FROM superseded.shared_email
+           AND NOT EXISTS (SELECT FROM participant WHERE id NOT IN ($1, $2) AND address IN (email, shared_email))
+         ) AS is_own
+       ) ownership
+  WHERE superseded.id = $1 AND remaining.id = $2`;
+
 const REPLACE_PARTICIPANT = `
-  WITH superseded AS (DELETE FROM participant WHERE id = $1 RETURNING *)
+  WITH superseded AS (DELETE FROM participant WHERE id = $1 RETURNING *), address AS (${SELECT_ADDRESS})
   UPDATE participant SET
-    email = coalesce(participant.email, superseded.email),
+    email = address.email,
+    shared_email = address.shared_email,
     previous_emails = array_remove(
       array_remove(participant.previous_emails || superseded.previous_emails || superseded.email, NULL),
-      coalesce(participant.email, superseded.email)
+      address.email
     ),
     access_status = CASE superseded.access_status WHEN 'revoked' THEN 'revoked' ELSE participant.access_status END,
     created_at = least(participant.created_at, superseded.created_at),
     locale = coalesce(participant.locale, superseded.locale)
-  FROM superseded WHERE participant.id = $2`;
+  FROM superseded, address WHERE participant.id = $2`;
 
 /** Moves the records of `supersededId` to `participantId` and deletes the former. Returns `{ unusedAvatarKey }`. */
 export async function mergeParticipantRows(transaction, supersededId, participantId) {

@@ -8,7 +8,13 @@ const databaseDump = await readFile(new URL('../storedData/1.0.0/database.sql', 
 const server = await startTestServer({
   async prepareDatabase(databaseUrl) {
     const client = await connectClient(databaseUrl);
-    await client.query(databaseDump.replace(/'(007|R1)'/g, "'''$1'"));
+    await client.query(
+      databaseDump
+        .replace(/'(007|R1)'/g, "'''$1'")
+        .replaceAll("'form-2cf1c1d8'", "'''01'")
+        .replaceAll("'useful'", "'''1'")
+        .replace('"useful"', `"''1"`),
+    );
     await client.query("INSERT INTO public.erased_participant VALUES (sha256('''099'))");
     await client.end();
   },
@@ -25,4 +31,10 @@ test('an id that 1.0.0 stored with an apostrophe still reaches its record, or st
     [report.participants, report.runs, report.erasedRowCount],
     [expectedCounts, expectedCounts, 1],
   );
+});
+
+test('an answered question that 1.0.0 stored with apostrophes is still found by its row', async () => {
+  const report = await server.importFiles({ 'questions.csv': "formId,id,required\n'01,'1,yes\n" });
+  assert.deepEqual(report.questions, { createdCount: 0, updatedCount: 0, unchangedCount: 1 });
+  assert.match((await server.runAdmin('export', 'evaluations')).stdout, /How useful was it\?,5/);
 });

@@ -25,7 +25,19 @@ function createAddressIndex(holders, claims) {
   return index;
 }
 
-function describeSuspiciousChange({ record, stored }, addressIndex, releasedEmails) {
+/** An empty cell keeps the stored address, whose owner would get the records of another person who has their id. */
+export function validateEmptyAddress({ record, stored, rows }, { options }) {
+  if (options.forceAddresses || !stored?.email || rows.some(({ cells }) => cells.email !== '')) {
+    return undefined;
+  }
+  if (hasCommonWord(record.fullName, stored.fullName)) return undefined;
+  return {
+    column: 'fullName',
+    message: `has no address and is not the stored participant (${stored.fullName}), who would keep the account. Pass --force-addresses if it is one person`,
+  };
+}
+
+function describeSuspiciousChange({ record, stored }, { addressIndex, releasedEmails, newClaimantIds }) {
   if (!hasCommonWord(record.fullName, stored.fullName)) {
     return `comes with another name (${record.fullName}) than the stored participant's (${stored.fullName})`;
   }
@@ -34,7 +46,10 @@ function describeSuspiciousChange({ record, stored }, addressIndex, releasedEmai
   }
   // A participant without an address merely shares another's, unless its owner gives it up in this import.
   const otherId = (stored.email || releasedEmails.has(record.email)) && addressIndex.findOtherId(record);
-  return otherId && `is also the address of participant ${otherId}`;
+  if (otherId) return `is also the address of participant ${otherId}`;
+  // Where a column has moved among stored and new rows, the address that this row has received is an unknown one.
+  const claimantId = newClaimantIds.get(stored.email);
+  return claimantId && `replaces an address that this import gives to participant ${claimantId}`;
 }
 
 /** A changed address hands over an account, so this rejects the changes that a spreadsheet accident would cause. */
@@ -43,8 +58,13 @@ async function rejectSuspiciousChanges(claims, holders, { transaction, errorLog 
   if (changes.length === 0) return;
   const releasedEmails = new Set(changes.map(({ stored }) => stored.email).filter(Boolean));
   const addressIndex = createAddressIndex(holders, claims);
+  const newClaimantIds = new Map(
+    claims
+      .filter((claim) => !claim.stored || changesStoredAddress(claim))
+      .map(({ record }) => [record.email, record.externalId]),
+  );
   for (const change of changes) {
-    const reason = describeSuspiciousChange(change, addressIndex, releasedEmails);
+    const reason = describeSuspiciousChange(change, { addressIndex, releasedEmails, newClaimantIds });
     const message = `${reason}. A changed address hands over the account: pass --force-addresses if that is intended`;
     if (reason) plan.rejectChange(change, { column: 'email', message });
   }
@@ -60,12 +80,18 @@ async function rejectSuspiciousChanges(claims, holders, { transaction, errorLog 
   });
 }
 
-/** An address that a skipped row gives too is shared, although that row is not applied. */
-function listSkippedHolders(addresses, { rejectedIds }, { repeatedAddresses }) {
+/**
+ * Lists the holders whose rows give one of `addresses` but are not applied. An erased or superseded id only keeps a
+ * stored address shared, because a new id with that address may be the same person or its real owner.
+ */
+function listSkippedHolders(addresses, holders, { rejectedIds }, context) {
+  const { repeatedAddresses, participantAliases, isErased } = context;
+  const heldAddresses = new Set(holders.map(({ address }) => address));
+  const isFormerId = (id) => isErased(id) || participantAliases.get(id)?.isSuperseded;
   return addresses.flatMap((address) =>
     [...repeatedAddresses.get(address)]
-      .filter((externalId) => rejectedIds.has(externalId))
-      .map((externalId) => ({ address, externalId })),
+      .filter((id) => rejectedIds.has(id) || (heldAddresses.has(address) && isFormerId(id)))
+      .map((id) => ({ address, externalId: participantAliases.get(id)?.externalId ?? id })),
   );
 }
 
@@ -87,7 +113,7 @@ export async function reviewAddresses(changes, context, plan) {
   const changedIds = new Set(changes.filter(changesStoredAddress).map(({ stored }) => stored.externalId));
   const remainingHolders = holders.filter(({ externalId }) => !changedIds.has(externalId));
   const addressIndex = createAddressIndex(
-    [...remainingHolders, ...listSkippedHolders(addresses, plan, context)],
+    [...remainingHolders, ...listSkippedHolders(addresses, holders, plan, context)],
     acceptedClaims,
   );
 

@@ -1,9 +1,14 @@
 import { replaceCredentials, setInvitedAt } from '../../queries/participants.js';
 import { createEnumerationType, EMAIL, IDENTIFIER, LANGUAGE_TAG, NAME } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
-import { changesStoredAddress, reportMissingAddress, reviewAddresses } from './participantAddresses.js';
+import {
+  changesStoredAddress,
+  reportMissingAddress,
+  reviewAddresses,
+  validateEmptyAddress,
+} from './participantAddresses.js';
 import { addCaseAliases, findRepeatedAddresses, storeCaseAliases } from './participantIds.js';
-import { chooseCapitalisation } from './participantNames.js';
+import { chooseNameSpelling } from './participantNames.js';
 
 const hasChangedEmail = ({ record, stored }) => stored && record.email !== stored.email;
 
@@ -26,11 +31,11 @@ export const participants = defineRecordType({
       type: EMAIL,
       isOptional: true,
       defaultValue: null,
-      // Otherwise an unmapped header would import everyone without an address.
-      isRequiredIn: ({ source }) => source.hasHeader,
+      // Otherwise an unmapped header or a misspelt key would import everyone without an address.
+      isRequiredIn: ({ source }) => source.hasHeader || source.mayMisspellColumn('email'),
       ignoresSupersededRows: true,
     },
-    fullName: { type: NAME, chooseSpelling: chooseCapitalisation, ignoresSupersededRows: true },
+    fullName: { type: NAME, chooseSpelling: chooseNameSpelling, ignoresSupersededRows: true },
     accessStatus: {
       type: createEnumerationType(['active', 'revoked']),
       isOptional: true,
@@ -59,6 +64,7 @@ export const participants = defineRecordType({
     }
     reportMissingAddress(record, summary);
   },
+  validateRecord: validateEmptyAddress,
 
   // A changed or repeated address is judged together with all the others.
   defersChange: ({ record, stored }, { repeatedAddresses }) =>

@@ -35,7 +35,8 @@ export const questions = defineRecordType({
   formatKey: ({ formId, id }) => `${id} of ${formId}`,
   columns: {
     formId: { type: IDENTIFIER },
-    id: { type: IDENTIFIER },
+    // Drafts on phones are keyed by this id, so it keeps a leading apostrophe, as it did in version 1.0.0.
+    id: { type: { schema: IDENTIFIER.schema } },
     type: { type: createEnumerationType(QUESTION_TYPES, { singlechoice: 'choice', freetext: 'text' }) },
     label: { type: MEDIUM_TEXT },
     required: { type: FLAG, isOptional: true, defaultValue: false },

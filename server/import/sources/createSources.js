@@ -23,6 +23,7 @@ export function findDeletionError(recordType, deletedCell) {
  * one record type:
  *
  * - `recordType`, `name`, `rowCount`, `ignoredColumns`; `hasHeader`, which is false for JSON.
+ * - `mayMisspellColumn(columnName)`, for JSON: whether no row has that key, and some row has an unknown one.
  * - `getCells(rowIndex)`: the normalised cells by column name; a missing column is undefined.
  * - `getRowNumber(rowIndex)`, `getHeader(columnName)`: the row and the column as the provider sees them.
  * - `findRowError(rowIndex)`: `{ message }`, and sometimes `column`, when the row is malformed.

@@ -4,6 +4,7 @@ import { createSources, findDeletionError } from './createSources.js';
 
 const isScalar = (value) => value === null || typeof value !== 'object';
 const isCellValue = (value) => isScalar(value) || (Array.isArray(value) && value.every(isScalar));
+const isRoundedInteger = (value) => Number.isInteger(value) && !Number.isSafeInteger(value);
 
 function readCell(row, column) {
   const value = row[column.name];
@@ -15,11 +16,14 @@ function readCell(row, column) {
 
 function describeSource(recordType, rows) {
   const columnNames = recordType.columns.map((column) => column.name);
+  const keys = new Set(rows.flatMap(Object.keys));
+  const ignoredColumns = [...keys].filter((name) => !columnNames.includes(name));
   return {
     recordType,
     name: recordType.name,
     rowCount: rows.length,
-    ignoredColumns: [...new Set(rows.flatMap(Object.keys))].filter((name) => !columnNames.includes(name)),
+    ignoredColumns,
+    mayMisspellColumn: (columnName) => ignoredColumns.length > 0 && !keys.has(columnName),
     getCells: (rowIndex) =>
       Object.fromEntries(
         recordType.columns
@@ -29,6 +33,13 @@ function describeSource(recordType, rows) {
     findRowError(rowIndex) {
       const column = columnNames.find((name) => !isCellValue(rows[rowIndex][name]));
       if (column) return { column, message: 'must not be a JSON object' };
+      const roundedColumn = columnNames.find((name) => isRoundedInteger(rows[rowIndex][name]));
+      if (roundedColumn) {
+        return {
+          column: roundedColumn,
+          message: 'is a number too large to be read exactly. Send it as a string',
+        };
+      }
       return columnNames.includes('deleted')
         ? undefined
         : findDeletionError(recordType, rows[rowIndex].deleted);
