@@ -1,14 +1,16 @@
 import { Presets, SingleBar } from 'cli-progress';
 import { InvalidArgumentError, Option } from 'commander';
-import { ImportRejectedError } from '../import/importErrors.js';
-import { importRecords } from '../import/importRecords.js';
+import { importPaths } from '../import/importPaths.js';
 import { readMapping } from '../import/readMapping.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
-import { readFileSources } from '../import/sources/fileSources.js';
+import { measureLimitFraction } from '../import/sources/fileSources.js';
 import { recordImport } from '../services/importHistory.js';
 import { formatImportError, formatImportReport } from './formatImportReport.js';
 
 const SKIPPED_ROWS_EXIT_CODE = 2;
+const PROGRESS_INTERVAL_MS = 200;
+// The import thread bounds memory, but takes longer to start than small files take to import.
+const MAX_MAIN_THREAD_FRACTION = 1 / 8;
 
 function parseEncoding(label) {
   try {
@@ -20,7 +22,25 @@ function parseEncoding(label) {
 
 const printErrors = (errors) => errors.forEach((error) => console.error(formatImportError(error)));
 
-async function importWithProgress(dependencies, sources, options) {
+async function importInThread({ config }, paths, { onProgress, ...options }) {
+  const { createImportThread } = await import('../import/importThread.js');
+  const importThread = createImportThread({ ...config, logLevel: 'error' });
+  const progressCounts = new Int32Array(new SharedArrayBuffer(2 * Int32Array.BYTES_PER_ELEMENT));
+  const timer = setInterval(
+    () => progressCounts[0] > 0 && onProgress(...progressCounts),
+    PROGRESS_INTERVAL_MS,
+  );
+  try {
+    return await importThread.runTask('importFiles', { paths, options, progressCounts });
+  } finally {
+    clearInterval(timer);
+    await importThread.stop();
+  }
+}
+
+async function importWithProgress(dependencies, paths, options) {
+  const mapping = options.mapping && (await readMapping(options.mapping));
+  const isLarge = (await measureLimitFraction(paths)) > MAX_MAIN_THREAD_FRACTION;
   // The bar draws on standard error, and only when that is a terminal.
   const progressBar = new SingleBar(
     { format: '{bar} {percentage}% of {total} rows', clearOnComplete: true, linewrap: true },
@@ -29,28 +49,26 @@ async function importWithProgress(dependencies, sources, options) {
   const onProgress = (rowCount, totalRowCount) =>
     progressBar.isActive ? progressBar.update(rowCount) : progressBar.start(totalRowCount, rowCount);
   try {
-    return await importRecords(dependencies, sources, { ...options, onProgress });
+    return await (isLarge ? importInThread : importPaths)(dependencies, paths, {
+      ...options,
+      mapping,
+      onProgress,
+    });
   } finally {
     progressBar.stop();
   }
 }
 
-async function importPaths(dependencies, paths, options) {
-  const mapping = options.mapping && (await readMapping(options.mapping));
-  const { sources, ignoredFiles } = await readFileSources(paths, { ...options, mapping });
-  return { ...(await importWithProgress(dependencies, sources, options)), ignoredFiles };
-}
-
 async function runImport(dependencies, paths, options) {
   try {
     const report = await recordImport(dependencies, { origin: 'command', options }, () =>
-      importPaths(dependencies, paths, options),
+      importWithProgress(dependencies, paths, options),
     );
     printErrors(report.errors);
     console.log(formatImportReport({ ...report, isDryRun: options.dryRun }));
     if (report.skippedRowCount > 0) process.exitCode = SKIPPED_ROWS_EXIT_CODE;
   } catch (error) {
-    if (error instanceof ImportRejectedError) printErrors(error.details);
+    if (error.code === 'validation_failed') printErrors(error.details);
     throw error;
   }
 }

@@ -5,6 +5,7 @@ import { ApiError, createValidationError } from '../errors.js';
 import { createLogger } from '../logger.js';
 import { parseInput } from '../middleware/validateRequest.js';
 import { openWorkload } from '../workloads.js';
+import { importPaths } from './importPaths.js';
 import { importRecords } from './importRecords.js';
 import { importStagedUpload } from './importStagedUpload.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
@@ -56,5 +57,12 @@ export const importJson = defineTask(({ text, options }) => {
   });
   return importRecords(dependencies, sources, options);
 });
+
+export const importFiles = defineTask(({ paths, options, progressCounts }) =>
+  importPaths(dependencies, paths, {
+    ...options,
+    onProgress: (...rowCounts) => progressCounts.set(rowCounts),
+  }),
+);
 
 export const importUpload = defineTask((input) => importStagedUpload(dependencies, input));

@@ -18,12 +18,13 @@ export async function insertMessageEmails(transaction, { messageIds, rules, send
      INSERT INTO outbox_email (kind, priority, participant_id, address, parameters, due_at, next_attempt_at)
      SELECT kind, priority, participant.id, email, jsonb_build_object('messageId', due.id), due_at, due_at
      FROM due
-     -- OFFSET keeps the planner from expanding the view for every message.
+     -- OFFSET keeps the planner from expanding the view for every message, and from reading every participant.
      CROSS JOIN LATERAL (SELECT * FROM visible_message WHERE id = due.id OFFSET 0) visible
-     JOIN participant ON participant.id = viewer_id
      CROSS JOIN LATERAL (
-       SELECT statement_timestamp() + make_interval(secs => "unreadSeconds" * (${HAS_DEVICE})::int) AS due_at
-     ) schedule
+       SELECT id, email, access_status,
+              statement_timestamp() + make_interval(secs => "unreadSeconds" * (${HAS_DEVICE})::int) AS due_at
+       FROM participant WHERE id = viewer_id OFFSET 0
+     ) participant
      WHERE email IS NOT NULL AND access_status = 'active'
        AND ("requiresSignIn" IS NOT true OR has_signed_in(participant.id))
        AND NOT EXISTS (

@@ -173,3 +173,34 @@ test('skipRows leaves out a short total row by its text, but not a short row by 
   assert.equal(enrolments.rowCount, 2);
   assert.match(enrolments.findRowError(1).message, /has 2 cells/);
 });
+
+test('a mapping tells apart two headers that differ only in punctuation', async () => {
+  const mapping = { courses: { columns: { id: 'course #', title: 'Course' } } };
+  const { courses } = await readSources({ 'courses.csv': 'Course,Course #\nSaws,4\n' }, { mapping });
+  assert.deepEqual(listCells(courses), [{ id: '4', title: 'Saws' }]);
+});
+
+test("a time column may have a database's placeholder date, or four digits", async () => {
+  const mapping = { runs: { columns: { startsAt: ['Day', 'From'] } } };
+  const lines = [
+    'id,Day,From',
+    '1,2031-03-04,1899-12-30 09:00',
+    '2,2031-03-04 00:00:00,1/1/1900 09:00',
+    '3,2031-03-04,0900',
+    '4,4 March,2031',
+  ];
+  const { runs } = await readSources({ 'runs.csv': lines.join('\n') }, { mapping });
+  assert.deepEqual(
+    listCells(runs).map(({ startsAt }) => startsAt),
+    [...Array(3).fill('2031-03-04 09:00'), '4 March 2031'],
+  );
+});
+
+test('skipRows with an empty value leaves out a footer line, but not a short row', async () => {
+  const csv = `${BOOKINGS_CSV}3,Cy,E1\nPrinted on Monday\n`;
+  const { enrolments } = await readSources({ 'Bookings.csv': csv }, { mapping: BOOKING_MAPPING });
+  assert.deepEqual(
+    listCells(enrolments).map(({ participantId }) => participantId),
+    ['1', '2', '3'],
+  );
+});

@@ -166,3 +166,19 @@ test("joinUrl is its hyperlink's target, and practical information keeps both te
     { id: 'R', joinUrl: 'https://meet.example.com/1', practicalInfo: 'Parking\nhttps://example.com/p' },
   ]);
 });
+
+test('a workbook with more cells than the limit is rejected before it is parsed', async () => {
+  const workbook = editEntry(VENUE_WORKBOOK, SHEET_PATH, (xml) =>
+    xml.replace('</row>', '<c />'.repeat(2_500_000)),
+  );
+  const [error] = await getImportErrors(readCells(workbook));
+  assert.match(error.message, /has more than 2,500,000 cells/);
+});
+
+test("a workbook that is a document's file is not imported, also when its row spells it in another case", async () => {
+  const sources = await readSources({
+    'documents.csv': 'id,file\nD1,PLAN.xlsx\n',
+    'Plan.xlsx': VENUE_WORKBOOK,
+  });
+  assert.deepEqual(Object.keys(sources), ['documents']);
+});

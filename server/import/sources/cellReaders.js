@@ -1,7 +1,5 @@
 import { normaliseCell } from '../cells/normaliseCell.js';
-
-// Databases export a date column with a time of midnight, also when the next column has the real time.
-const MIDNIGHT_PATTERN = /(?<=\d)[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
+import { normaliseDateAndTime } from './dateTimeColumns.js';
 
 // Punctuation is significant, except between words: "-1" is not "1", but "No-show" is "no show".
 export const buildValueKey = (value) =>
@@ -26,13 +24,17 @@ export function buildConstantCells(recordType, { constants = {} } = {}) {
 
 function joinCells(column, row, indexes) {
   const cells = indexes.map((index) => convertToCell(column, row[index]));
-  if (column.type.isInstant) cells[0] = cells[0].replace(MIDNIGHT_PATTERN, '');
-  return cells.filter(Boolean).join(' ');
+  return (column.type.isInstant ? normaliseDateAndTime(cells) : cells).filter(Boolean).join(' ');
 }
+
+// A substring keeps its whole row in memory, and an import holds these cells until it ends.
+const RETAINED_COLUMN_NAMES = ['id', 'email'];
+const copyText = (text) => Buffer.from(text).toString();
 
 /** Creates the function that reads the cell of one header match from a `row` and its `hyperlinks`. */
 export function createCellReader({ column, indexes }, { values } = {}) {
   const { applyHyperlink } = column.type;
+  const isRetained = RETAINED_COLUMN_NAMES.includes(column.name);
   const mappedValues = new Map(
     Object.entries(values?.[column.name] ?? {}).map(([value, mappedValue]) => [
       buildValueKey(value),
@@ -43,9 +45,11 @@ export function createCellReader({ column, indexes }, { values } = {}) {
     const text =
       indexes.length === 1 ? convertToCell(column, row[indexes[0]]) : joinCells(column, row, indexes);
     const mappedValue = mappedValues.size > 0 ? mappedValues.get(buildValueKey(text)) : undefined;
+    if (mappedValue !== undefined) return mappedValue;
+    if (isRetained) return copyText(text);
     const target = hyperlinks && applyHyperlink && indexes.map((index) => hyperlinks[index]).find(Boolean);
     // Excel keeps the hyperlink of a cell whose text was cleared.
-    return mappedValue ?? (text && target ? applyHyperlink(text, target) : text);
+    return text && target ? applyHyperlink(text, target) : text;
   };
 }
 
@@ -57,9 +61,9 @@ export function createSkipCheck(matches) {
       index,
       keys: new Set(skippedValues.map(buildValueKey)),
     }));
-  return (row, isMalformed) =>
+  return (row, mayHaveShifted) =>
     rules.some(({ index, keys }) => {
       const key = buildValueKey(row[index] ?? '');
-      return keys.has(key) && !(isMalformed && key === '');
+      return keys.has(key) && !(mayHaveShifted && key === '');
     });
 }

@@ -8,6 +8,22 @@ const INTERVALS = [
 const MAX_OVERNIGHT_MINUTES = 12 * 60;
 const DAY_MINUTES = 24 * 60;
 
+// Databases export a date column with a time of midnight, and a time column with the first day of their calendar.
+const MIDNIGHT_PATTERN = /(?<=\d)[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
+const EPOCH_DATE_PATTERN = /^(?:(?:1899|1900)-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-](?:1899|1900))[T ]/;
+const COMPACT_TIME_PATTERN = /^(\d\d)(\d\d)$/;
+
+/** Returns the cells of a date column and a time column in a form that can be joined. */
+export function normaliseDateAndTime([dateCell, timeCell, ...otherCells]) {
+  const date = dateCell.replace(MIDNIGHT_PATTERN, '');
+  // After an incomplete date, four digits are its year.
+  const isCompactTime = COMPACT_TIME_PATTERN.test(timeCell) && lacksTime(date);
+  const time = isCompactTime
+    ? timeCell.replace(COMPACT_TIME_PATTERN, '$1:$2')
+    : timeCell.replace(EPOCH_DATE_PATTERN, '');
+  return [date, time, ...otherCells];
+}
+
 function lacksTime(cell) {
   const parts = cell && splitDateText(cell);
   return Boolean(parts) && parts.minuteOfDay === undefined;

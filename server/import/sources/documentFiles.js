@@ -6,7 +6,7 @@ import { CellError } from '../importErrors.js';
 const OUTSIDE_DIRECTORY_MESSAGE = 'must be in the directory of the imported file, or below it';
 
 // macOS decomposes accents in file names, and it and Windows ignore case, so the list worked where it was written.
-const foldFileName = (fileName) => fileName.normalize('NFC').toLowerCase().replace(/\s/g, ' ');
+export const foldFileName = (fileName) => fileName.normalize('NFC').toLowerCase().replace(/\s/g, ' ');
 
 async function indexEntryNames(directory) {
   const namesByFoldedName = new Map();

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { describeFileSystemError, ImportRejectedError, SourceError } from '../importErrors.js';
 import { documents } from '../recordTypes/documents.js';
 import { RECORD_TYPES } from '../recordTypes/recordTypes.js';
-import { createDocumentOpener } from './documentFiles.js';
+import { createDocumentOpener, foldFileName } from './documentFiles.js';
 import { createJsonSources } from './jsonSources.js';
-import { readTables } from './readTables.js';
+import { getMaxMegabytes, readTables } from './readTables.js';
 import { createTableSources } from './tableSources.js';
 
 // Excludes hidden files and the lock files that Excel creates beside an open workbook.
@@ -30,7 +30,7 @@ async function collectError(result, file, operation) {
 }
 
 const createResult = (filePath) => ({
-  filePath: path.resolve(filePath),
+  foldedPath: foldFileName(path.resolve(filePath)),
   sources: [],
   ignoredFiles: [],
   errors: [],
@@ -53,14 +53,14 @@ async function readSourceFile(filePath, isExplicit, options) {
   return result;
 }
 
-function listDocumentPaths({ filePath, sources }) {
+function listDocumentPaths({ foldedPath, sources }) {
   return sources
     .filter((source) => source.recordType === documents)
     .flatMap((source) =>
       Array.from({ length: source.rowCount }, (_, rowIndex) => source.getCells(rowIndex).file ?? ''),
     )
     .filter(Boolean)
-    .map((relativePath) => path.resolve(path.dirname(filePath), relativePath));
+    .map((fileCell) => foldFileName(path.resolve(path.dirname(foldedPath), fileCell.replaceAll('\\', '/'))));
 }
 
 /** Creates one row for each record type that no file in `sources` feeds and whose key is in its constants. */
@@ -93,10 +93,10 @@ export async function readFileSources(inputPaths, options = {}) {
   // A spreadsheet that is a document's file is course material, whatever its worksheets are called.
   const documentPaths = new Set(
     results.flatMap((result) =>
-      listDocumentPaths(result).filter((documentPath) => documentPath !== result.filePath),
+      listDocumentPaths(result).filter((documentPath) => documentPath !== result.foldedPath),
     ),
   );
-  const dataResults = results.filter(({ filePath }) => !documentPaths.has(filePath));
+  const dataResults = results.filter(({ foldedPath }) => !documentPaths.has(foldedPath));
   const [sources, ignoredFiles, errors] = ['sources', 'ignoredFiles', 'errors'].map((name) =>
     dataResults.flatMap((result) => result[name]),
   );
@@ -106,4 +106,18 @@ export async function readFileSources(inputPaths, options = {}) {
   }
   if (errors.length > 0) throw new ImportRejectedError(errors);
   return { sources: [...sources, ...createConstantSources(sources, options)], ignoredFiles };
+}
+
+/** Returns the summed sizes of the files in `inputPaths`, each as a fraction of the limit of its format. */
+export async function measureLimitFraction(inputPaths) {
+  let fraction = 0;
+  for (const inputPath of inputPaths) {
+    // readFileSources reports a path that cannot be read.
+    await collectError(createResult(inputPath), inputPath, async () => {
+      for (const filePath of await listFilePaths(inputPath)) {
+        fraction += (await stat(filePath)).size / (getMaxMegabytes(filePath) * 2 ** 20);
+      }
+    });
+  }
+  return fraction;
 }

@@ -4,14 +4,22 @@ import { unpackRow } from './packedRows.js';
 export const MAX_HEADER_ROW_NUMBER = 50;
 const REMOVAL_COLUMNS = ['cancelled', 'deleted'];
 
-function matchHeaders(headerNames, expectedHeaders) {
-  const indexes = expectedHeaders.map((header) => headerNames.indexOf(normaliseName(header)));
+const foldHeader = (header) => header.trim().toLowerCase();
+
+/** Lists the columns named `header`. A mapping's punctuation tells apart headers such as "Course #" and "Course". */
+function listHeaderIndexes({ row, headerNames }, header, isMapped) {
+  const name = normaliseName(header);
+  const indexes = [...headerNames.keys()].filter((index) => headerNames[index] === name);
+  const exactIndexes = indexes.filter((index) => foldHeader(row[index]) === foldHeader(header));
+  return isMapped && exactIndexes.length > 0 ? exactIndexes : indexes;
+}
+
+function matchHeaders(candidate, { headers, isMapped }) {
+  const indexLists = headers.map((header) => listHeaderIndexes(candidate, header, isMapped));
   return {
-    indexes,
-    missingHeaders: expectedHeaders.filter((_, headerIndex) => indexes[headerIndex] === -1),
-    isRepeated: indexes.some(
-      (index) => index !== -1 && headerNames.lastIndexOf(headerNames[index]) !== index,
-    ),
+    indexes: indexLists.map(([index]) => index),
+    missingHeaders: headers.filter((_, headerIndex) => indexLists[headerIndex].length === 0),
+    isRepeated: indexLists.some((indexes) => indexes.length > 1),
   };
 }
 
@@ -27,12 +35,14 @@ function listExpectedColumns(recordType, recordTypes, mapping = {}) {
         column,
         name: column.name,
         headers: [columns[column.name] ?? column.name].flat(),
+        isMapped: column.name in columns,
         isRequired: column.name in columns || recordType.keyColumns.includes(column.name),
       })),
     ...Object.entries(skipRows).map(([name, skippedValues]) => ({
       skippedValues,
       name,
       headers: [name],
+      isMapped: true,
       isRequired: true,
     })),
   ].map((expectedColumn) => ({ ...expectedColumn, recordType }));
@@ -53,7 +63,7 @@ export function findHeader(rows, recordTypes, mapping) {
     const headerNames = row.map((cell) => (cell.trim() ? normaliseName(cell) : undefined));
     const results = expectedColumns.map((column) => ({
       ...column,
-      ...matchHeaders(headerNames, column.headers),
+      ...matchHeaders({ row, headerNames }, column),
     }));
     const failures = results.filter(({ missingHeaders }) => missingHeaders.length > 0);
     return {

@@ -8,7 +8,11 @@ import { readWorksheets } from './workbooks/readWorksheets.js';
 export const MAX_CSV_MEGABYTES = 200;
 export const MAX_XLSX_MEGABYTES = 20;
 
-async function readBytes(filePath, maxMegabytes) {
+const isWorkbook = (filePath) => /\.xlsx$/i.test(filePath);
+export const getMaxMegabytes = (filePath) => (isWorkbook(filePath) ? MAX_XLSX_MEGABYTES : MAX_CSV_MEGABYTES);
+
+async function readBytes(filePath) {
+  const maxMegabytes = getMaxMegabytes(filePath);
   if ((await stat(filePath)).size > maxMegabytes * 2 ** 20) {
     throw new SourceError(`is larger than ${maxMegabytes} MB. Split it into several files`);
   }
@@ -27,8 +31,8 @@ export async function readTables(filePath, options) {
   }
   const recordTypes = selectRecordTypes(baseName, options);
 
-  if (ext.toLowerCase() === '.xlsx') {
-    const worksheets = await readWorksheets(await readBytes(filePath, MAX_XLSX_MEGABYTES));
+  if (isWorkbook(filePath)) {
+    const worksheets = await readWorksheets(await readBytes(filePath));
     if (worksheets.length === 0) throw new SourceError('has no worksheet with any content');
     const tables = worksheets.map(({ sheetName, ...content }) => ({
       name: `${base}, worksheet ${sheetName}`,
@@ -39,6 +43,6 @@ export async function readTables(filePath, options) {
     return tables;
   }
   if (recordTypes.length === 0) return [{ name: base, recordTypes }];
-  const content = await readCsvTable(await readBytes(filePath, MAX_CSV_MEGABYTES), recordTypes, options);
+  const content = await readCsvTable(await readBytes(filePath), recordTypes, options);
   return [{ name: base, recordTypes, ...content }];
 }

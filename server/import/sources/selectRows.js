@@ -2,6 +2,8 @@ import { SourceError } from '../importErrors.js';
 import { createSkipCheck } from './cellReaders.js';
 import { hasContent, MAX_ROW_COUNT, packRow, ROW_LIMIT_MESSAGE, unpackRow } from './packedRows.js';
 
+const RECORD_LIMIT_MESSAGE = `describes more than ${MAX_ROW_COUNT.toLocaleString('en')} records. Import it in several parts`;
+
 /** Returns the indexes of the `rows` below `header` that hold a record. */
 export function listDataRowIndexes(rows, header) {
   const headerRow = rows.at(header.rowIndex);
@@ -47,14 +49,18 @@ export function selectRowIndexes(table, { header, findCellCountError }, dataRowI
     const isRedundant = isShared ? createRedundancyCheck(table, matches) : () => false;
     return { recordType, rowIndexes: [], isSkipped: createSkipCheck(matches), isRedundant };
   });
+  let recordCount = 0;
   for (const rowIndex of dataRowIndexes) {
     const row = unpackRow(rows.at(rowIndex));
-    // The cells of a malformed row may have shifted, so only a value such as "Total" leaves it out.
     const isMalformed = Boolean(findCellCountError(rowIndex));
+    // An empty cell does not leave out a row whose cells may have shifted. A single cell is a report's footer.
+    const mayHaveShifted = isMalformed && row.length > 1;
     for (const { rowIndexes, isSkipped, isRedundant } of selections) {
-      if (isSkipped(row, isMalformed)) continue;
-      if (isMalformed || !isRedundant(row, rowIndex)) rowIndexes.push(rowIndex);
+      if (isSkipped(row, mayHaveShifted) || (!isMalformed && isRedundant(row, rowIndex))) continue;
+      rowIndexes.push(rowIndex);
+      recordCount += 1;
     }
+    if (recordCount > MAX_ROW_COUNT) throw new SourceError(RECORD_LIMIT_MESSAGE);
   }
   return selections.map(({ recordType, rowIndexes }) => ({ recordType, rowIndexes }));
 }

@@ -1,26 +1,16 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { unzipSync } from 'fflate';
 import pLimit from 'p-limit';
 import { SourceError } from '../../importErrors.js';
+import { exceedsCellCount, measureUnpackedMegabytes } from './measureWorkbook.js';
 
 const MAX_UNPACKED_MEGABYTES = 150;
+const MAX_CELL_COUNT = 2_500_000;
 // The parser holds the unpacked content twice outside the heap, and the cells inside it.
 const PARSER_MEMORY_MEGABYTES = 800;
 const SIZE_ADVICE = 'Save it as CSV, or split it into several files';
 
 const runExclusively = pLimit(1);
-
-function measureUnpackedMegabytes(bytes) {
-  let unpackedBytes = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpackedBytes += originalSize;
-      return false;
-    },
-  });
-  return unpackedBytes / 2 ** 20;
-}
 
 /** Parsing is synchronous and takes seconds, so a worker keeps the server responsive and bounds the memory. */
 async function parseInWorker(bytes, heapMegabytes) {
@@ -45,6 +35,9 @@ export async function readWorksheets(bytes) {
     const unpackedMegabytes = measureUnpackedMegabytes(bytes);
     if (unpackedMegabytes > MAX_UNPACKED_MEGABYTES) {
       throw new SourceError(`unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. ${SIZE_ADVICE}`);
+    }
+    if (exceedsCellCount(bytes, MAX_CELL_COUNT)) {
+      throw new SourceError(`has more than ${MAX_CELL_COUNT.toLocaleString('en')} cells. ${SIZE_ADVICE}`);
     }
     return await runExclusively(() => parseInWorker(bytes, PARSER_MEMORY_MEGABYTES - 2 * unpackedMegabytes));
   } catch (error) {
