@@ -28,14 +28,14 @@ export function listAffectedRunIds(changeSet, typeNames) {
   return [...runIds];
 }
 
-/** Returns the ids of the participants to whom `changeSet` can have made a certificate visible. */
+/** Returns the ids of the participants for whom `changeSet` can have made a certificate visible or due for renewal. */
 export function listCertificateHolderIds({ documents, enrolments }) {
   const participantIds = new Set();
   for (const { after } of documents) {
     if (after?.kind === 'certificate') participantIds.add(after.participantId);
   }
-  for (const { after } of enrolments) {
-    if (after?.status === 'completed') participantIds.add(after.participantId);
+  for (const { before, after } of enrolments) {
+    if (before || after.status === 'completed') participantIds.add((before ?? after).participantId);
   }
   return [...participantIds];
 }

@@ -4,10 +4,10 @@ import { claimNewlyDatedWishlistItems } from '../queries/wishlistNotices.js';
 
 // Each function returns the notices that have become due since its last call, for insertNotices.
 
-/** New and replaced certificates are claimed only for `participantIds`, when that is given. */
+/** Certificates are claimed only for `participantIds`, when that is given. */
 export async function claimCertificateNotices(transaction, participantIds) {
   const unannouncedCertificates = await claimUnannouncedCertificates(transaction, participantIds);
-  const expiringCertificates = await claimExpiringCertificates(transaction);
+  const expiringCertificates = await claimExpiringCertificates(transaction, participantIds);
   return [
     ...unannouncedCertificates.map(({ participantId, runId, isReplacement }) => ({
       participantId,

@@ -119,13 +119,14 @@ test('a scheduled message is not marked as edited', async () => {
   assert.equal((await server.findRow('message', id)).edited_at, null);
 });
 
-async function countDocumentReads(transaction) {
-  const statement =
-    "SELECT (seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables WHERE relname = 'document'";
+async function countRowReads(transaction) {
+  const statement = `
+    SELECT sum(seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables
+    WHERE relname IN ('document', 'enrolment')`;
   return (await transaction.queryRow(statement)).count;
 }
 
-test('importing one certificate does not read the stored ones', async () => {
+test('importing one certificate does not read the stored ones, or their enrolments', async () => {
   const { participant, run } = await server.insertEnrolment({ status: 'completed' });
   await server.database.query(
     `WITH holder AS (
@@ -133,8 +134,10 @@ test('importing one certificate does not read the stored ones', async () => {
      ),
      completion AS (INSERT INTO enrolment (participant_id, run_id, status) SELECT id, $1, 'completed' FROM holder)
      INSERT INTO document (external_id, storage_key, participant_id, run_id, kind, name, mime_type, file_extension,
-                           size_bytes, content_hash, announced_hash, published_at)
-     SELECT id, id, id, $1, 'certificate', 'Certificate', 'application/pdf', '.pdf', 1, 'hash', 'hash', now() FROM holder`,
+                           size_bytes, content_hash, announced_hash, published_at, expires_at)
+     SELECT id, id, id, $1, 'certificate', 'Certificate', 'application/pdf', '.pdf', 1, 'hash', 'hash', now(),
+            now() + interval '30 days'
+     FROM holder`,
     [(await server.insertRun()).uuid],
   );
   await server.database.query('ANALYZE participant, enrolment, document');
@@ -143,9 +146,9 @@ test('importing one certificate does not read the stored ones', async () => {
   let readCount;
   const runTransaction = (callback) =>
     storage.runTransaction(async (transaction, files) => {
-      const initialCount = await countDocumentReads(transaction);
+      const initialCount = await countRowReads(transaction);
       const result = await callback(transaction, files);
-      readCount = (await countDocumentReads(transaction)) - initialCount;
+      readCount = (await countRowReads(transaction)) - initialCount;
       return result;
     });
   const sources = createJsonSources(

@@ -34,12 +34,16 @@ export async function notifyParticipants(changeSet, context) {
     return { invitations: [], changeNotices: [], certificateNotices: [], deliveredMessageCount };
   }
 
-  // A participant's invitation precedes their other e-mail.
-  const invitations = await enqueueDueInvitations(
-    transaction,
-    config,
-    listIdsWithChangedField(changeSet.participants, 'email'),
-  );
+  // A participant's invitation precedes their other e-mail. The search for them would dominate a document's upload.
+  const { documents, ...otherSources } = context.sourcesByType;
+  const hasOnlyDocuments = documents.length > 0 && Object.values(otherSources).flat().length === 0;
+  const invitations = hasOnlyDocuments
+    ? []
+    : await enqueueDueInvitations(
+        transaction,
+        config,
+        listIdsWithChangedField(changeSet.participants, 'email'),
+      );
   const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
   const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
   const changeNotices = await insertNotices(transaction, [
