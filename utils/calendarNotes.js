@@ -7,7 +7,12 @@ const EVENT_URL_PATTERN = new RegExp(
   String.raw`(${BRAND.linkScheme}://courses/([\w-]+)\?event=([\w-]+)\.([\w-]+))(?:&(?:amp;)?v=(\w+))?(?:&(?:amp;)?n=(\d+))?`,
 );
 // Some calendars convert notes to HTML when they are edited.
-const LAST_LINE_PATTERN = /([^\n>]*?)(?:\s|<br>)*$/;
+const getLastLine = (text) =>
+  text
+    .replaceAll('<br>', '\n')
+    .trimEnd()
+    .split(/\n|<\/?\w[^<>]*>/)
+    .at(-1);
 
 /** Returns the part of an event's URL that identifies it. */
 export function buildEventLink({ runId, participantId, courseSessionId }) {
@@ -43,7 +48,7 @@ export function parseEventNotes(notes) {
     courseSessionId,
     checksum,
     eventCount: Number(eventCount),
-    description: textBefore.match(LAST_LINE_PATTERN)[1],
+    description: getLastLine(textBefore),
     textBefore,
     textAfter: notes.slice(match.index + url.length),
   };

@@ -185,6 +185,16 @@ describe.each([
     expectEdits(listEvents()[0], 'Harbour');
   });
 
+  test('a venue whose name has ">" is replaced whole', async () => {
+    const { enrolment, clearStorage, listEvents, syncAndListStarts } = await addCourseToCalendar({
+      venue: { name: 'Campus > North' },
+    });
+    if (isSignedOut) clearStorage();
+    enrolment.run.venue.name = 'Annex';
+    await syncAndListStarts();
+    expect(listEvents()[0].notes).toMatch(/^Annex\n/);
+  });
+
   test('a renamed course renames its events', async () => {
     const { enrolment, clearStorage, listEvents, syncAndListStarts } = await addCourseToCalendar({});
     if (isSignedOut) clearStorage();
