@@ -1,5 +1,5 @@
 -- For a certificate that expires: 'renewed' when its participant has a newer one for the course, 'booked' when they
--- have an upcoming booking for the course, and otherwise NULL.
+-- have an upcoming or just attended booking for the course, and otherwise NULL.
 CREATE FUNCTION get_renewal(certificate_id uuid) RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN (
