@@ -1,13 +1,11 @@
-import { HOUR_MS, MINUTE_MS } from './domain/durations';
+import { MAX_OVERNIGHT_MS, MINUTE_MS } from './domain/durations';
 import { listRemainingCourseSessions } from './domain/enrolments';
 import { getDayIndex, getLocalInterval } from './domain/localTime';
-
-const MAX_OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
 
 /** Returns whether `courseSession` covers more than one day or night, so that its daily hours are unknown. */
 export function spansSeveralDays(courseSession) {
   const { startsAt, endsAt, timeZone } = courseSession;
-  if (Date.parse(endsAt) - Date.parse(startsAt) <= MAX_OVERNIGHT_DURATION_MS) return false;
+  if (Date.parse(endsAt) - Date.parse(startsAt) <= MAX_OVERNIGHT_MS) return false;
   const { start, lastMinute } = getLocalInterval(courseSession, timeZone);
   return getDayIndex(lastMinute) > getDayIndex(start);
 }

@@ -235,6 +235,17 @@ test('a course shifted by a day is announced as moved, with its room, its sessio
   await participant.api.get(`/messages/${notices[0].id}`).expect(200, notices[0]);
 });
 
+test("a moved session that takes over a past one's id is announced as moved, not cancelled", async () => {
+  const pastSession = buildInterval(-30);
+  const { notices } = await importChange(
+    { ...TWO_DAY_RUN, startsAt: pastSession.startsAt, sessions: [pastSession, buildMarchInterval(5)] },
+    updateSessions(buildMarchInterval(6), { deleted: true }),
+  );
+  assert.deepEqual(notices[0].body.split('\n\n').slice(1, -1), [
+    `Your session is now on ${TUESDAY} (was ${MONDAY}).`,
+  ]);
+});
+
 test('a notice about a long course lists twenty changes and sessions, and says that there are more', async () => {
   const { notices } = await importChange(
     { startsAt: '2091-04-01 09:00', endsAt: '2091-05-30 15:00', sessionDays: 'daily' },

@@ -72,12 +72,17 @@ export function hasEnded(interval, nowMs) {
 function listPairingKeyGetters(nowMs) {
   // Of a course session that has started, only the end still matters.
   const getTimeKey = ({ startsAt, endsAt }) => `${Math.max(Date.parse(startsAt), nowMs)} ${endsAt}`;
+  // An export that drops past sessions gives their ids to later ones, so an ended one is paired by id last.
+  const unlessEnded = (getKey) => (courseSession) =>
+    hasEnded(courseSession, nowMs) ? courseSession : getKey(courseSession);
+  const getId = ({ id }) => id;
   return [
     ({ room, joinUrl, venue, ...interval }) => [getTimeKey(interval), room, joinUrl, venue?.id].join(),
     getTimeKey,
-    ({ id }) => id,
+    unlessEnded(getId),
     ({ startsAt }) => startsAt,
-    (courseSession) => (hasEnded(courseSession, nowMs) ? courseSession : 'remaining'),
+    unlessEnded(() => 'remaining'),
+    getId,
   ];
 }
 
