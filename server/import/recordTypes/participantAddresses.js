@@ -25,18 +25,6 @@ function createAddressIndex(holders, claims) {
   return index;
 }
 
-/** An empty cell keeps the stored address, whose owner would get the records of another person who has their id. */
-export function validateEmptyAddress({ record, stored, rows }, { options }) {
-  if (options.forceAddresses || !stored?.email || rows.some(({ cells }) => cells.email !== '')) {
-    return undefined;
-  }
-  if (hasCommonWord(record.fullName, stored.fullName)) return undefined;
-  return {
-    column: 'fullName',
-    message: `has no address and is not the stored participant (${stored.fullName}), who would keep the account. Pass --force-addresses if it is one person`,
-  };
-}
-
 function describeSuspiciousChange({ record, stored }, { addressIndex, releasedEmails, newClaimantIds }) {
   if (!hasCommonWord(record.fullName, stored.fullName)) {
     return `comes with another name (${record.fullName}) than the stored participant's (${stored.fullName})`;

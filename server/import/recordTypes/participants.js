@@ -1,14 +1,10 @@
 import { replaceCredentials, setInvitedAt } from '../../queries/participants.js';
 import { createEnumerationType, EMAIL, IDENTIFIER, LANGUAGE_TAG, NAME } from '../cells/columnTypes.js';
 import { defineRecordType } from './defineRecordType.js';
-import {
-  changesStoredAddress,
-  reportMissingAddress,
-  reviewAddresses,
-  validateEmptyAddress,
-} from './participantAddresses.js';
+import { changesStoredAddress, reportMissingAddress, reviewAddresses } from './participantAddresses.js';
 import { addCaseAliases, findRepeatedAddresses, storeCaseAliases } from './participantIds.js';
 import { chooseNameSpelling } from './participantNames.js';
+import { rejectSuspiciousNames, replacesStoredName } from './replacedNames.js';
 
 const hasChangedEmail = ({ record, stored }) => stored && record.email !== stored.email;
 
@@ -64,12 +60,14 @@ export const participants = defineRecordType({
     }
     reportMissingAddress(record, summary);
   },
-  validateRecord: validateEmptyAddress,
 
-  // A changed or repeated address is judged together with all the others.
-  defersChange: ({ record, stored }, { repeatedAddresses }) =>
-    repeatedAddresses.has(record.email) || changesStoredAddress({ record, stored }),
-  reviewChanges: reviewAddresses,
+  // A changed or repeated address, or a replaced name, is judged together with all the others.
+  defersChange: (change, { repeatedAddresses }) =>
+    repeatedAddresses.has(change.record.email) || changesStoredAddress(change) || replacesStoredName(change),
+  reviewChanges(changes, context, plan) {
+    if (!context.options.forceAddresses) rejectSuspiciousNames(changes, plan);
+    return reviewAddresses(changes, context, plan);
+  },
   beforeWrite(changes, { summary }) {
     for (const { record, stored } of changes.filter(hasChangedEmail)) {
       const { externalId: id, fullName, email } = record;
