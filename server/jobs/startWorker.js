@@ -8,6 +8,8 @@ import { createTasks } from './tasks.js';
 
 const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+const STOP_TIMEOUT_MS = 5000;
+const FAILURE_EVENTS = ['worker:getJob:error', 'pool:gracefulShutdown'];
 
 function buildRunnerOptions(dependencies) {
   const { queuedTasks, periodicTasks } = createTasks(dependencies);
@@ -22,6 +24,13 @@ function buildRunnerOptions(dependencies) {
       Object.keys(periodicTasks).map((task) => ({ task, match: '* * * * *', options: { jobKey: task } })),
     ),
   };
+}
+
+// After a failure to store a job's outcome, the runner stops its workers but may never report that it has ended.
+async function stopRunner(runner) {
+  const timeoutController = new AbortController();
+  const timeout = sleep(STOP_TIMEOUT_MS, undefined, { signal: timeoutController.signal });
+  await Promise.race([runner.stop(), timeout]).finally(() => timeoutController.abort());
 }
 
 /**
@@ -45,9 +54,10 @@ export function startWorker(dependencies) {
           'pool:create',
           ({ workerPool }) => (workerPoolId = workerPool.id),
         );
+        const failures = FAILURE_EVENTS.map((eventName) => once(events, eventName));
         const runner = await run({ ...buildRunnerOptions(dependencies), pgPool, events });
-        await Promise.race([runner.promise, once(events, 'worker:getJob:error'), stopRequested]);
-        await runner.stop();
+        await Promise.race([runner.promise, ...failures, stopRequested]);
+        await stopRunner(runner);
       } catch (error) {
         logger.error({ error }, 'job worker failed');
       }

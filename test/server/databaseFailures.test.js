@@ -72,13 +72,13 @@ test('ten transactions on unresponsive connections delay no read, and time out',
 test('jobs resume although the connections of the job queue stay unresponsive', async (context) => {
   const server = await startOwnServer(context);
   const { proxy } = await startProxiedProcess(context, server);
-  proxy.setStallPattern(/graphile_worker|get_job/);
-  await waitUntil(() => proxy.getStalledCount() >= 3);
-  proxy.setStallPattern(undefined);
-
   const client = await connectClient(server.environment.DATABASE_URL);
   try {
-    await enqueueJobs(client, 'sendMessagePushes', [{ messageIds: [] }]);
+    await enqueueJobs(client, 'sendMessagePushes', Array(300).fill({ messageIds: [] }));
+    await waitUntil(async () => (await countJobs(client)) < 300);
+    proxy.setStallPattern(/get_job/);
+    await waitUntil(() => proxy.getStalledCount() >= 3);
+    proxy.setStallPattern(undefined);
     await waitUntil(async () => (await countJobs(client)) === 0, 90_000);
   } finally {
     await client.end();
