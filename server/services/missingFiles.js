@@ -22,8 +22,9 @@ export async function logMissingFiles(dependencies) {
   const { logger } = dependencies;
   try {
     const { count } = await findMissingFiles(dependencies);
-    if (count > 0)
+    if (count > 0) {
       logger.error({ count }, 'files are missing from STORAGE_DIRECTORY; the status command lists them');
+    }
   } catch (error) {
     logger.warn({ error }, 'STORAGE_DIRECTORY not checked');
   }

@@ -59,6 +59,6 @@ test('revoke names an unknown address and exits with status 1', async () => {
   assert.deepEqual(await server.runAdmin('revoke', 'nobody@example.com'), {
     exitCode: 1,
     stdout: '',
-    stderr: 'No participant has the e-mail address nobody@example.com.\n',
+    stderr: 'No participant has the e-mail address or id nobody@example.com.\n',
   });
 });
