@@ -147,6 +147,20 @@ test('status quotes the ids of the merge command that it suggests', async () => 
   assert.ok(stdout.includes(String.raw`merge 'Pat O'\''Day old' 'Pat new'`), stdout);
 });
 
+test('a column of recipients under another header does not make course material of personal files', async () => {
+  const course = await server.insertCourse();
+  const importMaterial = (header) =>
+    server.importFiles({
+      'documents.csv': `id,courseId,${header},kind,name,file\nD1,${course.id},17,material,Marks,marks.txt\n`,
+      'marks.txt': 'Passed',
+    });
+  assert.match(
+    (await getImportErrors(importMaterial('Participant')))[0].message,
+    /no column named participantId/,
+  );
+  assert.equal((await importMaterial('Pages')).documents.createdCount, 1);
+});
+
 test('JSON may leave out email, unless an unknown key may be its misspelling', async () => {
   const { email, ...row } = buildParticipantRow();
   const [error] = await getImportErrors(importParticipants([{ ...row, emial: email }]));

@@ -30,7 +30,7 @@ export const IDENTIFIER = {
 };
 export const SHORT_TEXT = { schema: createTextSchema(300) };
 export const MEDIUM_TEXT = { schema: createTextSchema(2000) };
-export const LONG_TEXT = { schema: createTextSchema(50_000) };
+const LONG_TEXT = { schema: createTextSchema(50_000) };
 
 const decodeEntities = (text) => (text.includes('&') ? normaliseCell(decodeHTMLStrict(text)) : text);
 // A title can be about a <table>, so only a closing tag shows that it is markup.

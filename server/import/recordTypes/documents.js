@@ -56,6 +56,13 @@ async function completeFileFields({ record, stored, rows }, { storage }) {
   if (record.contentHash !== stored?.contentHash || !hasStoredFile(stored, storage)) record.storageKey = null;
 }
 
+const RECIPIENT_HEADER_PATTERN = /particip|attendee|customer|delegate|learner|student/i;
+
+const isCourseMaterial = ({ cells, source }) =>
+  cells.courseId &&
+  !cells.runId &&
+  !source.ignoredColumns.some((name) => RECIPIENT_HEADER_PATTERN.test(name));
+
 function findAudienceError({ record: { kind, runId, courseId, participantId }, stored }) {
   if (!runId && !courseId) return { column: 'runId', message: 'is required, unless there is a courseId' };
   if (kind === 'certificate' && !participantId) {
@@ -81,7 +88,7 @@ export const documents = defineRecordType({
       type: IDENTIFIER,
       references: participants,
       allowsEmpty: true,
-      isRequiredIn: ({ cells }) => Boolean(cells.runId) || !cells.courseId,
+      isRequiredIn: (row) => !isCourseMaterial(row),
     },
     kind: { type: createEnumerationType(['material', 'certificate']) },
     name: { type: NAME },

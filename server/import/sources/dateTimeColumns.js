@@ -1,3 +1,4 @@
+import { DAY_MS, MAX_OVERNIGHT_MS, MINUTE_MS } from '../../../utils/domain/durations.js';
 import { NEXT_DAY_SUFFIX, splitDateText } from '../cells/dateSpellings.js';
 import { hasContent } from './packedRows.js';
 
@@ -5,8 +6,6 @@ const INTERVALS = [
   ['startsAt', 'endsAt'],
   ['opensAt', 'closesAt'],
 ];
-const MAX_OVERNIGHT_MINUTES = 12 * 60;
-const DAY_MINUTES = 24 * 60;
 
 // Databases export a date column with a time of midnight, and a time column with the first day of their calendar.
 const MIDNIGHT_PATTERN = /(?<=\d)[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
@@ -32,7 +31,7 @@ function lacksTime(cell) {
 function endsNextDay(startCell, endCell) {
   const [start, end] = [startCell, endCell].map((cell) => cell && splitDateText(cell));
   if (!start || !end || start.dateText !== end.dateText) return false;
-  return end.minuteOfDay + DAY_MINUTES - start.minuteOfDay <= MAX_OVERNIGHT_MINUTES;
+  return (end.minuteOfDay - start.minuteOfDay) * MINUTE_MS + DAY_MS <= MAX_OVERNIGHT_MS;
 }
 
 /** Creates the rules for those header `matches` that join a date column and a time column into one instant. */

@@ -5,8 +5,8 @@ import { readCsvTable } from './readCsvTable.js';
 import { assignWorkbookTypes, selectRecordTypes } from './selectRecordTypes.js';
 import { readWorksheets } from './workbooks/readWorksheets.js';
 
-export const MAX_CSV_MEGABYTES = 200;
-export const MAX_XLSX_MEGABYTES = 20;
+const MAX_CSV_MEGABYTES = 200;
+const MAX_XLSX_MEGABYTES = 20;
 
 const isWorkbook = (filePath) => /\.xlsx$/i.test(filePath);
 export const getMaxMegabytes = (filePath) => (isWorkbook(filePath) ? MAX_XLSX_MEGABYTES : MAX_CSV_MEGABYTES);
