@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { requireRecord } from '../errors.js';
 import { findVersionSources } from '../queries/versions.js';
+import { createVersionCache } from '../services/versionCache.js';
 import { buildMessagePageBody } from './messages.js';
 import { getVersion } from './sendJsonList.js';
 import { buildProviderBody } from './status.js';
@@ -18,6 +19,18 @@ const RESOURCE_NAMES = [
 
 export function createVersionsRoute({ config, database, pushSender }) {
   const providerVersion = getVersion(buildProviderBody({ config, pushSender }));
+  const getVersions = createVersionCache(database, async (participantId) => {
+    const { listVersions, messagePage, prefs, participant } = requireRecord(
+      await findVersionSources(database, participantId),
+    );
+    return {
+      ...listVersions,
+      messages: getVersion(buildMessagePageBody(messagePage)),
+      prefs: getVersion(prefs),
+      participant: getVersion(participant),
+      provider: providerVersion,
+    };
+  });
   return {
     method: 'get',
     path: '/me/versions',
@@ -25,16 +38,7 @@ export function createVersionsRoute({ config, database, pushSender }) {
     access: 'participant',
     responses: { 200: z.object(Object.fromEntries(RESOURCE_NAMES.map((name) => [name, z.string()]))) },
     async handle({ auth }, response) {
-      const { listVersions, messagePage, prefs, participant } = requireRecord(
-        await findVersionSources(database, auth.participantId),
-      );
-      response.json({
-        ...listVersions,
-        messages: getVersion(buildMessagePageBody(messagePage)),
-        prefs: getVersion(prefs),
-        participant: getVersion(participant),
-        provider: providerVersion,
-      });
+      response.json(await getVersions(auth.participantId));
     },
   };
 }
