@@ -17,17 +17,21 @@ export async function listRatingLabels(database) {
  */
 export function listRatingGroups(database, { searchWords, questionLabel, monthCount }) {
   return database.queryRows(
-    `WITH run_ratings AS MATERIALIZED (
+    `WITH form_ratings AS (
+       -- An array, so that the planner cannot compare every response with the questions of every form.
+       SELECT form_id, array_agg(external_id) AS question_ids FROM question
+       WHERE type = 'rating' AND label = coalesce($2, label) GROUP BY form_id
+     ), run_ratings AS MATERIALIZED (
        SELECT course_run.external_id AS run_id, course_id, course.title, instructor, served_starts_at, ratings.*,
               to_char(served_starts_at AT TIME ZONE time_zone, 'YYYY-MM') AS month,
               to_char(served_starts_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS run_date
        FROM (
          SELECT evaluation.run_id AS id, count(DISTINCT response.id) AS response_count, count(*) AS rating_count,
-                sum((answers ->> question.external_id)::int) AS rating_sum
+                sum((answers ->> question_id)::int) AS rating_sum
          FROM evaluation_response response
          JOIN evaluation ON evaluation.id = evaluation_id
-         JOIN question ON question.form_id = evaluation.form_id AND type = 'rating' AND label = coalesce($2, label)
-         WHERE jsonb_typeof(answers -> question.external_id) = 'number'
+         JOIN form_ratings USING (form_id) CROSS JOIN unnest(question_ids) question_id
+         WHERE jsonb_typeof(answers -> question_id) = 'number'
          GROUP BY evaluation.id
        ) ratings
        JOIN course_run USING (id) JOIN course ON course.id = course_id JOIN venue ON venue.id = venue_id
