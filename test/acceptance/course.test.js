@@ -9,13 +9,6 @@ async function openCourse(app, participant, segment = 'Upcoming') {
   await expect(app.getControl('Add to calendar')).toBeVisible();
 }
 
-/** Presses `controlName` and resolves with the text of the file that the viewer stand-in then opens. */
-async function readOpenedFile(app, controlName) {
-  await app.page.evaluate(() => void (window.openedUrl = new Promise((resolve) => (window.open = resolve))));
-  await app.pressControl(controlName);
-  return app.page.evaluate(async () => (await fetch(await window.openedUrl)).text());
-}
-
 test('with documentsEnabled false the Documents action is absent, and History opens the certificate', async ({
   app,
   server,
@@ -25,7 +18,7 @@ test('with documentsEnabled false the Documents action is absent, and History op
   await openCourse(app, enrolment.participant, 'History');
   await expect(app.getControl('Documents')).toHaveCount(0);
   await app.pressControl('Back');
-  expect(await readOpenedFile(app, 'Open certificate for First Aid')).toBe('%PDF-1.4 test');
+  expect(await app.readOpenedFile('Open certificate for First Aid')).toBe('%PDF-1.4 test');
 });
 
 test('a certificate downloads and opens, and opens again in airplane mode', async ({ app, server }) => {
@@ -33,10 +26,10 @@ test('a certificate downloads and opens, and opens again in airplane mode', asyn
   await server.insertCertificate(enrolment);
   await openCourse(app, enrolment.participant, 'History');
   await app.pressControl('Documents');
-  expect(await readOpenedFile(app, /^Certificate, PDF/)).toBe('%PDF-1.4 test');
+  expect(await app.readOpenedFile(/^Certificate, PDF/)).toBe('%PDF-1.4 test');
   await app.setPhoneState({ isAirplaneMode: true });
   await app.page.reload();
-  expect(await readOpenedFile(app, /^Certificate, PDF.*Available offline$/)).toBe('%PDF-1.4 test');
+  expect(await app.readOpenedFile(/^Certificate, PDF.*Available offline$/)).toBe('%PDF-1.4 test');
 });
 
 test('an evaluation needs its required rating, becomes read-only and takes no second attempt', async ({

@@ -68,11 +68,7 @@ test('20 certificates named after people are published in at most five clicks', 
 
   await app.signIn(participant);
   await app.pressControl('History', 'tab');
-  const download = app.page.waitForResponse(
-    (response) => response.url().endsWith('/file') && response.status() === 200,
-  );
-  await app.pressControl('Open certificate for First Aid');
-  expect(await (await download).text()).toBe('%PDF P-1012');
+  expect(await app.readOpenedFile('Open certificate for First Aid')).toBe('%PDF P-1012');
 });
 
 test('a match can be corrected among 60 files for a class of 200', async ({ staff, server }) => {

@@ -17,6 +17,12 @@ export async function openApp(page, { appUrl, ...serverUrls }) {
     setPhoneState: (state) => page.evaluate((fields) => window.standIns.phone.setState(fields), state),
     tapNotification: (notification) =>
       page.evaluate((tapped) => window.standIns.device.push.tapNotification(tapped), notification),
+    /** Presses `controlName` and resolves with the text of the file that the viewer stand-in then opens. */
+    async readOpenedFile(controlName) {
+      await page.evaluate(() => void (window.openedUrl = new Promise((resolve) => (window.open = resolve))));
+      await pressControl(controlName);
+      return page.evaluate(async () => (await fetch(await window.openedUrl)).text());
+    },
     async signIn({ email, password = TEST_PASSWORD }) {
       await getControl('E-mail', 'textbox').fill(email);
       await getControl('Password', 'textbox').fill(password);

@@ -2,7 +2,6 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import { insertStaffMember } from '../../../server/queries/staffMembers.js';
 import { PROJECT_DIRECTORY } from '../processes.js';
-import { startTestServer } from '../startTestServer.js';
 import { test as appTest } from './test.js';
 
 export const STAFF_EMAIL = 'dana.whitfield@example.com';
@@ -53,18 +52,7 @@ function createStaffDriver(page, server) {
 
 /** Adds `staff`, a desktop browser for the staff pages, whose server offers the flat example's mapping. */
 export const test = appTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  async server({}, provideFixture) {
-    const appUrl = process.env.WEB_APP_URL;
-    const server = await startTestServer({
-      settings: {
-        CORS_ORIGINS: appUrl,
-        IMPORT_MAPPING_FILE: path.join(FLAT_EXAMPLE_DIRECTORY, 'mapping.json'),
-      },
-    });
-    await provideFixture({ ...server, urls: { appUrl, apiUrl: server.url } });
-    await server.stop();
-  },
+  serverSettings: { IMPORT_MAPPING_FILE: path.join(FLAT_EXAMPLE_DIRECTORY, 'mapping.json') },
 
   async staff({ browser, server }, provideFixture) {
     const context = await browser.newContext({ viewport: { width: 1280, height: 800 } });

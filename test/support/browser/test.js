@@ -6,11 +6,15 @@ import { openApp } from './appDriver.js';
 /** Gives each test a real `server` of its own and an `app` connected to it. Any page error fails the test. */
 export const test = baseTest.extend({
   hasPushSender: [false, { option: true }],
+  serverSettings: [{}, { option: true }],
 
-  async server({ hasPushSender }, provideFixture) {
+  async server({ hasPushSender, serverSettings }, provideFixture) {
     const appUrl = process.env.WEB_APP_URL;
     const pushSender = hasPushSender ? createPushSenderStandIn() : undefined;
-    const server = await startTestServer({ pushSender, settings: { CORS_ORIGINS: appUrl } });
+    const server = await startTestServer({
+      pushSender,
+      settings: { CORS_ORIGINS: appUrl, ...serverSettings },
+    });
     const outbox =
       pushSender &&
       (await startOutboxServer({ emails: [], pushes: pushSender.pushes, corsOrigins: [appUrl] }));
