@@ -1,7 +1,20 @@
 import { BRAND } from './brand.js';
+import { CATALOGUES, createI18n, SOURCE_LANGUAGE } from './utils/domain/createI18n.js';
 import { PALETTES } from './utils/domain/palettes.js';
 
 const { appName, applicationId, linkScheme } = BRAND;
+const LANGUAGES = Object.keys(CATALOGUES);
+
+/** Returns the texts of iOS's permission prompts in `language`. Android words its own. */
+function buildPermissionTexts(language) {
+  const { t } = createI18n(language);
+  return {
+    NSCalendarsFullAccessUsageDescription: t('permissions.calendarPrompt'),
+    NSCalendarsUsageDescription: t('permissions.calendarPrompt'),
+    NSCameraUsageDescription: t('permissions.cameraPrompt'),
+    NSPhotoLibraryUsageDescription: t('permissions.photosPrompt'),
+  };
+}
 
 const PLUGINS = [
   // The plugin listed first changes a file last, so this one must precede expo-notifications.
@@ -11,21 +24,9 @@ const PLUGINS = [
   'expo-background-task',
   // An app built with Xcode 27 starts only with the scene life cycle.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-  [
-    'expo-calendar',
-    {
-      calendarPermission: `${appName} adds your course sessions to your calendar and keeps them up to date.`,
-      remindersPermission: false,
-    },
-  ],
-  [
-    'expo-image-picker',
-    {
-      cameraPermission: `${appName} uses the camera when you take a profile photo.`,
-      photosPermission: `${appName} uses the photo you choose as your profile photo.`,
-      microphonePermission: false,
-    },
-  ],
+  ['expo-calendar', { remindersPermission: false }],
+  ['expo-image-picker', { microphonePermission: false }],
+  ['expo-localization', { supportedLocales: LANGUAGES }],
   [
     'expo-notifications',
     { icon: './assets/notification-icon.png', color: BRAND.light.primary, defaultChannel: 'default' },
@@ -50,11 +51,17 @@ export const APP_CONFIG = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { ios: buildPermissionTexts(language) }]),
+  ),
   ios: {
     bundleIdentifier: applicationId,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      ...buildPermissionTexts(SOURCE_LANGUAGE),
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: applicationId,

@@ -21,6 +21,33 @@ const importZones = [
   },
 ];
 
+// A capitalised word or two words, outside the places that hold the names of screens and technical messages.
+const PROSE = String.raw`/(^|\s)\p{Lu}\p{Ll}|\p{L}{2},? \p{L}{2}/u`;
+const WORD = String.raw`/\p{L}{2}/u`;
+const SPACED_WORD = String.raw`/(^|\s)\p{L}{2,}(\s|[.:,?!]?$)/u`;
+const TEXT_PROPERTY =
+  '/(^|-)(label|title|subtitle|message|description|placeholder|caption|note|text|details|subject|error)$|(Label|Message|accessibilityHint)$/';
+const TECHNICAL_LITERALS = [
+  'CallExpression[callee.name="navigate"] > .arguments:first-child',
+  'CallExpression[callee.object.name="navigation"] > .arguments:first-child',
+  'JSXOpeningElement[name.property.name="Screen"] > JSXAttribute[name.name="name"] > *',
+  'Property[key.name=/^(screen|screenName|initialRouteName|boxShadow)$/] > *',
+  'NewExpression[callee.name=/Error$/] *',
+].join(', ');
+const TEXT_POSITION = `:matches(JSXAttribute[name.name=${TEXT_PROPERTY}], Property[key.name=${TEXT_PROPERTY}], JSXElement, JSXFragment)`;
+const TRANSPARENT_NODE =
+  ':matches(JSXExpressionContainer, ConditionalExpression, LogicalExpression, ArrayExpression)';
+const LITERAL_TEXT_SELECTORS = [
+  `JSXText[value=${WORD}]`,
+  `Literal[value=${PROSE}]:not(${TECHNICAL_LITERALS})`,
+  `TemplateLiteral:not(${TECHNICAL_LITERALS}) > TemplateElement[value.raw=${SPACED_WORD}]`,
+  // Any word where a text is expected.
+  ...[0, 1, 2].map(
+    (depth) =>
+      `${TEXT_POSITION}${` > ${TRANSPARENT_NODE}`.repeat(depth)} > Literal[raw=/^['"]/][value=${WORD}]:not([value=${PROSE}])`,
+  ),
+];
+
 export default defineConfig([
   globalIgnores(['dist', 'android', 'ios', '**/.expo', 'test-results']),
   expoConfig,
@@ -61,6 +88,18 @@ export default defineConfig([
             message: 'React Native does not implement it.',
           }),
         ),
+      ],
+    },
+  },
+  {
+    files: ['{app,components,constants,hooks}/**', 'utils/*Text.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Text that a participant reads belongs in utils/domain/languages/.',
+        })),
       ],
     },
   },

@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, without which i18next applies English plurals to every language.
+import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import App from '@/app/App';
 import { createServices } from '@/services/createServices';

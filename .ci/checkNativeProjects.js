@@ -8,6 +8,7 @@ import plist from 'plist';
 import { BRAND } from '../brand.js';
 import { runExpo } from '../dev/backend/expo.js';
 import { createTemporaryDirectory } from '../test/support/temporaryFiles.js';
+import { CATALOGUES } from '../utils/domain/createI18n.js';
 
 const CONFIG_SOURCES = ['app.config.js', 'assets', 'brand.js', 'package.json', 'plugins', 'utils/domain'];
 const { AndroidConfig, IOSConfig } = configPlugins;
@@ -62,6 +63,26 @@ test('iOS explains the permissions that the app uses, and names no others', () =
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of descriptionKeys) assert.ok(infoPlist[key].startsWith(BRAND.appName), key);
+});
+
+test('iOS has the permission prompts in every language', () => {
+  const sourceDirectory = IOSConfig.Paths.getSourceRoot(projectDirectory);
+  const readStrings = (language) =>
+    readText(`${sourceDirectory}/Supporting/${language}.lproj/InfoPlist.strings`);
+  for (const language of Object.keys(CATALOGUES)) {
+    // Expo does not escape the values, so a straight quote in a text would corrupt the file.
+    assert.match(readStrings(language), /^(?:"?NS\w+UsageDescription"? = "[^"\\\n]+";\n?){4}$/);
+  }
+  assert.ok(readStrings('pl').includes(`${BRAND.appName} używa aparatu`));
+});
+
+test("both systems offer every language in the app's own settings", () => {
+  const languages = Object.keys(CATALOGUES);
+  assert.deepEqual(infoPlist.CFBundleLocalizations, languages);
+  const { $: attributes } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  assert.equal(attributes['android:localeConfig'], '@xml/locales_config');
+  const localeConfig = readText('android/app/src/main/res/xml/locales_config.xml');
+  assert.deepEqual(localeConfig.match(/(?<=android:name=")[^"]+/g), languages);
 });
 
 test('Android asks for the permissions that the app uses, and removes those that libraries add', () => {

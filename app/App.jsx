@@ -10,10 +10,12 @@ import { ServicesContext } from '@/context/ServicesContext';
 import { useAuth } from '@/hooks/useAuth';
 import { useServices } from '@/hooks/useServices';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
+import { useTranslation } from '@/hooks/useTranslation';
 import RootNavigator from './RootNavigator';
 import UnreadableSignInScreen from './unreadable-sign-in';
 
 function AppContent() {
+  const { t } = useTranslation();
   const { status, account, restoreSignIn, signOut } = useAuth();
   const { reportError } = useServices();
   const isReady = useSplashScreen(status !== 'loading');
@@ -29,7 +31,7 @@ function AppContent() {
   if (status === 'failed') {
     return (
       <ErrorScreen onRetry={restoreSignIn}>
-        <TextButton label="Sign out and start again" onPress={signOut} />
+        <TextButton label={t('signIn.startAgain')} onPress={signOut} />
       </ErrorScreen>
     );
   }

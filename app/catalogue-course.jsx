@@ -13,6 +13,7 @@ import RichText from '@/components/RichText';
 import Screen from '@/components/Screen';
 import { useCatalogueCourse } from '@/hooks/useCatalogue';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatNextStart } from '@/utils/scheduleText';
 
 function Description({ course: { description, descriptionHtml } }) {
@@ -29,31 +30,35 @@ function Description({ course: { description, descriptionHtml } }) {
 }
 
 export default function CatalogueCourseScreen({ route }) {
+  const { t, i18n } = useTranslation();
   const { courseQuery, detailsQuery } = useCatalogueCourse(route.params.courseId);
   const todayMs = useTodayMs();
 
   return (
-    <Screen title="Course" headerAction={courseQuery.data && <HeartButton course={courseQuery.data} />}>
+    <Screen
+      title={t('course.title')}
+      headerAction={courseQuery.data && <HeartButton course={courseQuery.data} />}
+    >
       <QueryContent query={courseQuery}>
         {(course) => (
           <>
             <CourseHeading title={course.title}>
               <Badge label={course.category} />
-              <DetailLine icon="calendar-outline" text={formatNextStart(course, todayMs)} />
+              <DetailLine icon="calendar-outline" text={formatNextStart(i18n, course, todayMs)} />
               <DetailLine icon="location-outline" text={course.city} />
             </CourseHeading>
             <Description course={course} />
             {course.runs?.length > 0 && <CourseDates runs={course.runs} />}
-            {!course.runs && (
-              <PageFooter query={detailsQuery} errorMessage="The dates could not be loaded." />
-            )}
+            {!course.runs && <PageFooter query={detailsQuery} errorMessage={t('explore.datesFailed')} />}
             <Banner
               icon="information-circle"
               color="primary"
               isAnnounced={false}
-              message="Booking is not available in the app; contact the provider."
+              message={t('explore.bookingNote')}
             />
-            <ProviderContact emailFields={{ subject: `Enquiry about ${course.title}` }} />
+            <ProviderContact
+              emailFields={{ subject: t('contact.enquirySubject', { course: course.title }) }}
+            />
           </>
         )}
       </QueryContent>

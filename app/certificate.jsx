@@ -8,10 +8,11 @@ import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useServices } from '@/hooks/useServices';
 import { useStoredFile } from '@/hooks/useStoredFile';
-import { OUTDATED_FILE_MESSAGE } from '@/utils/documentText';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** A downloaded certificate at full size, for someone who asks to see it. */
 export default function CertificateScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { FileView } = useServices().device;
   const [certificate] = useDocuments(({ id }) => id === route.params.documentId).data ?? [];
   const { isStored, isOutdated, fileUri } = useStoredFile(certificate);
@@ -19,17 +20,13 @@ export default function CertificateScreen({ navigation, route }) {
 
   if (!isStored || hasFailed) {
     return (
-      <Screen title="Certificate">
+      <Screen title={t('certificates.singleTitle')}>
         <ScrollContent>
           <EmptyState
             icon="ribbon-outline"
-            title={isStored ? 'This certificate cannot be shown here' : 'This is no longer available'}
-            description={
-              isStored
-                ? 'Go back and tap its name to open it in another app.'
-                : 'Your course provider may have changed or removed it.'
-            }
-            actionLabel="Go back"
+            title={isStored ? t('certificates.cannotShowTitle') : t('errors.goneTitle')}
+            description={isStored ? t('certificates.cannotShowText') : t('errors.goneText')}
+            actionLabel={t('certificates.goBack')}
             onAction={navigation.goBack}
           />
         </ScrollContent>
@@ -37,10 +34,10 @@ export default function CertificateScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen title="Certificate">
+    <Screen title={t('certificates.singleTitle')}>
       {isOutdated && (
         <View style={styles.banner}>
-          <Banner color="warning" message={OUTDATED_FILE_MESSAGE} />
+          <Banner color="warning" message={t('documents.outdated')} />
         </View>
       )}
       {fileUri && <FileView fileUri={fileUri} label={certificate.name} onError={() => setHasFailed(true)} />}

@@ -5,17 +5,19 @@ import RowGroup from '@/components/RowGroup';
 import Screen from '@/components/Screen';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sortCertificates } from '@/utils/documentOrder';
 import { isCertificate } from '@/utils/domain/documents';
 
 export default function CertificatesScreen() {
+  const { t, i18n } = useTranslation();
   const certificatesQuery = useDocuments(isCertificate);
   const nowMs = useNow();
   return (
-    <Screen title="Certificates">
+    <Screen title={t('certificates.title')}>
       <QueryList
         query={certificatesQuery}
-        items={sortCertificates(certificatesQuery.data ?? [], nowMs)}
+        items={sortCertificates(i18n, certificatesQuery.data ?? [], nowMs)}
         renderItem={({ item }) => (
           <RowGroup edgeColor="warning">
             <DocumentRow document={item} hasCourseTitle />
@@ -24,8 +26,8 @@ export default function CertificatesScreen() {
         emptyState={
           <EmptyState
             icon="ribbon-outline"
-            title="No certificates yet"
-            description="When you complete a course that gives one, it is saved here for use offline."
+            title={t('certificates.emptyTitle')}
+            description={t('certificates.emptyText')}
           />
         }
       />

@@ -12,9 +12,11 @@ import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import { useEnrolment, useEnrolmentBadge, useEnrolments, useSchedule } from '@/hooks/useEnrolments';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatOverlap } from '@/utils/scheduleText';
 
 function CourseDetails({ enrolment }) {
+  const { t, i18n } = useTranslation();
   const { run } = enrolment;
   const badge = useEnrolmentBadge(enrolment);
   const schedule = useSchedule(enrolment);
@@ -25,23 +27,25 @@ function CourseDetails({ enrolment }) {
     <>
       <CourseHeading title={run.course.title}>
         <Badge {...badge} />
-        {run.instructor && <DetailLine icon="person-outline" text={`Instructor: ${run.instructor}`} />}
+        {run.instructor && (
+          <DetailLine icon="person-outline" text={t('course.instructor', { name: run.instructor })} />
+        )}
       </CourseHeading>
       {overlaps.length > 0 && (
         <Banner
           icon="warning"
           color="warning"
           isAnnounced={false}
-          message={formatOverlap(overlaps[0], todayMs)}
+          message={formatOverlap(i18n, overlaps[0], todayMs)}
         />
       )}
       <CourseActions enrolment={enrolment} schedule={schedule} />
-      <Section title="Sessions">
+      <Section title={t('course.sessions')}>
         <CourseSessionList runId={run.id} schedule={schedule} overlaps={overlaps} />
       </Section>
       <VenueSection schedule={schedule} />
       {run.practicalInfo && (
-        <Section title="Practical information">
+        <Section title={t('course.practicalInfo')}>
           <Card>
             <RichText html={run.practicalInfo} />
           </Card>
@@ -52,9 +56,10 @@ function CourseDetails({ enrolment }) {
 }
 
 export default function CourseScreen({ route }) {
+  const { t } = useTranslation();
   const enrolmentQuery = useEnrolment(route.params.runId);
   return (
-    <Screen title="Course">
+    <Screen title={t('course.title')}>
       <QueryContent query={enrolmentQuery}>
         {(enrolment) => <CourseDetails enrolment={enrolment} />}
       </QueryContent>

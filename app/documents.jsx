@@ -9,6 +9,7 @@ import Section from '@/components/Section';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sortByName, sortCertificates } from '@/utils/documentOrder';
 import { isCertificate } from '@/utils/domain/documents';
 
@@ -26,16 +27,20 @@ function DocumentSection({ title, documents, edgeColor }) {
 }
 
 export default function DocumentsScreen({ route }) {
+  const { t, i18n } = useTranslation();
   const { runId } = route.params;
   const courseTitle = useCourseTitle(runId);
   const documentsQuery = useDocuments((document) => document.runId === runId);
   const documents = documentsQuery.data ?? [];
-  const certificates = sortCertificates(documents.filter(isCertificate), useNow());
-  const materials = sortByName(documents.filter((document) => !isCertificate(document)));
+  const certificates = sortCertificates(i18n, documents.filter(isCertificate), useNow());
+  const materials = sortByName(
+    i18n,
+    documents.filter((document) => !isCertificate(document)),
+  );
 
   return (
     <Screen
-      title="Documents"
+      title={t('documents.title')}
       headerAction={<DownloadAllButton documents={[...certificates, ...materials]} />}
     >
       <QueryContent query={documentsQuery}>
@@ -45,16 +50,16 @@ export default function DocumentsScreen({ route }) {
               {courseTitle}
             </AppText>
             <DocumentSection
-              title={certificates.length > 1 ? 'Certificates' : 'Certificate'}
+              title={certificates.length > 1 ? t('certificates.title') : t('certificates.singleTitle')}
               edgeColor="warning"
               documents={certificates}
             />
-            <DocumentSection title="Course material" documents={materials} />
+            <DocumentSection title={t('documents.material')} documents={materials} />
             {documents.length === 0 && (
               <EmptyState
                 icon="document-text-outline"
-                title="No documents yet"
-                description="Course material and your certificate appear here when they are ready."
+                title={t('documents.emptyTitle')}
+                description={t('documents.emptyText')}
               />
             )}
           </>

@@ -10,9 +10,11 @@ import ScrollContent from '@/components/ScrollContent';
 import { useEvaluation } from '@/hooks/useEvaluations';
 import { useNow } from '@/hooks/useNow';
 import { useRefresh } from '@/hooks/useRefresh';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isEvaluationOpen } from '@/utils/domain/evaluations';
 
 function EvaluationContent({ evaluation, scrollViewRef }) {
+  const { t } = useTranslation();
   const nowMs = useNow();
   const { questions, response, opensAt } = evaluation;
   if (response) {
@@ -26,30 +28,31 @@ function EvaluationContent({ evaluation, scrollViewRef }) {
   return Date.parse(opensAt) > nowMs ? (
     <EmptyState
       icon="time-outline"
-      title="This evaluation has not opened yet."
-      description="It will appear under My courses."
+      title={t('evaluation.notOpenTitle')}
+      description={t('evaluation.notOpenText')}
     />
   ) : (
     <EmptyState
       icon="lock-closed-outline"
-      title="This evaluation has closed."
-      description="You can still send your feedback to the course provider."
+      title={t('evaluation.closedTitle')}
+      description={t('evaluation.closedText')}
     />
   );
 }
 
 export default function EvaluationScreen({ route }) {
+  const { t } = useTranslation();
   const { evaluationId } = route.params;
   const evaluationQuery = useEvaluation(evaluationId);
   const evaluation = evaluationQuery.data;
   const refresh = useRefresh();
   const scrollViewRef = useRef();
   return (
-    <Screen title="Evaluation">
+    <Screen title={t('evaluation.title')}>
       {/* The key scrolls back to the top, where the thank-you text is, when a response arrives. */}
       <ScrollContent key={evaluation?.response?.id} ref={scrollViewRef} refresh={refresh}>
         {evaluation?.response && (
-          <Banner icon="checkmark-circle" color="success" message="Thank you, your answers were submitted." />
+          <Banner icon="checkmark-circle" color="success" message={t('evaluation.submitted')} />
         )}
         <UnsentAnswers evaluationId={evaluationId} runId={evaluation?.runId} />
         {evaluation ? (

@@ -9,19 +9,17 @@ import ScrollContent from '@/components/ScrollContent';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAuth } from '@/hooks/useAuth';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
-import { describeError } from '@/utils/errors';
-
-const SUCCESS_TITLE = 'Check your e-mail';
-const RATE_LIMIT_MESSAGE =
-  'No new link was sent, because too many have been requested. Use the latest one, or try again in an hour.';
+import { getErrorKey } from '@/utils/errors';
 
 export default function ForgotPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { runAction: requestReset, isPending, isSuccess, error } = useAction(useAuth().requestPasswordReset);
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const normalisedEmail = normaliseEmail(email);
-  useAnnouncement(isSuccess && SUCCESS_TITLE);
+  useAnnouncement(isSuccess && t('forgotPassword.sentTitle'));
 
   function submitForm() {
     setWasSubmitted(true);
@@ -29,21 +27,19 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title="Forgot password">
+    <Screen title={t('forgotPassword.title')}>
       <ScrollContent>
         {isSuccess ? (
           <EmptyState
             icon="mail-open-outline"
-            title={SUCCESS_TITLE}
-            description={`If ${normalisedEmail} has an account, a link is on its way. It is valid for 1 hour.`}
-            actionLabel="Back to sign-in"
+            title={t('forgotPassword.sentTitle')}
+            description={t('forgotPassword.sentText', { email: normalisedEmail })}
+            actionLabel={t('forgotPassword.backToSignIn')}
             onAction={navigation.goBack}
           />
         ) : (
           <>
-            <AppText color="textSecondary">
-              Enter the address you enrolled with, and we will send you a link for choosing a password.
-            </AppText>
+            <AppText color="textSecondary">{t('forgotPassword.introduction')}</AppText>
             <EmailField
               value={email}
               onChangeText={setEmail}
@@ -52,9 +48,11 @@ export default function ForgotPasswordScreen({ navigation, route }) {
               onSubmitEditing={submitForm}
             />
             {error && (
-              <Banner message={error.code === 'rate_limited' ? RATE_LIMIT_MESSAGE : describeError(error)} />
+              <Banner
+                message={t(error.code === 'rate_limited' ? 'forgotPassword.rateLimited' : getErrorKey(error))}
+              />
             )}
-            <Button label="Send link" isBusy={isPending} onPress={submitForm} />
+            <Button label={t('forgotPassword.submit')} isBusy={isPending} onPress={submitForm} />
           </>
         )}
       </ScrollContent>

@@ -3,15 +3,17 @@ import Screen from '@/components/Screen';
 import ScrollContent from '@/components/ScrollContent';
 import Section from '@/components/Section';
 import TopicList from '@/components/TopicList';
-import { HELP_TOPICS } from '@/constants/helpTopics';
+import { HELP_TOPIC_KEYS } from '@/constants/helpTopics';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export default function HelpScreen() {
+  const { t } = useTranslation();
   return (
-    <Screen title="Help">
+    <Screen title={t('help.title')}>
       <ScrollContent>
         <ProviderContact />
-        <Section title="Common questions">
-          <TopicList topics={HELP_TOPICS} />
+        <Section title={t('help.commonQuestions')}>
+          <TopicList topicKeys={HELP_TOPIC_KEYS} />
         </Section>
       </ScrollContent>
     </Screen>

@@ -9,15 +9,17 @@ import Screen from '@/components/Screen';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useOpenedMessage } from '@/hooks/useMessages';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatDayAndTime } from '@/utils/scheduleText';
 
 export default function MessageScreen({ navigation, route }) {
+  const { t, i18n } = useTranslation();
   const messageQuery = useOpenedMessage(route.params.messageId);
   const courseTitle = useCourseTitle(messageQuery.data?.runId);
   const todayMs = useTodayMs();
 
   return (
-    <Screen title="Message">
+    <Screen title={t('messages.singleTitle')}>
       <QueryContent query={messageQuery}>
         {({ title, body, sentAt, editedAt, runId, catalogueCourseId }) => (
           <>
@@ -25,9 +27,14 @@ export default function MessageScreen({ navigation, route }) {
               {title}
             </AppText>
             <AppText variant="detail" color="textSecondary">
-              {formatDayAndTime(sentAt, todayMs)}
+              {formatDayAndTime(i18n, sentAt, todayMs)}
             </AppText>
-            {editedAt && <Badge label={`Edited · ${formatDayAndTime(editedAt, todayMs)}`} color="warning" />}
+            {editedAt && (
+              <Badge
+                label={t('messages.editedAt', { time: formatDayAndTime(i18n, editedAt, todayMs) })}
+                color="warning"
+              />
+            )}
             <Card>
               <LinkedText plainText={body} />
             </Card>
@@ -36,7 +43,7 @@ export default function MessageScreen({ navigation, route }) {
                 <ListRow
                   icon="school-outline"
                   title={courseTitle}
-                  details={['Open course']}
+                  details={[t('messages.openCourse')]}
                   onPress={() => navigation.navigate('Course', { runId }, { pop: true })}
                 />
               </RowGroup>
@@ -45,7 +52,7 @@ export default function MessageScreen({ navigation, route }) {
               <RowGroup>
                 <ListRow
                   icon="compass-outline"
-                  title="About this course"
+                  title={t('messages.aboutCourse')}
                   onPress={() => navigation.navigate('CatalogueCourse', { courseId: catalogueCourseId })}
                 />
               </RowGroup>

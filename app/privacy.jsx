@@ -8,25 +8,27 @@ import Section from '@/components/Section';
 import TopicList from '@/components/TopicList';
 import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import { useSetting } from '@/hooks/useSetting';
-import { PRIVACY_TOPICS } from '@/utils/domain/privacy';
+import { useTranslation } from '@/hooks/useTranslation';
+import { PRIVACY_TOPIC_KEYS } from '@/utils/domain/privacy';
 
 export default function PrivacyScreen() {
+  const { t } = useTranslation();
   const [provider] = useSetting('provider');
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   return (
-    <Screen title="Privacy">
+    <Screen title={t('privacy.title')}>
       <ScrollContent>
         <RowGroup>
           <ListRow
             role="link"
             icon="document-text-outline"
-            title="Privacy policy"
+            title={t('privacy.policy')}
             onPress={openPrivacyPolicy}
           />
           {provider && <DeletionRequestRow provider={provider} />}
         </RowGroup>
-        <Section title="Your data">
-          <TopicList topics={PRIVACY_TOPICS} />
+        <Section title={t('privacy.yourData')}>
+          <TopicList topicKeys={PRIVACY_TOPIC_KEYS} />
         </Section>
         <ProviderContact />
       </ScrollContent>

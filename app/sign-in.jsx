@@ -14,10 +14,12 @@ import { SPACING } from '@/constants/theme';
 import { useOpenPrivacyPolicy } from '@/hooks/useOpenPrivacyPolicy';
 import { useProvider } from '@/hooks/useProvider';
 import { useSignIn } from '@/hooks/useSignIn';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isValidEmail, normaliseEmail } from '@/utils/domain/credentials';
 
 export default function SignInScreen({ navigation }) {
-  const { signIn, isSigningIn, refusalMessage, canSignInAgain } = useSignIn();
+  const { t } = useTranslation();
+  const { signIn, isSigningIn, refusalKey, canSignInAgain } = useSignIn();
   const { provider } = useProvider();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [email, setEmail] = useState('');
@@ -47,7 +49,7 @@ export default function SignInScreen({ navigation }) {
               {BRAND.appName}
             </AppText>
             <AppText color="textSecondary" style={styles.centredText}>
-              {provider ? `Your courses with ${provider.name}` : 'Your courses'}
+              {provider ? t('signIn.providerTagline', { provider: provider.name }) : t('signIn.tagline')}
             </AppText>
           </View>
           <EmailField
@@ -62,28 +64,28 @@ export default function SignInScreen({ navigation }) {
             ref={passwordInputRef}
             value={password}
             onChangeText={setPassword}
-            error={wasSubmitted && !password ? 'Enter your password.' : undefined}
+            error={wasSubmitted && !password ? t('signIn.missingPassword') : undefined}
             onSubmitEditing={submitForm}
           />
-          {refusalMessage && <Banner message={refusalMessage} />}
+          {refusalKey && <Banner message={t(refusalKey)} />}
           {canSignInAgain && (
             <AppText variant="detail" color="textSecondary">
-              If your password or e-mail address has changed, sign in again.
+              {t('signIn.signInAgain')}
             </AppText>
           )}
-          <Button label="Sign in" isBusy={isSigningIn} onPress={submitForm} />
+          <Button label={t('signIn.submit')} isBusy={isSigningIn} onPress={submitForm} />
           <TextButton
-            label="Forgot password?"
+            label={t('signIn.forgotPassword')}
             onPress={() => navigation.navigate('ForgotPassword', { email })}
           />
         </View>
         <View>
           <AppText variant="detail" color="textSecondary" style={styles.centredText}>
-            Your account is created when you enrol.
+            {t('signIn.accountNote')}
           </AppText>
           <View style={styles.links}>
-            <TextButton label="Need help?" onPress={() => navigation.navigate('Help')} />
-            <TextButton role="link" label="Privacy policy" onPress={openPrivacyPolicy} />
+            <TextButton label={t('signIn.needHelp')} onPress={() => navigation.navigate('Help')} />
+            <TextButton role="link" label={t('privacy.policy')} onPress={openPrivacyPolicy} />
           </View>
         </View>
       </ScrollContent>

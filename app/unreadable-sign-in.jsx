@@ -3,18 +3,20 @@ import ScreenFrame from '@/components/ScreenFrame';
 import ScrollContent from '@/components/ScrollContent';
 import TextButton from '@/components/TextButton';
 import { useAuth } from '@/hooks/useAuth';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export default function UnreadableSignInScreen() {
+  const { t } = useTranslation();
   const { signOut } = useAuth();
   return (
     <ScreenFrame>
       <ScrollContent>
         <EmptyState
           icon="lock-closed-outline"
-          title="Waiting for your phone"
-          description="Your sign-in cannot be read right now. Unlock or restart your phone and the app will continue."
+          title={t('signIn.unreadableTitle')}
+          description={t('signIn.unreadableText')}
         >
-          <TextButton label="Sign out and start again" onPress={signOut} />
+          <TextButton label={t('signIn.startAgain')} onPress={signOut} />
         </EmptyState>
       </ScrollContent>
     </ScreenFrame>

@@ -1,5 +1,6 @@
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useProvider } from '@/hooks/useProvider';
+import { useTranslation } from '@/hooks/useTranslation';
 import { buildEmailUrl, buildPhoneUrl } from '@/utils/domain/contactUrls';
 import Banner from './Banner';
 import ListRow from './ListRow';
@@ -7,6 +8,7 @@ import RowGroup from './RowGroup';
 
 /** The ways to reach the provider. `emailFields` are the `subject` and `body` of the prepared e-mail. */
 export default function ContactOptions({ emailFields, onOpen, ...groupProps }) {
+  const { t } = useTranslation();
   const { provider, error, loadProvider } = useProvider();
   const openUrl = useOpenUrl();
 
@@ -16,15 +18,15 @@ export default function ContactOptions({ emailFields, onOpen, ...groupProps }) {
   }
 
   if (!provider) {
-    const retryAction = { label: 'Retry', onPress: loadProvider };
-    return error && <Banner message="The contact details could not be loaded." action={retryAction} />;
+    const retryAction = { label: t('common.retry'), onPress: loadProvider };
+    return error && <Banner message={t('contact.loadFailed')} action={retryAction} />;
   }
   return (
     <RowGroup {...groupProps}>
       <ListRow
         role="link"
         icon="mail-outline"
-        title="E-mail"
+        title={t('common.email')}
         details={[provider.email]}
         onPress={() => openContactUrl(buildEmailUrl(provider.email, emailFields))}
       />
@@ -32,7 +34,7 @@ export default function ContactOptions({ emailFields, onOpen, ...groupProps }) {
         <ListRow
           role="link"
           icon="call-outline"
-          title="Phone"
+          title={t('contact.phone')}
           details={[provider.phone]}
           onPress={() => openContactUrl(buildPhoneUrl(provider.phone))}
         />

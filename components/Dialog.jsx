@@ -2,11 +2,13 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import AppText from './AppText';
 import TextButton from './TextButton';
 
 /** A centred dialog. Cancel, the backdrop and Android's back button call `onClose`. */
 export default function Dialog({ isVisible, title, message, onClose, onDismiss, children }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -37,7 +39,7 @@ export default function Dialog({ isVisible, title, message, onClose, onDismiss, 
             {message && <AppText color="textSecondary">{message}</AppText>}
             {children}
           </ScrollView>
-          <TextButton label="Cancel" onPress={onClose} />
+          <TextButton label={t('common.cancel')} onPress={onClose} />
         </View>
       </View>
     </Modal>

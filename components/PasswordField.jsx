@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from '@/hooks/useTranslation';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
 export default function PasswordField(fieldProps) {
+  const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <TextField
-      label="Password"
+      label={t('signIn.password')}
       icon="lock-closed-outline"
       secureTextEntry={!isRevealed}
       autoCapitalize="none"
@@ -16,7 +18,7 @@ export default function PasswordField(fieldProps) {
       trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          label={isRevealed ? 'Hide password' : 'Show password'}
+          label={isRevealed ? t('signIn.hidePassword') : t('signIn.showPassword')}
           color="textSecondary"
           onPress={() => setIsRevealed(!isRevealed)}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';
+import { useTranslation } from '@/hooks/useTranslation';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import OfflineBar from './OfflineBar';
@@ -10,6 +11,7 @@ import SplitRow from './SplitRow';
 
 /** A screen with a header: a large `title` when `isTab` is set, otherwise a Back button. */
 export default function Screen({ title, isTab = false, headerAction, children }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = useAuth();
 
@@ -21,7 +23,7 @@ export default function Screen({ title, isTab = false, headerAction, children })
           {!isTab && (
             <IconButton
               icon="chevron-back"
-              label="Back"
+              label={t('common.back')}
               onPress={navigation.goBack}
               style={styles.backButton}
             />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/hooks/useTranslation';
 import Card from './Card';
 import StatusMessage from './StatusMessage';
 
@@ -11,9 +12,10 @@ import StatusMessage from './StatusMessage';
 const MAX_LINE_COUNT = 8;
 
 function ToastCard({ toast }) {
+  const { t } = useTranslation();
   const { removeToast } = useServices().toasts;
   const bottomInset = useBottomInset();
-  const { message, tone, action } = toast;
+  const { messageKey, parameters, tone, action } = toast;
 
   useLayoutEffect(() => () => removeToast(toast), [removeToast, toast]);
 
@@ -28,9 +30,9 @@ function ToastCard({ toast }) {
         <StatusMessage
           icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
           iconColor={tone}
-          message={message}
+          message={t(messageKey, parameters)}
           numberOfLines={MAX_LINE_COUNT}
-          action={action && { label: action.label, onPress: runToastAction }}
+          action={action && { label: t(action.labelKey), onPress: runToastAction }}
         />
       </Card>
     </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -8,12 +9,13 @@ import Touchable from './Touchable';
 const MAX_BADGE_COUNT = 99;
 
 function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <Touchable
       role="tab"
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+      aria-label={badgeCount > 0 ? t('tabs.unread', { tab: label, count: badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -39,7 +41,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   const tabs = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
-      label={route.name}
+      label={descriptors[route.key].options.title}
       icon={descriptors[route.key].options.icon}
       badgeCount={descriptors[route.key].options.tabBarBadge}
       isSelected={index === state.index}

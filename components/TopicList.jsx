@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import AppText from './AppText';
 import RowGroup from './RowGroup';
 
-export default function TopicList({ topics }) {
+/** Each of `topicKeys` names a `title` and a `text` in the catalogues. */
+export default function TopicList({ topicKeys }) {
+  const { t } = useTranslation();
   return (
     <RowGroup>
-      {topics.map(({ title, text }) => (
-        <View key={title} style={styles.topic}>
+      {topicKeys.map((topicKey) => (
+        <View key={topicKey} style={styles.topic}>
           <AppText role="heading" aria-level={3} variant="heading">
-            {title}
+            {t(`${topicKey}.title`)}
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            {text}
+            {t(`${topicKey}.text`)}
           </AppText>
         </View>
       ))}

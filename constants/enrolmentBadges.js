@@ -1,10 +1,10 @@
 export const ENROLMENT_BADGES = {
-  confirmed: { label: 'Confirmed', color: 'success' },
-  attending: { label: 'Attending', color: 'success' },
-  completed: { label: 'Completed', color: 'primary' },
-  cancelled: { label: 'Cancelled', color: 'textSecondary' },
-  no_show: { label: 'Did not attend', color: 'warning' },
+  confirmed: { labelKey: 'enrolmentStatus.confirmed', color: 'success' },
+  attending: { labelKey: 'enrolmentStatus.attending', color: 'success' },
+  completed: { labelKey: 'enrolmentStatus.completed', color: 'primary' },
+  cancelled: { labelKey: 'enrolmentStatus.cancelled', color: 'textSecondary' },
+  no_show: { labelKey: 'enrolmentStatus.noShow', color: 'warning' },
 };
 
 /** Replaces `confirmed` and `attending` once the run is over. */
-export const ENDED_BADGE = { label: 'Ended', color: 'textSecondary' };
+export const ENDED_BADGE = { labelKey: 'enrolmentStatus.ended', color: 'textSecondary' };

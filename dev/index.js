@@ -1,9 +1,11 @@
 import App from '@/app/App';
 import { createServices } from '@/services/createServices';
+import { CATALOGUES } from '@/utils/domain/createI18n';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import DevelopmentLayout from './panel/DevelopmentLayout';
 import Panel from './panel/Panel';
+import { createPseudoCatalogue, PSEUDO_LANGUAGE } from './pseudoLanguage';
 import { createBrowserDevice } from './standIns/createBrowserDevice';
 import { createPhone } from './standIns/createPhone';
 import { watchOutbox } from './standIns/watchOutbox';
@@ -23,7 +25,14 @@ const phone = createPhone({
 phone.subscribe((state) => localStorage.setItem(PHONE_STORAGE_KEY, JSON.stringify(state)));
 const outbox = watchOutbox(outboxUrl);
 const device = createBrowserDevice(phone, outbox);
-const services = createServices({ apiUrl, device, onUnexpectedError: window.reportError.bind(window) });
+// Not enumerable, so that Profile does not offer it and an ordinary start does not build it.
+const catalogues = Object.defineProperty({ ...CATALOGUES }, PSEUDO_LANGUAGE, { get: createPseudoCatalogue });
+const services = createServices({
+  apiUrl,
+  catalogues,
+  device,
+  onUnexpectedError: window.reportError.bind(window),
+});
 
 // What the panel does is also available to browser tests and the browser's console.
 window.standIns = { phone, device };

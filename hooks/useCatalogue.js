@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { ONLINE_QUERY_KEY } from '@/services/ResourceCache';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
 import { findPagedRecord } from './useRecordQuery';
 import { useResource } from './useResource';
+import { useTranslation } from './useTranslation';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -41,14 +42,16 @@ function useCatalogueQuery(pathSegment, options) {
   );
 }
 
-function sortFilters({ categories, cities }) {
-  const collator = new Intl.Collator();
-  const sortOptions = (options) => [...options].sort((left, right) => collator.compare(left, right));
-  return { categories: sortOptions(categories), cities: sortOptions(cities) };
-}
-
-/** Returns the query of the `categories` and `cities` on offer, in the order of the device's locale. */
+/** Returns the query of the `categories` and `cities` on offer, in the alphabetical order of the app's language. */
 export function useCourseFilters() {
+  const { compareTexts } = useTranslation().i18n;
+  const sortFilters = useCallback(
+    ({ categories, cities }) => ({
+      categories: [...categories].sort(compareTexts),
+      cities: [...cities].sort(compareTexts),
+    }),
+    [compareTexts],
+  );
   return useCatalogueQuery('filters', { select: sortFilters });
 }
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { findCurrentFile, getDocumentId } from '@/utils/documentFiles';
-import { DOWNLOAD_FAILURE_MESSAGE, OUTDATED_FILE_MESSAGE } from '@/utils/documentText';
 import { isCertificate } from '@/utils/domain/documents';
-import { describeError, isRejection } from '@/utils/errors';
+import { getErrorKey, isRejection } from '@/utils/errors';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useResource } from './useResource';
@@ -63,15 +62,11 @@ export function useDocument(document) {
       const { path, mimeType, isOutdated } = await documents.obtainFile(document.id);
       if (!navigation.isFocused()) return;
       if (isOutdated) {
-        toasts.showToast({ message: OUTDATED_FILE_MESSAGE, tone: 'warning' });
+        toasts.showToast({ messageKey: 'documents.outdated', tone: 'warning' });
       }
       await presentFile(path, mimeType);
     } catch (error) {
-      toasts.showError(
-        error,
-        undefined,
-        isRejection(error) ? describeError(error) : DOWNLOAD_FAILURE_MESSAGE,
-      );
+      toasts.showError(error, undefined, isRejection(error) ? getErrorKey(error) : 'documents.openFailed');
     }
   });
 

@@ -11,6 +11,7 @@ import { useAccount } from './useAccount';
 import { useNow } from './useNow';
 import { useResource } from './useResource';
 import { useStore } from './useStore';
+import { useTranslation } from './useTranslation';
 
 export function useEnrolments() {
   const enrolmentsQuery = useResource('enrolments');
@@ -39,8 +40,11 @@ export function useCourseTitle(runId) {
 
 /** Returns the `label` and `color` of the enrolment's badge. */
 export function useEnrolmentBadge({ run, status }) {
+  const { t } = useTranslation();
   const hasRunEnded = useStore(useAccount().clock.store, ({ nowMs }) => hasEnded(run, nowMs));
-  return hasRunEnded && ACTIVE_ENROLMENT_STATUSES.includes(status) ? ENDED_BADGE : ENROLMENT_BADGES[status];
+  const { labelKey, color } =
+    hasRunEnded && ACTIVE_ENROLMENT_STATUSES.includes(status) ? ENDED_BADGE : ENROLMENT_BADGES[status];
+  return { label: t(labelKey), color };
 }
 
 /**

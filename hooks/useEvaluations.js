@@ -7,6 +7,7 @@ import { useNow } from './useNow';
 import { useResource } from './useResource';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
+import { useTranslation } from './useTranslation';
 
 const useEvaluationList = () => useResource('evaluations').data?.items ?? [];
 
@@ -25,7 +26,8 @@ export function useEvaluation(evaluationId) {
 }
 
 export function useDistinctName(evaluation) {
-  return getDistinctName(evaluation, useEvaluationList());
+  const { i18n } = useTranslation();
+  return getDistinctName(i18n, evaluation, useEvaluationList());
 }
 
 export function useEvaluationDraft(evaluation) {

@@ -55,7 +55,7 @@ export function useReminderOffer() {
     if (outcome === 'saved') setHasAnswered(true);
     if (outcome !== 'denied') return;
     setWasBlocked(true);
-    toasts.showPermissionDenial('Notification');
+    toasts.showPermissionDenial('permissions.notificationsDenied');
   }
 
   return {

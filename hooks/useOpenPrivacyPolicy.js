@@ -6,6 +6,11 @@ import { useSetting } from './useSetting';
 export function useOpenPrivacyPolicy() {
   const { apiUrl } = useServices();
   const [provider] = useSetting('provider');
+  const [languagePreference] = useSetting('languagePreference');
   const openUrl = useOpenUrl();
-  return () => openUrl(provider?.privacyPolicyUrl ?? `${apiUrl}/privacy`);
+  const serverPageUrl = `${apiUrl}/privacy`;
+  const url = provider?.privacyPolicyUrl ?? serverPageUrl;
+  // The browser knows the phone's languages, but not the one set on Profile.
+  return () =>
+    openUrl(url === serverPageUrl && languagePreference ? `${url}?lang=${languagePreference}` : url);
 }

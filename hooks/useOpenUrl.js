@@ -6,5 +6,5 @@ export function useOpenUrl() {
   return (url) =>
     device.system
       .openUrl(url)
-      .catch(() => toasts.showToast({ message: 'No app on this phone can open that.', tone: 'error' }));
+      .catch(() => toasts.showToast({ messageKey: 'errors.noAppForLink', tone: 'error' }));
 }

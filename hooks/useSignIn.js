@@ -1,9 +1,9 @@
-import { describeError } from '@/utils/errors';
+import { getErrorKey } from '@/utils/errors';
 import { useAction } from './useAction';
 import { useAuth } from './useAuth';
 import { useServices } from './useServices';
 
-/** The server's refusal becomes `refusalMessage`; a network, server or storage error becomes a retry toast. */
+/** The server's refusal becomes `refusalKey`; a network, server or storage error becomes a retry toast. */
 export function useSignIn() {
   const auth = useAuth();
   const { toasts } = useServices();
@@ -18,9 +18,7 @@ export function useSignIn() {
   return {
     signIn: runAction,
     isSigningIn: isPending,
-    refusalMessage: error
-      ? describeError(error)
-      : auth.signOutCode && describeError({ code: 'access_revoked' }),
+    refusalKey: error ? getErrorKey(error) : auth.signOutCode && 'errors.accessRevoked',
     canSignInAgain: auth.signOutCode === 'invalid_refresh_token',
   };
 }

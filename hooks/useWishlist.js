@@ -29,9 +29,10 @@ export function useWishlist() {
     ]);
     setCourseSaved(item.course, false);
     toasts.showToast({
-      message: `${item.course.title} was removed from your wishlist.`,
+      messageKey: 'wishlist.removed',
+      parameters: { course: item.course.title },
       tone: 'success',
-      action: { label: 'Undo', onPress: () => restoreItem(item) },
+      action: { labelKey: 'wishlist.undo', onPress: () => restoreItem(item) },
     });
   }
 

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
+import { CATALOGUES, SOURCE_LANGUAGE } from '../utils/domain/createI18n.js';
 import { OperatorError } from './errors.js';
+import { isLocaleShipped } from './i18n.js';
 import { isTimeZoneName } from './timeZones.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
@@ -29,6 +31,13 @@ const settingsSchema = z.object({
   PROVIDER_NAME: z.string(),
   PROVIDER_EMAIL: z.email('must be an e-mail address'),
   PROVIDER_TIME_ZONE: z.string().refine(isTimeZoneName, 'must be an IANA zone such as Europe/London'),
+  DEFAULT_LOCALE: z
+    .string()
+    .refine(
+      isLocaleShipped,
+      `must be one of ${Object.keys(CATALOGUES).join(', ')}, optionally with a region as in de-AT`,
+    )
+    .default(SOURCE_LANGUAGE),
   PROVIDER_PHONE: z.string().optional(),
   IOS_APP_URL: httpUrlSchema.optional(),
   ANDROID_APP_URL: httpUrlSchema.optional(),
@@ -78,6 +87,7 @@ export function parseConfig(environment) {
       phone: settings.PROVIDER_PHONE ?? null,
     },
     providerTimeZone: settings.PROVIDER_TIME_ZONE,
+    defaultLocale: settings.DEFAULT_LOCALE,
     iosAppUrl: settings.IOS_APP_URL,
     androidAppUrl: settings.ANDROID_APP_URL,
     host: settings.HOST,

@@ -65,11 +65,7 @@ export function createAvatarService({
     cache.updateResource('participant', await api.sendRequest('/me/avatar', options));
     replaceUnsentPhoto(null);
     await refreshAvatar().catch((error) =>
-      toasts.showError(
-        error,
-        () => toasts.runWithRetry(refreshAvatar),
-        'Your photo is saved but could not be shown.',
-      ),
+      toasts.showError(error, () => toasts.runWithRetry(refreshAvatar), 'photo.displayFailed'),
     );
   }
 
@@ -94,7 +90,7 @@ export function createAvatarService({
   /** Lets the participant take or choose a photo, as `source` ('camera' or 'gallery') says, and uploads it. */
   async function changePhoto(source) {
     if (source === 'camera' && !(await photos.requestCameraPermission())) {
-      toasts.showPermissionDenial('Camera');
+      toasts.showPermissionDenial('permissions.cameraDenied');
     } else await uploadPhoto(await photos.pickPhoto(source));
   }
 

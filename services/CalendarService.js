@@ -8,7 +8,7 @@ import { hasEqualJson } from '@/utils/hasEqualJson';
 const STORAGE_NAME = 'calendarEvents';
 
 /** Adds course sessions to the device's calendar and keeps the added events in step with the enrolments. */
-export function createCalendarService({ cache, device, reportError, signal, storage, toasts }) {
+export function createCalendarService({ cache, device, language, reportError, signal, storage, toasts }) {
   const { calendar } = device;
   const runSerially = pLimit(1);
   const stepHandlers = {
@@ -21,7 +21,14 @@ export function createCalendarService({ cache, device, reportError, signal, stor
 
   const listEnrolments = () => cache.getResource('enrolments').items;
   const planSteps = (records, events, requestedRunId) =>
-    planCalendarSteps({ enrolments: listEnrolments(), records, events, requestedRunId, nowMs: Date.now() });
+    planCalendarSteps({
+      enrolments: listEnrolments(),
+      records,
+      events,
+      language,
+      requestedRunId,
+      nowMs: Date.now(),
+    });
 
   async function findOwnEvents(records, requestedRunId) {
     const courseSessions = listEnrolments()
@@ -63,17 +70,19 @@ export function createCalendarService({ cache, device, reportError, signal, stor
   }
 
   async function requestAndAddRun(runId) {
-    if (!(await calendar.requestPermission())) return toasts.showPermissionDenial('Calendar');
+    if (!(await calendar.requestPermission())) {
+      return toasts.showPermissionDenial('permissions.calendarDenied');
+    }
     await cache.ensureResource('participant');
     await updateCalendar(await storage.readValue(STORAGE_NAME), runId);
-    toasts.showToast({ message: 'Added to your calendar.', tone: 'success' });
+    toasts.showToast({ messageKey: 'calendar.added', tone: 'success' });
   }
 
   function runCalendarTask(task) {
     return runSerially(task).catch((error) => {
       if (signal.aborted) return;
       reportError(error);
-      toasts.showToast({ message: 'Your calendar could not be updated.', tone: 'error' });
+      toasts.showToast({ messageKey: 'calendar.updateFailed', tone: 'error' });
     });
   }
 

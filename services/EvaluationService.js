@@ -14,7 +14,7 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
   const getDraft = (evaluationId) => store.getState().draftsById[evaluationId] ?? {};
   const findEvaluation = (evaluationId) =>
     cache.getResource('evaluations').items.find(({ id }) => id === evaluationId);
-  const showWarning = (message) => toasts.showToast({ message, tone: 'warning' });
+  const showWarning = (messageKey) => toasts.showToast({ messageKey, tone: 'warning' });
 
   function setDraft(evaluationId, draft) {
     store.setState({ draftsById: { ...store.getState().draftsById, [evaluationId]: draft } });
@@ -59,14 +59,14 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
       await postAnswers(evaluationId, answers);
     } catch (error) {
       if (error.code === 'validation_failed') {
-        showWarning('The questions have changed. Check your answers and submit again.');
+        showWarning('evaluation.questionsChanged');
         return;
       }
       if (error.code !== 'already_submitted') throw error;
       if (
         !hasEqualJson(selectGivenAnswers(questions, findEvaluation(evaluationId).response.answers), answers)
       ) {
-        showWarning('You had already answered. Your later changes were not sent.');
+        showWarning('evaluation.alreadyAnswered');
       }
     }
     const unsentAnswers = listUnsentAnswers(findEvaluation(evaluationId), getDraft(evaluationId), Date.now());

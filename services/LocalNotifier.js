@@ -5,7 +5,7 @@ import { planNotifications } from '@/utils/planNotifications';
 const LIST_NAMES = ['enrolments', 'evaluations', 'messages'];
 
 /** Schedules and shows the notifications of the cached data, and stores which ones it has, so that none repeats. */
-export function createLocalNotifier({ cache, device, reportError, signal, storage }) {
+export function createLocalNotifier({ cache, device, language, reportError, signal, storage }) {
   const { push } = device;
   let history;
   let scheduledNotifications;
@@ -19,7 +19,7 @@ export function createLocalNotifier({ cache, device, reportError, signal, storag
 
     const nowMs = Date.now();
     const plan = planNotifications(
-      listLocalNotifications({ enrolments, evaluations, messages, prefs, nowMs }),
+      listLocalNotifications({ enrolments, evaluations, messages, prefs, i18n: language.getI18n(), nowMs }),
       {
         history,
         nowMs,

@@ -11,6 +11,7 @@ export function createNotificationService({
   api,
   cache,
   device,
+  language,
   localNotifier,
   pendingChanges,
   reportError,
@@ -23,6 +24,7 @@ export function createNotificationService({
   const store = createStore({ hasPermission: null, wasPermissionDenied: false, tappedData: null });
   const pushEmitter = createEmitter();
   const isRemotePushEnabled = () => settings.store.getState().provider?.remotePushEnabled;
+  const ensureChannel = () => push.ensureChannel(language.getI18n().t('notifications.channelName'));
 
   // Runs apart from scheduling, because iOS does not answer a token request while it is offline.
   const registerDevice = coalesceCalls(async () => {
@@ -49,6 +51,7 @@ export function createNotificationService({
     const hasPermission = await push.hasPermission();
     store.setState({ hasPermission });
     if (hasPermission && isRemotePushEnabled()) registerDevice().catch(reportError);
+    if (hasPermission) await ensureChannel();
     await updateIconBadge();
     await localNotifier.updateNotifications({ isAllowed: hasPermission && !isRemotePushEnabled() });
     toasts.dismissToast(reconcileNotifications);
@@ -56,11 +59,12 @@ export function createNotificationService({
 
   function reconcileNotifications() {
     return applyPreferences().catch((error) =>
-      toasts.showError(error, reconcileNotifications, 'Reminders could not be set.'),
+      toasts.showError(error, reconcileNotifications, 'notifications.schedulingFailed'),
     );
   }
 
   async function requestPermission() {
+    await ensureChannel();
     const hasPermission = await push.requestPermission();
     store.setState({ hasPermission, wasPermissionDenied: !hasPermission });
     if (hasPermission) reconcileNotifications();

@@ -30,7 +30,7 @@ export function createPreferenceService({ api, cache, notifications, pendingChan
     try {
       return await pendingChanges.runChange(change, () => runSerially(savePreference, name, isOn));
     } catch (error) {
-      toasts.showError(error, () => setPreference(name, isOn), 'Your choice could not be saved.', name);
+      toasts.showError(error, () => setPreference(name, isOn), 'preferences.saveFailed', name);
       return 'failed';
     }
   }

@@ -2,7 +2,12 @@ import { createStore } from '@/utils/createStore';
 import { hasEqualJson } from '@/utils/hasEqualJson';
 
 const UNANSWERED_REMINDER_OFFER = { hasAnsweredReminderOffer: false, wasReminderOfferBlocked: false };
-const DEFAULT_SETTINGS = { themePreference: 'system', provider: null, ...UNANSWERED_REMINDER_OFFER };
+const DEFAULT_SETTINGS = {
+  themePreference: 'system',
+  languagePreference: null,
+  provider: null,
+  ...UNANSWERED_REMINDER_OFFER,
+};
 
 /** Holds what belongs to the device and outlives a sign-out, the provider's contact details included. */
 export function createSettingsService({ deviceStorage, http, reportError, signal }) {

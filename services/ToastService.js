@@ -1,18 +1,12 @@
 import { createStore } from '@/utils/createStore';
-import { CancelledError, describeError, isRejection } from '@/utils/errors';
+import { CancelledError, getErrorKey, isRejection } from '@/utils/errors';
 
 const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 8000;
 
-const PERMISSION_DENIAL_MESSAGES = {
-  Calendar: 'Calendar access is off.',
-  Camera: 'Camera access is off.',
-  Notification: 'Notification access is off.',
-};
-
 /**
- * The store's `toast` is null or `{ message, tone, action, cause }`. `tone` is a colour name, `action` is
- * `{ label, onPress }`, and `cause` is any value by which dismissToast identifies the toast.
+ * The store's `toast` is null or `{ messageKey, parameters, tone, action, cause }`. `tone` is a colour name,
+ * `action` is `{ labelKey, onPress }`, and `cause` is any value by which dismissToast identifies the toast.
  */
 export function createToastService({ device, reportError }) {
   const store = createStore({ toast: null });
@@ -38,11 +32,12 @@ export function createToastService({ device, reportError }) {
   }
 
   /** Tells the user about `error`, with a Retry action when `onRetry` could succeed. */
-  function showError(error, onRetry, message = describeError(error), cause = onRetry) {
+  function showError(error, onRetry, messageKey = getErrorKey(error), cause = onRetry) {
     reportError(error);
     if (error instanceof CancelledError) return;
-    const action = onRetry && !isRejection(error) ? { label: 'Retry', onPress: onRetry } : undefined;
-    showToast({ message, tone: 'error', action, cause });
+    const action =
+      onRetry && !isRejection(error) ? { labelKey: 'common.retry', onPress: onRetry } : undefined;
+    showToast({ messageKey, tone: 'error', action, cause });
   }
 
   /** Runs `operation` and shows its failure, until the next attempt, with a Retry action. */
@@ -53,9 +48,9 @@ export function createToastService({ device, reportError }) {
     );
   }
 
-  function showPermissionDenial(permissionName) {
-    const action = { label: 'Open settings', onPress: device.system.openSettings };
-    showToast({ message: PERMISSION_DENIAL_MESSAGES[permissionName], tone: 'warning', action });
+  function showPermissionDenial(messageKey) {
+    const action = { labelKey: 'common.openSettings', onPress: device.system.openSettings };
+    showToast({ messageKey, tone: 'warning', action });
   }
 
   return { store, showToast, showError, showPermissionDenial, runWithRetry, dismissToast, removeToast };

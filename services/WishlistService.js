@@ -13,7 +13,8 @@ export function createWishlistService({ api, createQueue, toasts }) {
       }),
     onRejection({ course }) {
       toasts.showToast({
-        message: `${course.title} is no longer available and was not saved.`,
+        messageKey: 'wishlist.rejected',
+        parameters: { course: course.title },
         tone: 'error',
       });
     },

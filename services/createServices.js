@@ -1,7 +1,9 @@
+import { CATALOGUES } from '@/utils/domain/createI18n';
 import { isExpectedError } from '@/utils/errors';
 import { createAuthService } from './AuthService';
 import { createConnectivityService } from './ConnectivityService';
 import { createHttpClient } from './HttpClient';
+import { createLanguageService } from './LanguageService';
 import { clearAccountData, openAccount } from './openAccount';
 import { createSettingsService } from './SettingsService';
 import { createStorage } from './Storage';
@@ -15,7 +17,13 @@ import { createTokenStore } from './TokenStore';
  * Call it once, at module scope: the system starts the background task without rendering the app, and a
  * second set of services would rotate the refresh token of the first.
  */
-export function createServices({ apiUrl, device, onUnexpectedError, signal = new AbortController().signal }) {
+export function createServices({
+  apiUrl,
+  catalogues = CATALOGUES,
+  device,
+  onUnexpectedError,
+  signal = new AbortController().signal,
+}) {
   function reportError(error) {
     if (!isExpectedError(error)) onUnexpectedError(error);
   }
@@ -27,7 +35,8 @@ export function createServices({ apiUrl, device, onUnexpectedError, signal = new
   const toasts = createToastService({ device, reportError });
   const connectivity = createConnectivityService({ device, http, reportError, signal });
   const settings = createSettingsService({ deviceStorage, http, reportError, signal });
-  const appServices = { apiUrl, connectivity, device, reportError, settings, toasts };
+  const language = createLanguageService({ catalogues, device, settings, signal });
+  const appServices = { apiUrl, connectivity, device, language, reportError, settings, toasts };
   const auth = createAuthService({
     connectivity,
     deviceStorage,

@@ -7,6 +7,7 @@ import { createDocumentService } from './DocumentService';
 import { createEvaluationService } from './EvaluationService';
 import { ACCOUNT_DIRECTORY } from './FileCache';
 import { createInboxService } from './InboxService';
+import { createLocaleReporter } from './LocaleReporter';
 import { createLocalNotifier } from './LocalNotifier';
 import { createNotificationService } from './NotificationService';
 import { createPendingChanges } from './PendingChanges';
@@ -18,7 +19,7 @@ import { createSyncService } from './SyncService';
 import { createWishlistService } from './WishlistService';
 
 function createAccountServices(appServices, { api, signal, storage }) {
-  const { apiUrl, connectivity, device, reportError, settings, toasts } = appServices;
+  const { apiUrl, connectivity, device, language, reportError, settings, toasts } = appServices;
   const cache = createResourceCache({ api, reportError, storage, toasts });
   const pendingChanges = createPendingChanges();
   const onSendFailure = () => sync.scheduleRetry();
@@ -29,7 +30,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
   const wishlist = createWishlistService({ api, createQueue, toasts });
   const evaluations = createEvaluationService({ api, cache, reportError, storage, toasts });
   const clock = createClockService({ device });
-  const calendar = createCalendarService({ cache, device, reportError, signal, storage, toasts });
+  const calendar = createCalendarService({ cache, device, language, reportError, signal, storage, toasts });
   const documents = createDocumentService({ api, apiUrl, cache, connectivity, device, reportError, signal });
   const avatar = createAvatarService({
     api,
@@ -41,11 +42,12 @@ function createAccountServices(appServices, { api, signal, storage }) {
     signal,
     toasts,
   });
-  const localNotifier = createLocalNotifier({ cache, device, reportError, signal, storage });
+  const localNotifier = createLocalNotifier({ cache, device, language, reportError, signal, storage });
   const notifications = createNotificationService({
     api,
     cache,
     device,
+    language,
     localNotifier,
     pendingChanges,
     reportError,
@@ -55,6 +57,11 @@ function createAccountServices(appServices, { api, signal, storage }) {
     toasts,
   });
   const preferences = createPreferenceService({ api, cache, notifications, pendingChanges, toasts });
+  const { reportLocale } = createLocaleReporter({ api, cache, language, storage });
+  // These also run at a change of language, without waiting for the network.
+  const languageReconcilers = [notifications.reconcileNotifications, calendar.reconcileEvents, reportLocale];
+  const applyLanguage = () => languageReconcilers.forEach((reconcile) => reconcile().catch(reportError));
+  signal.addEventListener('abort', language.store.subscribe(applyLanguage));
 
   const sync = createSyncService({
     api,
@@ -67,13 +74,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
     storage,
     toasts,
     queues: [inbox, wishlist],
-    reconcilers: [
-      clock.updateNow,
-      notifications.reconcileNotifications,
-      calendar.reconcileEvents,
-      documents.reconcileFiles,
-      avatar.refreshAvatar,
-    ],
+    reconcilers: [clock.updateNow, ...languageReconcilers, documents.reconcileFiles, avatar.refreshAvatar],
   });
   const realtime = createRealtimeService({
     api,

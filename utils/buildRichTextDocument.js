@@ -1,12 +1,12 @@
 /** Wraps `html`, which the server has sanitised, in a themed document that can load and run nothing. */
-export function buildRichTextDocument(html, { colors, fontSize }) {
+export function buildRichTextDocument(html, { colors, fontSize, language, title }) {
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>Practical information</title>
+<title>${title}</title>
 <style>
   html { background: ${colors.card}; overflow: hidden; -webkit-text-size-adjust: 100%; }
   body { display: flow-root; margin: 0; color: ${colors.text}; font: ${fontSize}px/1.5 -apple-system, Roboto, sans-serif; overflow-wrap: break-word; }

@@ -1,16 +1,16 @@
 import { buildEventDetails, buildEventLink, parseEventNotes, replaceEventText } from './calendarNotes.js';
 import { getLocalInterval } from './domain/localTime.js';
 import { buildSchedule } from './domain/schedule.js';
-import { formatRoom } from './domain/venues.js';
-import { formatLinkStatus, formatVenueAddress, formatVenueName } from './locationText.js';
+import { formatVenueAndRoom } from './domain/venues.js';
+import { formatLinkStatus, formatVenueAddress } from './locationText.js';
 
 const FIELD_GROUPS = [['title'], ['location'], ['startsAt', 'endsAt', 'firstDay', 'lastDay']];
 
-function formatDescription(courseSession) {
-  const { room, joinUrl, hasDirections } = courseSession;
+function formatDescription(i18n, courseSession) {
+  const { joinUrl, hasDirections } = courseSession;
   return [
-    [formatVenueName(courseSession), room && formatRoom(room)].filter(Boolean).join(', '),
-    joinUrl ? `Join online: ${joinUrl}` : formatLinkStatus(courseSession),
+    formatVenueAndRoom(i18n, courseSession),
+    joinUrl ? i18n.t('calendar.joinOnline', { link: joinUrl }) : formatLinkStatus(i18n, courseSession),
     !hasDirections && formatVenueAddress(courseSession).replace(/\s*\n\s*/g, ', '),
   ]
     .filter(Boolean)
@@ -23,14 +23,14 @@ function getEventTimes({ startsAt, endsAt, timeZone }) {
   return { startsAt, endsAt, ...(isAllDay && { firstDay, lastDay }) };
 }
 
-function listEventEntries({ participantId, run }) {
+function listEventEntries(i18n, { participantId, run }) {
   return buildSchedule(run).map((courseSession, index, schedule) => {
     const { id, title, venue, joinUrl, hasDirections } = courseSession;
     const eventLink = buildEventLink({ runId: run.id, participantId, courseSessionId: id });
     const details = buildEventDetails({
       title: title ? `${run.course.title}: ${title}` : run.course.title,
       location: hasDirections ? venue.address : (joinUrl ?? venue.name),
-      description: formatDescription(courseSession),
+      description: formatDescription(i18n, courseSession),
       eventLink,
       eventCount: schedule.length,
       times: getEventTimes(courseSession),
@@ -40,17 +40,20 @@ function listEventEntries({ participantId, run }) {
 }
 
 /** Returns, by event link, the details of one event per course session of the uncancelled `enrolments`. */
-export function buildCalendarEvents(enrolments) {
+export function buildCalendarEvents(i18n, enrolments) {
   return Object.fromEntries(
-    enrolments.filter((enrolment) => enrolment.status !== 'cancelled').flatMap(listEventEntries),
+    enrolments
+      .filter((enrolment) => enrolment.status !== 'cancelled')
+      .flatMap((enrolment) => listEventEntries(i18n, enrolment)),
   );
 }
 
 /**
- * Returns the details that the app wrote to `event`: `record` or the current `details`, if its checksum is theirs.
- * Otherwise the course changed while no record was kept, and the checksum tells at most that the title did not.
+ * Returns the details that the app wrote to `event`: `record`, the current `details` or, from `listTranslations()`,
+ * those in another language, if its checksum is theirs. Otherwise the course changed while no record was kept, and
+ * the checksum tells at most that the title did not.
  */
-export function findWrittenDetails(event, record, details) {
+export function findWrittenDetails(event, { record, details, listTranslations }) {
   const { checksum, textBefore, ...text } = parseEventNotes(event.notes);
   const currentDescription = parseEventNotes(details.notes).description;
   const inferredDetails = buildEventDetails({
@@ -60,11 +63,10 @@ export function findWrittenDetails(event, record, details) {
     location: event.location,
     times: { startsAt: event.startsAt, endsAt: event.endsAt },
   });
-  return (
-    [record, details, inferredDetails].find(
-      (candidate) => candidate && parseEventNotes(candidate.notes).checksum === checksum,
-    ) ?? { notes: inferredDetails.notes }
-  );
+  const isWritten = (candidate) => candidate && parseEventNotes(candidate.notes).checksum === checksum;
+  const writtenDetails =
+    [record, details, inferredDetails].find(isWritten) ?? listTranslations().find(isWritten);
+  return writtenDetails ?? { notes: inferredDetails.notes };
 }
 
 /** Returns the fields to change in `event`: those that differ from `writtenDetails` to `details`, and no other. */

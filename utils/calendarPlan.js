@@ -41,14 +41,22 @@ function planCancellation({ event, record }) {
   };
 }
 
-function planEvent({ event, record: previousRecord }, details, { isRequested, isMissingEventDue }) {
+function planEvent(
+  { event, record: previousRecord },
+  details,
+  { isRequested, isMissingEventDue, listTranslations },
+) {
   if (!details) return { previousRecord, action: event && 'delete', event };
   const editedEvent = event ?? previousRecord?.removedEvent;
   if (!editedEvent) {
     return { previousRecord, action: isMissingEventDue ? 'create' : undefined, fields: details };
   }
 
-  const writtenDetails = findWrittenDetails(editedEvent, previousRecord, details);
+  const writtenDetails = findWrittenDetails(editedEvent, {
+    record: previousRecord,
+    details,
+    listTranslations,
+  });
   // "Add to calendar" resets all but the user's notes.
   const fields = buildEventUpdate(
     editedEvent,
@@ -59,8 +67,11 @@ function planEvent({ event, record: previousRecord }, details, { isRequested, is
   return { previousRecord, action: Object.keys(fields).length > 0 ? 'update' : undefined, event, fields };
 }
 
-function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
-  const expectedEvents = Object.values(buildCalendarEvents([enrolment])).map((details) => ({
+function planEnrolment(enrolment, trackedEvents, { language, requestedRunId, nowMs }) {
+  const listDetails = (i18n) => Object.values(buildCalendarEvents(i18n, [enrolment]));
+  let translations;
+  const listTranslations = () => (translations ??= language.createI18nPerLanguage().flatMap(listDetails));
+  const expectedEvents = listDetails(language.getI18n()).map((details) => ({
     ...identifyEvent(details),
     details,
   }));
@@ -78,7 +89,7 @@ function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
     const isNew = tracked ? hasEnded(tracked, nowMs) : hasNewCourseSessions;
     const isMissingEventDue = isRequested || (hasAnyEvent && isNew && details && !hasEnded(details, nowMs));
     return {
-      ...planEvent(tracked ?? {}, details, { isRequested, isMissingEventDue }),
+      ...planEvent(tracked ?? {}, details, { isRequested, isMissingEventDue, listTranslations }),
       record: details && { ...details, courseId: enrolment.run.courseId, calendarId },
     };
   });
@@ -86,11 +97,12 @@ function planEnrolment(enrolment, trackedEvents, { requestedRunId, nowMs }) {
 
 /**
  * Returns the steps that make the app's `events` in the calendar follow `enrolments`. `records` are the stored
- * EventRecords by event link. An event that the user has deleted returns only for `requestedRunId`.
+ * EventRecords by event link. An event that the user has deleted returns only for `requestedRunId`. `language` has
+ * the `getI18n` and `createI18nPerLanguage` of LanguageService.
  *
  * @returns {CalendarStep[]}
  */
-export function planCalendarSteps({ enrolments, records, events, requestedRunId, nowMs }) {
+export function planCalendarSteps({ enrolments, records, events, language, requestedRunId, nowMs }) {
   const trackedEvents = listTrackedEvents(records, events);
   const recordedRunIds = new Set(trackedEvents.filter(({ record }) => record).map(({ runId }) => runId));
   const followedEnrolments = trackedEvents.map((tracked) =>
@@ -103,6 +115,8 @@ export function planCalendarSteps({ enrolments, records, events, requestedRunId,
     ...listFollowers(undefined).map(planCancellation),
     ...enrolments
       .filter((enrolment) => enrolment.run.id === requestedRunId || followedEnrolments.includes(enrolment))
-      .flatMap((enrolment) => planEnrolment(enrolment, listFollowers(enrolment), { requestedRunId, nowMs })),
+      .flatMap((enrolment) =>
+        planEnrolment(enrolment, listFollowers(enrolment), { language, requestedRunId, nowMs }),
+      ),
   ];
 }

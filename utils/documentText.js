@@ -1,37 +1,43 @@
 import { RENEWAL_PERIOD_DAYS } from './domain/limits';
 import { countDaysUntil, formatDay } from './scheduleText';
 
-export const DOWNLOAD_FAILURE_MESSAGE = 'Could not get this document. Check your connection and free space.';
-export const OUTDATED_FILE_MESSAGE = 'This is an earlier version. Go online to get the new one.';
-
 const FILE_TYPES = [
-  { pattern: /^(docx?|odt|rtf)$/, icon: 'document-text-outline', label: 'Word' },
-  { pattern: /^(pptx?|odp)$/, icon: 'easel-outline', label: 'PowerPoint' },
-  { pattern: /^(xlsx?|ods)$/, icon: 'grid-outline', label: 'Excel' },
+  { pattern: /^(docx?|odt|rtf)$/, icon: 'document-text-outline', labelKey: 'documents.textDocument' },
+  { pattern: /^(pptx?|odp)$/, icon: 'easel-outline', labelKey: 'documents.presentation' },
+  { pattern: /^(xlsx?|ods)$/, icon: 'grid-outline', labelKey: 'documents.spreadsheet' },
   { pattern: /^(png|jpe?g|gif|webp|svg)$/, icon: 'image-outline' },
   { pattern: /^(mp4|mov|webm|mp3|m4a)$/, icon: 'play-circle-outline' },
 ];
 
-export function describeFileType({ fileExtension }) {
+export function describeFileType({ t }, { fileExtension }) {
   const extension = fileExtension.slice(1);
   const fileType = FILE_TYPES.find(({ pattern }) => pattern.test(extension));
   return {
     icon: fileType?.icon ?? 'document-text-outline',
-    label: fileType?.label ?? (extension.toUpperCase() || 'File'),
+    label: fileType?.labelKey ? t(fileType.labelKey) : extension.toUpperCase() || t('documents.file'),
   };
 }
 
-export function formatFileSize(sizeBytes) {
-  if (sizeBytes <= 999_000) return `${Math.ceil(sizeBytes / 1e3)} kB`;
-  const [size, unit] = sizeBytes < 999_500_000 ? [sizeBytes / 1e6, 'MB'] : [sizeBytes / 1e9, 'GB'];
-  return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${unit}`;
+export function formatFileSize({ formatNumber, t }, sizeBytes) {
+  if (sizeBytes <= 999_000) {
+    return t('documents.kilobytes', { size: formatNumber(Math.ceil(sizeBytes / 1e3)) });
+  }
+  const [size, unitKey] =
+    sizeBytes < 999_500_000
+      ? [sizeBytes / 1e6, 'documents.megabytes']
+      : [sizeBytes / 1e9, 'documents.gigabytes'];
+  return t(unitKey, { size: formatNumber(Number(size.toFixed(size < 10 ? 1 : 0))) });
 }
 
 /** Returns the `text` and `color` for a certificate that expires at `expiresAt`, a day in `timeZone`. */
-export function describeExpiry(expiresAt, nowMs, timeZone) {
-  const day = formatDay(expiresAt, nowMs, { timeZone, omittedYear: null });
-  if (Date.parse(expiresAt) < nowMs) return { text: `Expired ${day}`, color: 'error' };
+export function describeExpiry(i18n, expiresAt, nowMs, timeZone) {
+  const { t } = i18n;
+  const day = formatDay(i18n, expiresAt, nowMs, { timeZone, omittedYear: null });
+  if (Date.parse(expiresAt) < nowMs) return { text: t('certificates.expired', { day }), color: 'error' };
   const dayCount = countDaysUntil(expiresAt, nowMs, timeZone);
-  if (dayCount > RENEWAL_PERIOD_DAYS) return { text: `Valid until ${day}`, color: 'textSecondary' };
-  return { text: `Expires ${['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`, color: 'warning' };
+  if (dayCount > RENEWAL_PERIOD_DAYS) {
+    return { text: t('certificates.validUntil', { day }), color: 'textSecondary' };
+  }
+  const dayKey = ['certificates.expiresToday', 'certificates.expiresTomorrow'][dayCount];
+  return { text: t(dayKey ?? 'certificates.expiresInDays', { count: dayCount }), color: 'warning' };
 }

@@ -45,19 +45,19 @@ export function isRejection(error) {
   return error instanceof ResponseError && [400, 404, 409, 413, 415].includes(error.status);
 }
 
-const MESSAGES_BY_CODE = {
-  invalid_credentials: 'Incorrect e-mail or password.',
-  access_revoked: 'Your access has been withdrawn.',
-  evaluation_closed: 'This evaluation has closed.',
-  not_found: 'This is no longer available.',
-  payload_too_large: 'That photo is too large. Choose a smaller one.',
-  unsupported_media_type: 'That file cannot be used. Choose a JPEG or PNG photo.',
-  rate_limited: 'Too many attempts. Try again in a few minutes.',
+const TEXT_KEYS_BY_CODE = {
+  invalid_credentials: 'errors.invalidCredentials',
+  access_revoked: 'errors.accessRevoked',
+  evaluation_closed: 'evaluation.closedTitle',
+  not_found: 'errors.notFound',
+  payload_too_large: 'photo.tooLarge',
+  unsupported_media_type: 'photo.unsupported',
+  rate_limited: 'errors.rateLimited',
 };
 
-/** Returns the text that tells the user about `error`. */
-export function describeError(error) {
-  if (error instanceof NetworkError) return 'No connection. Check your network.';
-  if (error instanceof StorageError) return 'Could not save on this phone. Free up some space.';
-  return MESSAGES_BY_CODE[error.code] ?? 'Something went wrong.';
+/** Returns the key of the text that tells the user about `error`. */
+export function getErrorKey(error) {
+  if (error instanceof NetworkError) return 'errors.network';
+  if (error instanceof StorageError) return 'errors.storage';
+  return TEXT_KEYS_BY_CODE[error.code] ?? 'errors.unknown';
 }

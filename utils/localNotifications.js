@@ -22,13 +22,13 @@ const MAX_MESSAGE_AGE_MS = 14 * DAY_MS;
  * @property {boolean} isNews Whether it announces something that the open app shows by itself.
  */
 
-function listReminders({ enrolments, prefs, nowMs }) {
+function listReminders({ enrolments, i18n, prefs, nowMs }) {
   return enrolments
     .filter((enrolment) => isEnrolmentUpcoming(enrolment, nowMs))
     .map(({ run }) => ({ run, startMs: Date.parse(buildSchedule(run)[0].startsAt) }))
     .filter(({ startMs }) => startMs > nowMs)
     .map(({ run, startMs }) => ({
-      ...buildReminderNotification(run),
+      ...buildReminderNotification(i18n, run),
       id: `${run.id}-${startMs - REMINDER_LEAD_MS}`,
       triggerAtMs: startMs - REMINDER_LEAD_MS,
       isEnabled: prefs.pushReminders,
@@ -36,7 +36,7 @@ function listReminders({ enrolments, prefs, nowMs }) {
     }));
 }
 
-function listEvaluationNotifications({ enrolments, evaluations, prefs, nowMs }) {
+function listEvaluationNotifications({ enrolments, evaluations, i18n, prefs, nowMs }) {
   const titlesByRunId = new Map(enrolments.map(({ run }) => [run.id, run.course.title]));
   return evaluations
     .filter(
@@ -44,7 +44,7 @@ function listEvaluationNotifications({ enrolments, evaluations, prefs, nowMs }) 
         !response && Date.parse(closesAt) > nowMs && titlesByRunId.has(runId),
     )
     .map(({ id, runId, opensAt }) => ({
-      ...buildEvaluationNotification(id, titlesByRunId.get(runId)),
+      ...buildEvaluationNotification(i18n, id, titlesByRunId.get(runId)),
       id,
       triggerAtMs: Date.parse(opensAt),
       isEnabled: prefs.pushEvaluations,
@@ -68,7 +68,7 @@ function listMessageNotifications({ messages = [], prefs, nowMs }) {
 }
 
 /**
- * Returns the notifications of `sources` (`{ enrolments, evaluations, messages, prefs, nowMs }`), due or not.
+ * Returns the notifications of `sources` (`{ enrolments, evaluations, messages, prefs, i18n, nowMs }`), due or not.
  *
  * @returns {LocalNotification[]}
  */

@@ -1,10 +1,6 @@
-import { splitAddressLink } from './domain/venues.js';
+import { formatVenueName, splitAddressLink } from './domain/venues.js';
 
 // Every `courseSession` here is an entry of buildSchedule.
-
-export function formatVenueName({ venue }) {
-  return venue?.name ?? 'Online';
-}
 
 /** Returns the address of the venue. For an online venue that is the text beside its link, such as a passcode. */
 export function formatVenueAddress({ venue, joinUrl }) {
@@ -13,8 +9,8 @@ export function formatVenueAddress({ venue, joinUrl }) {
 }
 
 /** Returns "Link follows" for an online course session without a link, and otherwise null. */
-export function formatLinkStatus({ isOnline, joinUrl }) {
-  return isOnline && !joinUrl ? 'Link follows' : null;
+export function formatLinkStatus(i18n, { isOnline, joinUrl }) {
+  return isOnline && !joinUrl ? i18n.t('location.linkFollows') : null;
 }
 
 export function getLocationIcon({ hasDirections }) {
@@ -34,11 +30,14 @@ export function hasOneLocation(schedule) {
 }
 
 /** Returns the `icon` and `text` that sum up the venues of `schedule`, a physical one first. */
-export function describeVenues(schedule) {
+export function describeVenues(i18n, schedule) {
   const mainCourseSession = schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0];
-  const names = [...new Set([mainCourseSession, ...schedule].map(formatVenueName))];
+  const names = [...new Set([mainCourseSession, ...schedule].map((entry) => formatVenueName(i18n, entry)))];
   return {
     icon: getLocationIcon(mainCourseSession),
-    text: names.length > 2 ? `${names[0]} and ${names.length - 1} other venues` : names.join(' · '),
+    text:
+      names.length > 2
+        ? i18n.t('location.otherVenues', { venue: names[0], count: names.length - 1 })
+        : names.join(' · '),
   };
 }

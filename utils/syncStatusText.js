@@ -1,14 +1,13 @@
-import { formatClock } from './domain/dateText';
 import { getWallClock } from './domain/localTime';
 import { countDaysUntil, formatDay } from './scheduleText';
 
 /** Returns the text of the offline bar. Without `isOffline`, the server answers but the sync has failed. */
-export function formatSyncStatus({ isOffline, updatedAtMs }, nowMs) {
-  if (!updatedAtMs) return isOffline ? 'Offline' : 'Could not update';
-  const clock = formatClock(getWallClock(updatedAtMs));
+export function formatSyncStatus(i18n, { isOffline, updatedAtMs }, nowMs) {
+  if (!updatedAtMs) return i18n.t(isOffline ? 'syncStatus.offline' : 'syncStatus.failed');
+  const clock = i18n.formatClock(getWallClock(updatedAtMs));
   const time =
     countDaysUntil(updatedAtMs, nowMs) < 0
-      ? `${clock}, ${formatDay(updatedAtMs, nowMs, { isShort: true })}`
+      ? `${clock}, ${formatDay(i18n, updatedAtMs, nowMs, { isShort: true })}`
       : clock;
-  return isOffline ? `Offline – last updated ${time}` : `Could not update – last updated ${time}`;
+  return i18n.t(isOffline ? 'syncStatus.offlineSince' : 'syncStatus.failedSince', { time });
 }

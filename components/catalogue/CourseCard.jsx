@@ -6,18 +6,18 @@ import Card from '@/components/Card';
 import DetailLine from '@/components/DetailLine';
 import { SPACING } from '@/constants/theme';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatNextStart } from '@/utils/scheduleText';
 import HeartButton from './HeartButton';
 
-const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from wishlist' }];
-
 function CourseCard({ course, isDisabled = false, onOpen, onRemove }) {
-  const nextStart = formatNextStart(course, useTodayMs());
+  const { t, i18n } = useTranslation();
+  const nextStart = formatNextStart(i18n, course, useTodayMs());
   return (
     <Card
       aria-label={`${course.title}, ${course.category}, ${nextStart}, ${course.city}`}
       {...(onRemove && {
-        accessibilityActions: REMOVE_ACTIONS,
+        accessibilityActions: [{ name: 'remove', label: t('wishlist.remove') }],
         onAccessibilityAction: () => onRemove(),
       })}
       cornerControl={<HeartButton course={course} onRemove={onRemove} />}

@@ -8,23 +8,25 @@ import RadioOption from '@/components/RadioOption';
 import Touchable from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 function OptionsFallback({ query }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  if (query.isFetching) return <ActivityIndicator aria-label="Loading" color={colors.primary} />;
+  if (query.isFetching) return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
   if (query.isError) {
     return (
       <Banner
-        message="The choices could not be loaded."
-        action={{ label: 'Retry', onPress: query.refetch }}
+        message={t('explore.optionsFailed')}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
       />
     );
   }
-  return <AppText color="textSecondary">There is nothing to choose from yet.</AppText>;
+  return <AppText color="textSecondary">{t('explore.noOptions')}</AppText>;
 }
 
 /** Opens a choice among the `options` that `query` loads. While it has a `value`, pressing it clears that. */
-export default function FilterChip({ label, query, options = [], value, onChange }) {
+export default function FilterChip({ label, clearLabel, query, options = [], value, onChange }) {
   const { colors } = useTheme();
   const [isChoosing, setIsChoosing] = useState(false);
   const color = value ? 'onPrimary' : 'text';
@@ -42,7 +44,7 @@ export default function FilterChip({ label, query, options = [], value, onChange
   return (
     <>
       <Touchable
-        aria-label={value ? `${value}, clear ${label.toLowerCase()}` : label}
+        aria-label={value ? clearLabel : label}
         onPress={() => (value ? onChange(undefined) : openOptions())}
         style={[
           styles.chip,

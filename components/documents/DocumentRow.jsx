@@ -11,56 +11,74 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDocument } from '@/hooks/useDocuments';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExpiry, describeFileType, formatFileSize } from '@/utils/documentText';
 import { formatDay } from '@/utils/scheduleText';
 
 const STATUS_LINES = {
-  available: { icon: 'checkmark-circle', color: 'success', text: 'Available offline' },
-  queued: { icon: 'time-outline', color: 'textSecondary', text: 'Waiting to download' },
-  failed: { icon: 'alert-circle', color: 'error', text: 'Download failed' },
+  available: { icon: 'checkmark-circle', color: 'success', textKey: 'documents.available' },
+  queued: { icon: 'time-outline', color: 'textSecondary', textKey: 'documents.queued' },
+  failed: { icon: 'alert-circle', color: 'error', textKey: 'documents.failed' },
 };
 
 const RENEWAL_LINES = {
-  renewed: { icon: 'refresh-circle', color: 'primary', text: 'Renewed' },
-  booked: { icon: 'calendar', color: 'primary', text: 'Renewal booked' },
+  renewed: { icon: 'refresh-circle', color: 'primary', textKey: 'renewal.renewed' },
+  booked: { icon: 'calendar', color: 'primary', textKey: 'renewal.booked' },
 };
 
 function DocumentControl({ name, status, openDocument, shareDocument, downloadDocument, cancelDownload }) {
+  const { t } = useTranslation();
   switch (status) {
     case 'available':
-      return <IconButton icon="share-outline" label={`Share ${name}`} onPress={shareDocument} />;
+      return (
+        <IconButton icon="share-outline" label={t('documents.share', { name })} onPress={shareDocument} />
+      );
     case 'queued':
     case 'downloading':
       return (
         <IconButton
           icon="close-circle-outline"
           color="textSecondary"
-          label={`Cancel ${name}`}
+          label={t('documents.cancel', { name })}
           onPress={cancelDownload}
         />
       );
     case 'failed':
-      return <TextButton label="Retry" aria-label={`Retry ${name}`} onPress={openDocument} />;
+      return (
+        <TextButton
+          label={t('common.retry')}
+          aria-label={t('documents.retry', { name })}
+          onPress={openDocument}
+        />
+      );
     default:
-      return <IconButton icon="download-outline" label={`Download ${name}`} onPress={downloadDocument} />;
+      return (
+        <IconButton
+          icon="download-outline"
+          label={t('documents.download', { name })}
+          onPress={downloadDocument}
+        />
+      );
   }
 }
 
 export default function DocumentRow({ document, hasCourseTitle = false }) {
+  const { t, i18n } = useTranslation();
   const download = useDocument(document);
   const run = useEnrolment(document.runId).data?.run;
   const nowMs = useNow();
   const timeZone = run?.venue.timeZone;
-  const fileType = describeFileType(document);
-  const publishedDay = formatDay(document.publishedAt, nowMs, { timeZone, isShort: true });
+  const fileType = describeFileType(i18n, document);
+  const publishedDay = formatDay(i18n, document.publishedAt, nowMs, { timeZone, isShort: true });
   const details = [
     hasCourseTitle && run?.course.title,
-    `${fileType.label} · ${formatFileSize(document.sizeBytes)} · ${publishedDay}`,
+    `${fileType.label} · ${formatFileSize(i18n, document.sizeBytes)} · ${publishedDay}`,
   ];
-  const expiry = document.expiresAt && describeExpiry(document.expiresAt, nowMs, timeZone);
-  const renewalLine = RENEWAL_LINES[document.renewal];
-  const statusLine = STATUS_LINES[download.status];
-  useAnnouncement(download.status === 'failed' && `${statusLine.text}: ${document.name}`);
+  const expiry = document.expiresAt && describeExpiry(i18n, document.expiresAt, nowMs, timeZone);
+  const translateLine = (line) => line && { icon: line.icon, color: line.color, text: t(line.textKey) };
+  const renewalLine = translateLine(RENEWAL_LINES[document.renewal]);
+  const statusLine = translateLine(STATUS_LINES[download.status]);
+  useAnnouncement(download.status === 'failed' && t('documents.failedNamed', { name: document.name }));
 
   return (
     <>
@@ -92,7 +110,7 @@ export default function DocumentRow({ document, hasCourseTitle = false }) {
               {statusLine ? (
                 <DetailLine variant="badge" {...statusLine} />
               ) : (
-                <ProgressBar label="Downloading" fraction={download.downloadFraction} />
+                <ProgressBar label={t('documents.downloading')} fraction={download.downloadFraction} />
               )}
             </View>
           )}
@@ -104,8 +122,8 @@ export default function DocumentRow({ document, hasCourseTitle = false }) {
           <Button
             variant="secondary"
             icon="expand-outline"
-            label="Show"
-            aria-label={`Show ${document.name}`}
+            label={t('documents.show')}
+            aria-label={t('documents.showNamed', { name: document.name })}
             onPress={download.showDocument}
           />
         </View>

@@ -4,11 +4,13 @@ import EvaluationTiles from '@/components/evaluations/EvaluationTiles';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useLocationActions } from '@/hooks/useLocationActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import ActionTile from './ActionTile';
 import ContactTile from './ContactTile';
 
 /** The actions of a course. "Join online" and "Directions" lead to the next course session of `schedule`. */
 export default function CourseActions({ enrolment: { run, status }, schedule }) {
+  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { calendar } = useAccount();
   const locationActions = useLocationActions(
@@ -19,7 +21,11 @@ export default function CourseActions({ enrolment: { run, status }, schedule }) 
   return (
     <View style={styles.grid}>
       {!isCancelled && (
-        <ActionTile icon="calendar-outline" label="Add to calendar" onPress={() => calendar.addRun(run.id)} />
+        <ActionTile
+          icon="calendar-outline"
+          label={t('course.addToCalendar')}
+          onPress={() => calendar.addRun(run.id)}
+        />
       )}
       {locationActions.map((action) => (
         <ActionTile key={action.icon} {...action} />
@@ -27,7 +33,7 @@ export default function CourseActions({ enrolment: { run, status }, schedule }) 
       {run.documentsEnabled && !isCancelled && (
         <ActionTile
           icon="document-text-outline"
-          label="Documents"
+          label={t('documents.title')}
           onPress={() => navigate('Documents', { runId: run.id })}
         />
       )}
@@ -35,7 +41,7 @@ export default function CourseActions({ enrolment: { run, status }, schedule }) 
       {run.messagesEnabled && (
         <ActionTile
           icon="mail-outline"
-          label="Messages"
+          label={t('messages.title')}
           onPress={() => navigate('CourseMessages', { runId: run.id })}
         />
       )}

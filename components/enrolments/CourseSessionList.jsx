@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ListRow from '@/components/ListRow';
 import RowGroup from '@/components/RowGroup';
 import { useUnreadNotices } from '@/hooks/useEnrolments';
+import { useTranslation } from '@/hooks/useTranslation';
 import { hasOneLocation } from '@/utils/locationText';
 import CourseSessionRow from './CourseSessionRow';
 
 /** The `schedule` of `runId`, below the unread notices about it. */
 export default function CourseSessionList({ runId, schedule, overlaps }) {
+  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const notices = useUnreadNotices(runId);
   const showsLocation = !hasOneLocation(schedule);
@@ -19,7 +21,7 @@ export default function CourseSessionList({ runId, schedule, overlaps }) {
               key={id}
               icon="notifications-outline"
               title={title}
-              details={['Read what changed']}
+              details={[t('course.readChanges')]}
               onPress={() => navigate('Message', { messageId: id })}
             />
           ))}

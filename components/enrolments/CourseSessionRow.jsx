@@ -7,7 +7,9 @@ import Touchable from '@/components/Touchable';
 import { ROW_TEXT_INSET, SPACING } from '@/constants/theme';
 import { useLocationActions } from '@/hooks/useLocationActions';
 import { useTodayMs } from '@/hooks/useNow';
-import { formatLinkStatus, formatVenueName, getLocationIcon } from '@/utils/locationText';
+import { useTranslation } from '@/hooks/useTranslation';
+import { formatVenueName } from '@/utils/domain/venues';
+import { formatLinkStatus, getLocationIcon } from '@/utils/locationText';
 import { formatDeviceTime, formatIntervalDays, formatTimeAndRoom } from '@/utils/scheduleText';
 
 function LocationActions({ courseSession, days }) {
@@ -26,12 +28,13 @@ function LocationActions({ courseSession, days }) {
 
 /** A course session of useSchedule. With `showsLocation`, the row also has its venue and the ways to get there. */
 export default function CourseSessionRow({ courseSession, overlap, isChanged, showsLocation }) {
+  const { t, i18n } = useTranslation();
   const todayMs = useTodayMs();
   const { title, timeZone, isRemaining } = courseSession;
-  const days = formatIntervalDays(courseSession, timeZone, todayMs, { hasWeekday: true });
+  const days = formatIntervalDays(i18n, courseSession, timeZone, todayMs, { hasWeekday: true });
   const location = [
-    showsLocation && formatVenueName(courseSession),
-    isRemaining && formatLinkStatus(courseSession),
+    showsLocation && formatVenueName(i18n, courseSession),
+    isRemaining && formatLinkStatus(i18n, courseSession),
   ];
 
   return (
@@ -42,19 +45,19 @@ export default function CourseSessionRow({ courseSession, overlap, isChanged, sh
         title={days}
         subtitle={title}
         details={[
-          formatTimeAndRoom(courseSession),
-          formatDeviceTime(courseSession, todayMs),
+          formatTimeAndRoom(i18n, courseSession),
+          formatDeviceTime(i18n, courseSession, todayMs),
           location.filter(Boolean).join(' · '),
         ]}
       >
         {overlap && (
           <AppText variant="detail" color="warning">
-            {`Overlaps with ${overlap.otherRun.course.title}`}
+            {t('schedule.overlap', { course: overlap.otherRun.course.title })}
           </AppText>
         )}
         {isChanged && (
           <View style={styles.badge}>
-            <Badge label="Changed" color="warning" />
+            <Badge label={t('course.changed')} color="warning" />
           </View>
         )}
       </ListRow>

@@ -8,16 +8,18 @@ import CertificateButton from '@/components/documents/CertificateButton';
 import { SPACING } from '@/constants/theme';
 import { useEnrolmentBadge } from '@/hooks/useEnrolments';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { buildSchedule } from '@/utils/domain/schedule';
 import { describeVenues } from '@/utils/locationText';
 import { formatIntervalDays } from '@/utils/scheduleText';
 import DateTile from './DateTile';
 
 function EnrolmentCard({ enrolment, overlapText, onOpen }) {
+  const { i18n } = useTranslation();
   const { run, status, certificateId } = enrolment;
-  const dateRange = formatIntervalDays(run, run.venue.timeZone, useTodayMs());
+  const dateRange = formatIntervalDays(i18n, run, run.venue.timeZone, useTodayMs());
   const badge = useEnrolmentBadge(enrolment);
-  const venues = describeVenues(buildSchedule(run));
+  const venues = describeVenues(i18n, buildSchedule(run));
   const isCancelled = status === 'cancelled';
 
   return (

@@ -7,8 +7,10 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useLocationActions } from '@/hooks/useLocationActions';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getLocalInterval } from '@/utils/domain/localTime';
-import { formatLinkStatus, formatVenueAddress, formatVenueName, getLocationIcon } from '@/utils/locationText';
+import { formatVenueName } from '@/utils/domain/venues';
+import { formatLinkStatus, formatVenueAddress, getLocationIcon } from '@/utils/locationText';
 import {
   formatCourseSessionStatus,
   formatDeviceTime,
@@ -17,27 +19,28 @@ import {
   formatTimeAndRoom,
 } from '@/utils/scheduleText';
 
-function listDetails(courseSession, overlap, nowMs) {
+function listDetails(i18n, courseSession, overlap, nowMs) {
   const { timeZone, hasDirections } = courseSession;
   const { isAllDay } = getLocalInterval(courseSession, timeZone);
   return [
-    { icon: 'calendar-outline', text: isAllDay && formatIntervalDays(courseSession, timeZone, nowMs) },
-    { icon: isAllDay ? 'enter-outline' : 'time-outline', text: formatTimeAndRoom(courseSession) },
-    { icon: 'globe-outline', text: formatDeviceTime(courseSession, nowMs) },
-    { icon: getLocationIcon(courseSession), text: formatVenueName(courseSession) },
+    { icon: 'calendar-outline', text: isAllDay && formatIntervalDays(i18n, courseSession, timeZone, nowMs) },
+    { icon: isAllDay ? 'enter-outline' : 'time-outline', text: formatTimeAndRoom(i18n, courseSession) },
+    { icon: 'globe-outline', text: formatDeviceTime(i18n, courseSession, nowMs) },
+    { icon: getLocationIcon(courseSession), text: formatVenueName(i18n, courseSession) },
     { icon: 'information-circle-outline', text: !hasDirections && formatVenueAddress(courseSession) },
-    { icon: 'link-outline', text: formatLinkStatus(courseSession) },
-    { icon: 'warning-outline', text: overlap && formatOverlap(overlap, nowMs) },
+    { icon: 'link-outline', text: formatLinkStatus(i18n, courseSession) },
+    { icon: 'warning-outline', text: overlap && formatOverlap(i18n, overlap, nowMs) },
   ].filter(({ text }) => text);
 }
 
 export default function NextCourseSessionCard({ enrolment: { run }, courseSession, overlaps, onOpen }) {
+  const { i18n } = useTranslation();
   const { colors } = useTheme();
   const nowMs = useNow();
   const actions = useLocationActions(courseSession);
-  const status = formatCourseSessionStatus(courseSession, nowMs);
+  const status = formatCourseSessionStatus(i18n, courseSession, nowMs);
   const overlap = overlaps?.find((candidate) => candidate.courseSession.id === courseSession.id);
-  const details = listDetails(courseSession, overlap, nowMs);
+  const details = listDetails(i18n, courseSession, overlap, nowMs);
   const texts = [status, run.course.title, courseSession.title, ...details.map(({ text }) => text)];
 
   return (

@@ -11,10 +11,12 @@ import { SPACING } from '@/constants/theme';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useExpiringCertificates } from '@/hooks/useExpiringCertificates';
 import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExpiry } from '@/utils/documentText';
 import { formatRunSummary } from '@/utils/scheduleText';
 
 function RenewalPrompt({ certificate: { runId, courseId, expiresAt, nextRuns } }) {
+  const { t, i18n } = useTranslation();
   const { navigate } = useNavigation();
   const nowMs = useNow();
   const [isContactOpen, setIsContactOpen] = useState(false);
@@ -22,10 +24,10 @@ function RenewalPrompt({ certificate: { runId, courseId, expiresAt, nextRuns } }
   if (!run) return null;
 
   const courseTitle = run.course.title;
-  const title = `Renew your ${courseTitle} certificate`;
-  const expiry = describeExpiry(expiresAt, nowMs, run.venue.timeZone);
-  const dates = [...new Set(nextRuns.map((nextRun) => formatRunSummary(nextRun, nowMs)))];
-  const caption = dates.length > 0 ? 'Next course dates' : 'Ask about the next course dates';
+  const title = t('renewal.title', { course: courseTitle });
+  const expiry = describeExpiry(i18n, expiresAt, nowMs, run.venue.timeZone);
+  const dates = [...new Set(nextRuns.map((nextRun) => formatRunSummary(i18n, nextRun, nowMs)))];
+  const caption = dates.length > 0 ? t('renewal.nextDates') : t('renewal.askForDates');
 
   return (
     <>
@@ -58,8 +60,8 @@ function RenewalPrompt({ certificate: { runId, courseId, expiresAt, nextRuns } }
       </Card>
       <ContactDialog
         isVisible={isContactOpen}
-        message={`No dates have been announced for ${courseTitle}.`}
-        subject={`Renewing my certificate: ${courseTitle}`}
+        message={t('renewal.noDates', { course: courseTitle })}
+        subject={t('renewal.subject', { course: courseTitle })}
         onClose={() => setIsContactOpen(false)}
       />
     </>

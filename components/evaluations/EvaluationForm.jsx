@@ -6,12 +6,14 @@ import Button from '@/components/Button';
 import { SPACING } from '@/constants/theme';
 import { useEvaluationDraft } from '@/hooks/useEvaluations';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { hasAnswer } from '@/utils/domain/evaluations';
 import EvaluationHeader from './EvaluationHeader';
 import QuestionCard from './QuestionCard';
 
 /** The open `evaluation`, as a child of the ScrollView in `scrollViewRef`. */
 export default function EvaluationForm({ evaluation, scrollViewRef }) {
+  const { t } = useTranslation();
   const { draftAnswers, setAnswer, submitAnswers, isSubmitting } = useEvaluationDraft(evaluation);
   const isOffline = useIsOffline();
   const unansweredViewRef = useRef();
@@ -35,18 +37,18 @@ export default function EvaluationForm({ evaluation, scrollViewRef }) {
           icon="eye-outline"
           color="warning"
           isAnnounced={false}
-          message="Your course provider sees the answers without names. This group is so small that they may be able to tell which are yours."
+          message={t('evaluation.smallGroupAnonymity')}
         />
       ) : (
         <AppText variant="detail" color="textSecondary">
-          Your course provider sees the answers without names.
+          {t('evaluation.anonymity')}
         </AppText>
       )}
       {questions.map((question, index) => (
         <QuestionCard
           key={question.id}
           ref={index === unansweredIndex ? unansweredViewRef : undefined}
-          caption={`Question ${index + 1} of ${questions.length}`}
+          caption={t('evaluation.questionNumber', { number: index + 1, total: questions.length })}
           question={question}
           answer={draftAnswers[question.id]}
           isReadOnly={isSubmitting}
@@ -59,19 +61,18 @@ export default function EvaluationForm({ evaluation, scrollViewRef }) {
             icon="arrow-up-circle-outline"
             color="primary"
             isAnnounced={false}
-            message={`Question ${unansweredIndex + 1} needs an answer.`}
-            action={{ label: `Go to question ${unansweredIndex + 1}`, onPress: scrollToUnansweredQuestion }}
+            message={t('evaluation.needsAnswer', { number: unansweredIndex + 1 })}
+            action={{
+              label: t('evaluation.goToQuestion', { number: unansweredIndex + 1 }),
+              onPress: scrollToUnansweredQuestion,
+            }}
           />
         )}
         {isOffline && (
-          <Banner
-            icon="cloud-offline-outline"
-            color="warning"
-            message="Your answers are saved on this phone. Go online to submit them."
-          />
+          <Banner icon="cloud-offline-outline" color="warning" message={t('evaluation.offline')} />
         )}
         <Button
-          label="Submit"
+          label={t('evaluation.submit')}
           isBusy={isSubmitting}
           isDisabled={isOffline || unansweredIndex >= 0}
           onPress={submitAnswers}

@@ -4,10 +4,12 @@ import SplitRow from '@/components/SplitRow';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useDistinctName } from '@/hooks/useEvaluations';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { hasAnswer } from '@/utils/domain/evaluations';
 import { formatAnswerDeadline } from '@/utils/evaluationText';
 
 export default function EvaluationHeader({ evaluation, draftAnswers }) {
+  const { t, i18n } = useTranslation();
   const run = useEnrolment(evaluation.runId).data?.run;
   const name = useDistinctName(evaluation) ?? evaluation.title;
   const todayMs = useTodayMs();
@@ -20,15 +22,17 @@ export default function EvaluationHeader({ evaluation, draftAnswers }) {
       <AppText variant="heading">{[run?.course.title, name].filter(Boolean).join(' · ')}</AppText>
       <SplitRow>
         <AppText variant="detail" color="textSecondary">
-          {formatAnswerDeadline(evaluation, run, todayMs)}
+          {formatAnswerDeadline(i18n, evaluation, run, todayMs)}
         </AppText>
         {requiredCount > 0 && (
           <AppText variant="detail" color="textSecondary">
-            {`${answeredCount} of ${requiredCount} required answered`}
+            {t('evaluation.progress', { answered: answeredCount, total: requiredCount })}
           </AppText>
         )}
       </SplitRow>
-      {requiredCount > 0 && <ProgressBar label="Required answers" fraction={answeredCount / requiredCount} />}
+      {requiredCount > 0 && (
+        <ProgressBar label={t('evaluation.requiredAnswers')} fraction={answeredCount / requiredCount} />
+      )}
     </>
   );
 }

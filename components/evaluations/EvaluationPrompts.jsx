@@ -4,6 +4,7 @@ import RowGroup from '@/components/RowGroup';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useDistinctName, useEvaluations, useUnsentEvaluationIds } from '@/hooks/useEvaluations';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatAnswerDeadline } from '@/utils/evaluationText';
 
 // Those that close first are shown; the others follow as these are answered.
@@ -19,6 +20,7 @@ function PromptRow({ evaluationId, ...rowProps }) {
 }
 
 function OpenEvaluationPrompt({ evaluation }) {
+  const { t, i18n } = useTranslation();
   const run = useEnrolment(evaluation.runId).data?.run;
   const name = useDistinctName(evaluation);
   const todayMs = useTodayMs();
@@ -27,13 +29,14 @@ function OpenEvaluationPrompt({ evaluation }) {
     <PromptRow
       evaluationId={evaluation.id}
       icon="star-outline"
-      title={`How was ${run.course.title}?`}
-      details={[name, formatAnswerDeadline(evaluation, run, todayMs)].filter(Boolean)}
+      title={t('evaluation.prompt', { course: run.course.title })}
+      details={[name, formatAnswerDeadline(i18n, evaluation, run, todayMs)].filter(Boolean)}
     />
   );
 }
 
 export default function EvaluationPrompts() {
+  const { t } = useTranslation();
   const { openEvaluations } = useEvaluations();
   const unsentEvaluationIds = useUnsentEvaluationIds();
   return (
@@ -46,8 +49,8 @@ export default function EvaluationPrompts() {
           key={evaluationId}
           evaluationId={evaluationId}
           icon="create-outline"
-          title="Your feedback was not sent"
-          details={['You can still send it by e-mail.']}
+          title={t('unsentAnswers.promptTitle')}
+          details={[t('unsentAnswers.promptText')]}
         />
       ))}
     </>

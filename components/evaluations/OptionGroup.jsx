@@ -4,6 +4,7 @@ import RadioOption from '@/components/RadioOption';
 import Touchable from '@/components/Touchable';
 import { MIN_CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { RATING_VALUES } from '@/utils/domain/evaluations';
 
 function RatingOption({ label, isChecked, ...touchableProps }) {
@@ -24,8 +25,9 @@ function RatingOption({ label, isChecked, ...touchableProps }) {
 }
 
 function ScaleLabels({ question }) {
-  const lowLabel = question.lowLabel ?? 'Lowest';
-  const highLabel = question.highLabel ?? 'Highest';
+  const { t } = useTranslation();
+  const lowLabel = question.lowLabel ?? t('evaluation.lowest');
+  const highLabel = question.highLabel ?? t('evaluation.highest');
   return (
     <View style={styles.ratingRow}>
       <AppText variant="caption" color="textSecondary" style={styles.lowLabel}>

@@ -10,10 +10,12 @@ import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useUnsentAnswers } from '@/hooks/useEvaluations';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useProvider } from '@/hooks/useProvider';
+import { useTranslation } from '@/hooks/useTranslation';
 import { buildEmailUrl } from '@/utils/domain/contactUrls';
 
 /** The text typed for `evaluationId` that can no longer be submitted, with a way to e-mail it. */
 export default function UnsentAnswers({ evaluationId, runId }) {
+  const { t } = useTranslation();
   const { unsentAnswers, discardUnsentAnswers } = useUnsentAnswers(evaluationId);
   const courseTitle = useCourseTitle(runId);
   const { provider } = useProvider();
@@ -22,7 +24,9 @@ export default function UnsentAnswers({ evaluationId, runId }) {
   if (unsentAnswers.length === 0) return null;
 
   function emailAnswers() {
-    const subject = courseTitle ? `Feedback on ${courseTitle}` : 'Course feedback';
+    const subject = courseTitle
+      ? t('unsentAnswers.courseSubject', { course: courseTitle })
+      : t('unsentAnswers.subject');
     const body = unsentAnswers
       .map(({ label, text }) => [label, text].filter(Boolean).join('\n'))
       .join('\n\n');
@@ -32,9 +36,9 @@ export default function UnsentAnswers({ evaluationId, runId }) {
   return (
     <Card edgeColor="warning" style={styles.card}>
       <AppText role="heading" aria-level={2} variant="heading">
-        This text was not sent
+        {t('unsentAnswers.title')}
       </AppText>
-      {unsentAnswers.map(({ questionId, label = 'A question that was removed', text }) => (
+      {unsentAnswers.map(({ questionId, label = t('unsentAnswers.removedQuestion'), text }) => (
         <View key={questionId}>
           <AppText variant="detail" color="textSecondary">
             {label}
@@ -42,13 +46,13 @@ export default function UnsentAnswers({ evaluationId, runId }) {
           <AppText selectable>{text}</AppText>
         </View>
       ))}
-      <Button label="Send by e-mail" isDisabled={!provider} onPress={emailAnswers} />
-      <TextButton label="Delete text" onPress={() => setIsConfirming(true)} />
+      <Button label={t('unsentAnswers.send')} isDisabled={!provider} onPress={emailAnswers} />
+      <TextButton label={t('unsentAnswers.delete')} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isVisible={isConfirming}
-        title="Delete this text?"
-        message="It is stored only on this phone."
-        confirmLabel="Delete"
+        title={t('unsentAnswers.deleteTitle')}
+        message={t('unsentAnswers.deleteText')}
+        confirmLabel={t('unsentAnswers.confirmDelete')}
         onConfirm={discardUnsentAnswers}
         onClose={() => setIsConfirming(false)}
       />

@@ -8,17 +8,25 @@ import { SPACING } from '@/constants/theme';
 import { useCourseTitle } from '@/hooks/useEnrolments';
 import { useIsUnread } from '@/hooks/useMessages';
 import { useTodayMs } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMessagePreview } from '@/utils/inbox';
 import { formatRecentTime } from '@/utils/scheduleText';
 
 function MessageCard({ message, onOpen }) {
+  const { t, i18n } = useTranslation();
   const isUnread = useIsUnread(message);
   const courseTitle = useCourseTitle(message.runId);
-  const sentTime = formatRecentTime(message.sentAt, useTodayMs());
+  const sentTime = formatRecentTime(i18n, message.sentAt, useTodayMs());
 
   return (
     <Card
-      aria-label={[message.title, isUnread && 'unread', message.editedAt && 'edited', courseTitle, sentTime]
+      aria-label={[
+        message.title,
+        isUnread && t('messages.unreadState'),
+        message.editedAt && t('messages.editedState'),
+        courseTitle,
+        sentTime,
+      ]
         .filter(Boolean)
         .join(', ')}
       edgeColor={isUnread && 'primary'}
@@ -37,7 +45,7 @@ function MessageCard({ message, onOpen }) {
       {Boolean(courseTitle || message.editedAt) && (
         <View style={styles.badges}>
           {courseTitle && <Badge label={courseTitle} />}
-          {message.editedAt && <Badge label="Edited" color="warning" />}
+          {message.editedAt && <Badge label={t('messages.edited')} color="warning" />}
         </View>
       )}
     </Card>

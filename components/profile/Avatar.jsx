@@ -3,6 +3,7 @@ import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const AVATAR_SIZE = 64;
 const BADGE_SIZE = 26;
@@ -13,10 +14,11 @@ function getInitials(fullName) {
 }
 
 export default function Avatar({ fullName, fileUri, onPress }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Touchable
-      aria-label="Change photo"
+      aria-label={t('photo.change')}
       onPress={onPress}
       style={[styles.avatar, { backgroundColor: colors.tint }]}
     >

@@ -4,17 +4,19 @@ import Dialog from '@/components/Dialog';
 import ListRow from '@/components/ListRow';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useResource } from '@/hooks/useResource';
-import { buildDeletionRequestUrl, DELETION_TOPIC } from '@/utils/domain/privacy';
+import { useTranslation } from '@/hooks/useTranslation';
+import { buildDeletionRequestUrl } from '@/utils/domain/privacy';
 
 /** Says what deletion removes, then prepares the e-mail that asks `provider` for it. */
 export default function DeletionRequestRow({ provider }) {
+  const { t, i18n } = useTranslation();
   const { data: participant } = useResource('participant');
   const openUrl = useOpenUrl();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function writeRequest() {
     setIsDialogOpen(false);
-    openUrl(buildDeletionRequestUrl(provider, participant));
+    openUrl(buildDeletionRequestUrl(i18n, provider, participant));
   }
 
   return (
@@ -22,17 +24,17 @@ export default function DeletionRequestRow({ provider }) {
       <ListRow
         icon="trash-outline"
         color="error"
-        title="Ask to delete my account"
+        title={t('deletionRequest.action')}
         trailing={null}
         onPress={() => setIsDialogOpen(true)}
       />
       <Dialog
         isVisible={isDialogOpen}
-        title={DELETION_TOPIC.title}
-        message={DELETION_TOPIC.text}
+        title={t('privacy.deletion.title')}
+        message={t('privacy.deletion.text')}
         onClose={() => setIsDialogOpen(false)}
       >
-        <Button icon="mail-outline" label="Write the e-mail" onPress={writeRequest} />
+        <Button icon="mail-outline" label={t('deletionRequest.write')} onPress={writeRequest} />
       </Dialog>
     </>
   );

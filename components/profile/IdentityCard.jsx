@@ -10,9 +10,11 @@ import { SPACING } from '@/constants/theme';
 import { useAvatar } from '@/hooks/useAvatar';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import Avatar from './Avatar';
 
 export default function IdentityCard({ participant: { fullName, email, avatarUrl } }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { fileUri, isUpdating, changePhoto, removePhoto } = useAvatar();
   const isOffline = useIsOffline();
@@ -51,25 +53,23 @@ export default function IdentityCard({ participant: { fullName, email, avatarUrl
           {email}
         </AppText>
       </View>
-      {isUpdating && <ActivityIndicator aria-label="Saving" color={colors.primary} />}
+      {isUpdating && <ActivityIndicator aria-label={t('photo.saving')} color={colors.primary} />}
       <Dialog
         isVisible={isDialogOpen}
         onDismiss={runDeferredAction}
-        title="Profile photo"
+        title={t('photo.title')}
         onClose={closeDialog}
       >
-        {isOffline && (
-          <Banner icon="cloud-offline-outline" color="warning" message="Go online to change your photo." />
-        )}
-        {renderAction('camera-outline', 'Take a photo', () => changePhoto('camera'))}
-        {renderAction('images-outline', 'Choose from gallery', () => changePhoto('gallery'))}
-        {avatarUrl && renderAction('trash-outline', 'Remove photo', () => setIsConfirmingRemoval(true))}
+        {isOffline && <Banner icon="cloud-offline-outline" color="warning" message={t('photo.offline')} />}
+        {renderAction('camera-outline', t('photo.take'), () => changePhoto('camera'))}
+        {renderAction('images-outline', t('photo.choose'), () => changePhoto('gallery'))}
+        {avatarUrl && renderAction('trash-outline', t('photo.remove'), () => setIsConfirmingRemoval(true))}
       </Dialog>
       <ConfirmDialog
         isVisible={isConfirmingRemoval}
-        title="Remove your photo?"
-        message="Your initials will be shown instead."
-        confirmLabel="Remove"
+        title={t('photo.removeTitle')}
+        message={t('photo.removeText')}
+        confirmLabel={t('photo.confirmRemove')}
         onConfirm={removePhoto}
         onClose={() => setIsConfirmingRemoval(false)}
       />

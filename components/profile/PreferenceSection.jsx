@@ -6,6 +6,7 @@ import { useNotificationPermission } from '@/hooks/useNotifications';
 import { usePreference } from '@/hooks/usePreference';
 import { useResource } from '@/hooks/useResource';
 import { useSetting } from '@/hooks/useSetting';
+import { useTranslation } from '@/hooks/useTranslation';
 
 function PreferenceRow({ name, title, note, icon }) {
   const [isOn, setIsOn] = usePreference(name);
@@ -23,41 +24,46 @@ function PreferenceRow({ name, title, note, icon }) {
 }
 
 export default function PreferenceSection() {
+  const { t } = useTranslation();
   const { isBlocked, openSettings } = useNotificationPermission();
   const prefsQuery = useResource('prefs');
   const [provider] = useSetting('provider');
-  const messagesNote =
-    provider?.remotePushEnabled === false ? 'Can be hours late while the app is closed' : undefined;
+  const messagesNote = provider?.remotePushEnabled === false ? t('preferences.messagesNote') : undefined;
 
   return (
-    <Section title="Notifications">
+    <Section title={t('preferences.title')}>
       {prefsQuery.isLoadingError && (
         <Banner
-          message="Your choices could not be loaded."
-          action={{ label: 'Retry', onPress: prefsQuery.refetch }}
+          message={t('preferences.loadFailed')}
+          action={{ label: t('common.retry'), onPress: prefsQuery.refetch }}
         />
       )}
       {isBlocked && (
         <Banner
           icon="notifications-off-outline"
           color="warning"
-          message="Notifications are off."
-          action={{ label: 'Open settings', onPress: openSettings }}
+          message={t('preferences.blocked')}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       )}
       <RowGroup>
-        <PreferenceRow name="pushReminders" icon="alarm-outline" title="Course reminders" />
-        <PreferenceRow name="pushMessages" icon="chatbubble-outline" title="Messages" note={messagesNote} />
-        <PreferenceRow name="pushEvaluations" icon="star-outline" title="Evaluations" />
+        <PreferenceRow name="pushReminders" icon="alarm-outline" title={t('preferences.reminders')} />
+        <PreferenceRow
+          name="pushMessages"
+          icon="chatbubble-outline"
+          title={t('messages.title')}
+          note={messagesNote}
+        />
+        <PreferenceRow name="pushEvaluations" icon="star-outline" title={t('preferences.evaluations')} />
       </RowGroup>
       <RowGroup>
         <PreferenceRow
           name="emailMessages"
           icon="mail-outline"
-          title="Unread messages by e-mail"
-          note="Changes to your courses are always e-mailed"
+          title={t('preferences.emailMessages')}
+          note={t('preferences.emailMessagesNote')}
         />
-        <PreferenceRow name="marketingOptIn" icon="pricetag-outline" title="Marketing and offers" />
+        <PreferenceRow name="marketingOptIn" icon="pricetag-outline" title={t('preferences.marketing')} />
       </RowGroup>
     </Section>
   );

@@ -5,21 +5,22 @@ import { useAuth } from '@/hooks/useAuth';
 import { useStoredSizes } from '@/hooks/useDocuments';
 import { useHasUnsentChanges } from '@/hooks/useHasUnsentChanges';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Returns the text that says what signing out now would lose, if anything. */
 function useSignOutWarning() {
+  const { t } = useTranslation();
   const hasUnsentChanges = useHasUnsentChanges();
   const isOffline = useIsOffline();
   const { totalBytes } = useStoredSizes();
-  if (hasUnsentChanges) return 'Some of your changes or answers have not been sent yet. They will be lost.';
-  if (isOffline)
-    {return 'Your courses and downloads will be removed from this phone until you are online and sign in again.';}
-  if (totalBytes > 0)
-    {return 'Your downloads will be removed from this phone. You can get them again after you sign in.';}
+  if (hasUnsentChanges) return t('signOut.unsentChanges');
+  if (isOffline) return t('signOut.offline');
+  if (totalBytes > 0) return t('signOut.downloads');
   return undefined;
 }
 
 export default function SignOutRow() {
+  const { t } = useTranslation();
   const { signOut } = useAuth();
   const warning = useSignOutWarning();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -29,15 +30,15 @@ export default function SignOutRow() {
       <ListRow
         icon="log-out-outline"
         color="error"
-        title="Sign out"
+        title={t('signOut.action')}
         trailing={null}
         onPress={warning ? () => setIsConfirming(true) : signOut}
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title="Sign out?"
-        message={warning ?? 'All your changes have been sent.'}
-        confirmLabel="Sign out anyway"
+        title={t('signOut.title')}
+        message={warning ?? t('signOut.allSent')}
+        confirmLabel={t('signOut.confirm')}
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       />

@@ -2,14 +2,14 @@ import { useStore } from '@/hooks/useStore';
 import { buildEvaluationNotification, buildReminderNotification } from '@/utils/domain/notifications';
 
 /** Builds one notification of each type from the data in `cache`. */
-function buildScriptedNotifications(cache) {
+function buildScriptedNotifications(i18n, cache) {
   const [runs, evaluations, messages] = ['enrolments', 'evaluations', 'messages'].map(
     (name) => cache.getResource(name)?.items.map((item) => item.run ?? item) ?? [],
   );
   const findTitle = (runId) => runs.find(({ id }) => id === runId).course.title;
   return [
-    ...runs.slice(-1).map((run) => buildReminderNotification(run)),
-    ...evaluations.slice(-1).map(({ id, runId }) => buildEvaluationNotification(id, findTitle(runId))),
+    ...runs.slice(-1).map((run) => buildReminderNotification(i18n, run)),
+    ...evaluations.slice(-1).map(({ id, runId }) => buildEvaluationNotification(i18n, id, findTitle(runId))),
     ...messages
       .slice(0, 1)
       .map(({ id, title, body }) => ({ title, body, data: { type: 'message', messageId: id } })),
@@ -24,7 +24,13 @@ export default function NotificationSection({ phoneState, services }) {
       <h2>Notifications (click one to tap it)</h2>
       {account && (
         <p>
-          <button onClick={() => buildScriptedNotifications(account.cache).forEach(push.showNotification)}>
+          <button
+            onClick={() =>
+              buildScriptedNotifications(services.language.getI18n(), account.cache).forEach(
+                push.showNotification,
+              )
+            }
+          >
             Emit scripted notifications
           </button>
         </p>

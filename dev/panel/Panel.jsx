@@ -1,5 +1,7 @@
 import { useStore } from '@/hooks/useStore';
+import { CATALOGUES } from '@/utils/domain/createI18n';
 import { splitTextLinks } from '@/utils/domain/textLinks';
+import { PSEUDO_LANGUAGE } from '../pseudoLanguage';
 import { SAMPLE_COORDINATOR_EMAIL, TEST_ACCOUNTS } from '../testAccounts';
 import NotificationSection from './NotificationSection';
 
@@ -8,15 +10,24 @@ const SWITCH_LABELS = {
   hasSlowDownloads: 'Slow downloads',
   isAppInBackground: 'App in the background',
 };
-const PERMISSION_LABELS = {
-  calendarPermission: 'Calendar access',
-  notificationPermission: 'Notification access',
-};
 const PERMISSION_STATES = {
   willGrant: 'Allow when asked',
   willDeny: 'Deny when asked',
   granted: 'Allowed',
   denied: 'Denied',
+};
+const LOCALES = {
+  '': 'Same as the browser',
+  ...Object.fromEntries(Object.entries(CATALOGUES).map(([code, { language }]) => [code, language.name])),
+  'en-US': 'English, United States',
+  'en-US-u-hc-h23': 'English, United States, 24 h',
+  'sv-SE': 'Svenska (not shipped)',
+  [PSEUDO_LANGUAGE]: 'Padded pseudo-language',
+};
+const SELECTS = {
+  locale: ['Language', LOCALES],
+  calendarPermission: ['Calendar access', PERMISSION_STATES],
+  notificationPermission: ['Notification access', PERMISSION_STATES],
 };
 
 function SentEmail({ email }) {
@@ -84,13 +95,13 @@ export default function Panel({ phone, outbox, outboxUrl, services }) {
           {label}
         </label>
       ))}
-      {Object.entries(PERMISSION_LABELS).map(([stateName, label]) => (
+      {Object.entries(SELECTS).map(([stateName, [label, options]]) => (
         <label key={stateName}>
           <select
             value={phoneState[stateName]}
             onChange={(event) => phone.setState({ [stateName]: event.target.value })}
           >
-            {Object.entries(PERMISSION_STATES).map(([value, text]) => (
+            {Object.entries(options).map(([value, text]) => (
               <option key={value} value={value}>
                 {text}
               </option>

@@ -1,4 +1,5 @@
 import { Lifecycle } from '@/services/device/Lifecycle';
+import { Localization } from '@/services/device/Localization';
 import { createNetwork } from '@/services/device/Network';
 import { Photos } from '@/services/device/Photos';
 import { createSystem } from '@/services/device/System';
@@ -9,6 +10,7 @@ import FileFrame from './FileFrame';
 import { createFilesStandIn } from './files';
 import HtmlFrame from './HtmlFrame';
 import { createLifecycleStandIn } from './lifecycle';
+import { createLocalizationStandIn } from './localization';
 import { createNetworkStandIn } from './network';
 import { createPushStandIn, relayServerPushes } from './push';
 import { createSecureStoreStandIn } from './secureStore';
@@ -36,6 +38,7 @@ export function createBrowserDevice(phone, outbox) {
     files: createFilesStandIn(phone, network),
     keyValueStore: AsyncStorage,
     lifecycle: createLifecycleStandIn(phone, Lifecycle),
+    localization: createLocalizationStandIn(phone, Localization),
     network,
     photos: Photos,
     push,

@@ -5,6 +5,7 @@ const NEW_PHONE_STATE = {
   hasSlowDownloads: false,
   isAppInBackground: false,
   isBackgroundTaskRegistered: false,
+  locale: '',
   badgeCount: 0,
   secureItems: {},
   calendarPermission: 'willGrant',

@@ -26,6 +26,7 @@ export function createPushStandIn(phone) {
     showNotification,
     showDueNotifications,
     ...createPermissionStandIn(phone, 'notificationPermission'),
+    ensureChannel: async () => {},
     getToken: async () => phone.getState().pushToken,
     setBadgeCount: async (badgeCount) => phone.setState({ badgeCount }),
     async scheduleNotifications(notifications) {

@@ -38,7 +38,9 @@ async function createContext({ config, storage }, sources, options, transaction,
     transaction,
     files,
     sourcesByType: mapByTypeName((recordType) =>
-      sources.filter((source) => source.recordType === recordType),
+      sources
+        .filter((source) => source.recordType === recordType)
+        .map((source) => ({ ...source, locale: config.defaultLocale })),
     ),
     now: await getTransactionTime(transaction),
     isErased: await loadErasureCheck(transaction),

@@ -4,7 +4,7 @@ import { CellError } from './importErrors.js';
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/;
 
 /** Parses the non-empty `cell` of `source` into `{ value }`, or `{ message }` when it is invalid. */
-export function parseCell({ type }, cell, { getDateOrder }, timeZone) {
+export function parseCell({ type }, cell, { getDateOrder, locale }, timeZone) {
   if (SPREADSHEET_ERROR_PATTERN.test(cell)) {
     return { message: 'is a spreadsheet error. Correct the cell and save the file again' };
   }
@@ -12,7 +12,7 @@ export function parseCell({ type }, cell, { getDateOrder }, timeZone) {
   if (error) return { message: error.issues[0].message };
   if (!type.isInstant) return { value: data };
   try {
-    return { value: parseInstant(data, { timeZone, getDateOrder, isEndOfDay: type.isEndOfDay }) };
+    return { value: parseInstant(data, { timeZone, getDateOrder, locale, isEndOfDay: type.isEndOfDay }) };
   } catch (instantError) {
     if (!(instantError instanceof CellError)) throw instantError;
     return { message: instantError.message };

@@ -1,4 +1,5 @@
 import { ApiError } from '../errors.js';
+import { createPageContext } from '../i18n.js';
 import { renderErrorPage } from '../templates/passwordPages.js';
 
 export function convertToApiError(error) {
@@ -14,8 +15,9 @@ export function convertToApiError(error) {
 }
 
 function sendPageOrJson(response, apiError, config) {
-  if (response.locals.isPage) response.send(renderErrorPage(config, apiError));
-  else response.type('json').json(apiError);
+  if (response.locals.isPage) {
+    response.send(renderErrorPage(createPageContext(config, response.req), apiError));
+  } else response.type('json').json(apiError);
 }
 
 export function createErrorHandler({ config, logger }, sendErrorBody = sendPageOrJson) {

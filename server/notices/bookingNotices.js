@@ -1,36 +1,37 @@
-import { formatRemainingSessions, formatTime } from './sessionText.js';
+import { formatRemainingSessions, formatTime, formatVenue } from './sessionText.js';
 
 // `previous` and `current` each span a run and have its first physical venue, if any.
-const formatRun = (summary) =>
-  summary.venue ? `${formatTime(summary)} at ${summary.venue.name}` : `${formatTime(summary)} online`;
 
-function defineBookingKind(title, describeBooking) {
+function defineBookingKind(titleKey, getTextKey) {
   return {
     emailPolicy: 'always',
-    render(parameters) {
-      const sessionList = parameters.sessions ? [formatRemainingSessions(parameters)] : [];
-      return { title, body: [describeBooking(parameters), ...sessionList].join('\n\n') };
+    render(i18n, parameters) {
+      const { courseTitle, previous, current } = parameters;
+      const text = i18n.t(getTextKey(parameters), {
+        course: courseTitle,
+        ...(current && { time: formatTime(i18n, current), venue: formatVenue(current) }),
+        ...(previous && { previousTime: formatTime(i18n, previous), previousVenue: previous.venue?.name }),
+      });
+      const sessionList = parameters.sessions ? [formatRemainingSessions(i18n, parameters)] : [];
+      return { title: i18n.t(titleKey), body: [text, ...sessionList].join('\n\n') };
     },
   };
 }
 
+function getMoveKey({ previous, current }) {
+  if (current.venue) return previous.venue ? 'bookingNotices.moved' : 'bookingNotices.movedFromOnline';
+  return previous.venue ? 'bookingNotices.movedToOnline' : 'bookingNotices.movedOnline';
+}
+
 export const BOOKING_NOTICE_KINDS = {
-  bookingConfirmed: defineBookingKind(
-    'Booking confirmed',
-    ({ courseTitle, current }) => `Your booking for ${courseTitle} on ${formatRun(current)} is confirmed.`,
+  bookingConfirmed: defineBookingKind('bookingNotices.confirmedTitle', ({ current }) =>
+    current.venue ? 'bookingNotices.confirmed' : 'bookingNotices.confirmedOnline',
   ),
-  bookingRestored: defineBookingKind(
-    'Booking restored',
-    ({ courseTitle, current }) =>
-      `Your booking for ${courseTitle} on ${formatRun(current)} is confirmed again.`,
+  bookingRestored: defineBookingKind('bookingNotices.restoredTitle', ({ current }) =>
+    current.venue ? 'bookingNotices.restored' : 'bookingNotices.restoredOnline',
   ),
-  bookingMoved: defineBookingKind(
-    'Booking moved',
-    ({ courseTitle, previous, current }) =>
-      `Your booking for ${courseTitle} is now on ${formatRun(current)} (was ${formatRun(previous)}).`,
-  ),
-  bookingCancelled: defineBookingKind(
-    'Booking cancelled',
-    ({ courseTitle, previous }) => `Your booking for ${courseTitle} on ${formatRun(previous)} is cancelled.`,
+  bookingMoved: defineBookingKind('bookingNotices.movedTitle', getMoveKey),
+  bookingCancelled: defineBookingKind('bookingNotices.cancelledTitle', ({ previous }) =>
+    previous.venue ? 'bookingNotices.cancelled' : 'bookingNotices.cancelledOnline',
   ),
 };

@@ -6,7 +6,7 @@ import { renderWishlistNotice } from './wishlistNotices.js';
 /**
  * Every kind of automatic notice, by its stored name.
  *
- * - `render(parameters)` returns `{ title, body }`. It must accept the parameters of every released version.
+ * - `render(i18n, parameters)` returns `{ title, body }`. It must accept the parameters of every released version.
  * - `emailPolicy`: `always`; `ifUnread`, like a provider's message; `ifUnreadAndSignedIn`, the same for those
  *   who have signed in before; or `never`.
  */

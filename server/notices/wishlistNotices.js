@@ -1,9 +1,9 @@
-import { formatDate } from '../../utils/domain/dateText.js';
 import { getWallClock } from '../../utils/domain/localTime.js';
 
-export function renderWishlistNotice({ courseTitle, startsAt, timeZone, city }) {
+export function renderWishlistNotice({ formatDate, t }, { courseTitle, startsAt, timeZone, city }) {
+  const day = formatDate(getWallClock(startsAt, timeZone));
   return {
-    title: 'A course on your wishlist has a date',
-    body: `${courseTitle} starts on ${formatDate(getWallClock(startsAt, timeZone))} (${city}). Contact us to book it.`,
+    title: t('notices.wishlistDate'),
+    body: t('notices.wishlistDateBody', { course: courseTitle, day, city }),
   };
 }

@@ -1,6 +1,7 @@
 // Each export takes `(dependencies, { recipient, parameters, dueAt })`. It returns null when the e-mail is
 // obsolete, or else `{ renderContent(token), courseEndsAt }`, where `courseEndsAt` limits the retries, if given.
 
+import { getI18n, STAFF_I18N } from '../i18n.js';
 import { renderMessage } from '../notices/renderMessage.js';
 import { listInvitationRuns } from '../queries/invitations.js';
 import { findMessageWithCourse } from '../queries/messageEmails.js';
@@ -10,8 +11,11 @@ import { renderEmail } from '../templates/emailLayout.js';
 import { renderMessageEmail, renderScheduleNoticeEmail } from '../templates/messageEmails.js';
 import { renderStaffSignInEmail } from '../templates/staff/signInEmail.js';
 
+const createContext = (config, recipient) => ({ config, i18n: getI18n(config, recipient.locale) });
+
 export function draftPasswordReset({ config }, { recipient }) {
-  return { renderContent: (token) => renderPasswordResetEmail(config, { recipient, token }) };
+  const context = createContext(config, recipient);
+  return { renderContent: (token) => renderPasswordResetEmail(context, { recipient, token }) };
 }
 
 export async function draftInvitation({ config, database }, { recipient, parameters: { runId }, dueAt }) {
@@ -19,7 +23,8 @@ export async function draftInvitation({ config, database }, { recipient, paramet
   const endInstants = runs.map((run) => run.endsAt).sort();
   return {
     courseEndsAt: endInstants.at(-1),
-    renderContent: (token) => renderInvitationEmail(config, { recipient, runs, token }),
+    renderContent: (token) =>
+      renderInvitationEmail(createContext(config, recipient), { recipient, runs, token }),
   };
 }
 
@@ -30,7 +35,9 @@ export async function draftAutomaticInvitation(dependencies, email) {
 }
 
 export function draftProviderAlert({ config }, { parameters }) {
-  return { renderContent: () => renderEmail(config, { ...parameters, hasContactLine: false }) };
+  return {
+    renderContent: () => renderEmail({ config, i18n: STAFF_I18N }, { ...parameters, hasContactLine: false }),
+  };
 }
 
 export async function draftStaffSignIn({ config, database }, { recipient }) {
@@ -41,9 +48,11 @@ export async function draftStaffSignIn({ config, database }, { recipient }) {
 async function draftInboxEntry({ config, database }, { recipient, parameters }, renderTemplate) {
   const row = await findMessageWithCourse(database, recipient.id, parameters.messageId);
   if (!row) return null;
+  const context = createContext(config, recipient);
   return {
     courseEndsAt: row.courseEndsAt,
-    renderContent: (token) => renderTemplate(config, { recipient, message: renderMessage(row), token }),
+    renderContent: (token) =>
+      renderTemplate(context, { recipient, message: renderMessage(row, context.i18n), token }),
   };
 }
 

@@ -11,3 +11,17 @@ export async function lockAccounts(transaction, participantIds) {
   await ensureAccounts(transaction, participantIds);
   await transaction.query('SELECT FROM account WHERE participant_id = ANY($1) FOR UPDATE', [participantIds]);
 }
+
+/** Sets the locale that the app has sent, which takes precedence over an imported one. */
+export async function setChosenLocale(database, participantId, locale) {
+  await ensureAccounts(database, [participantId]);
+  await database.query('UPDATE account SET chosen_locale = $2 WHERE participant_id = $1', [
+    participantId,
+    locale,
+  ]);
+}
+
+/** Returns the select list item `locale` of the participant whose id is the SQL `idExpression`. */
+export function buildLocaleField(idExpression) {
+  return `(SELECT locale FROM participant_account reader WHERE reader.id = ${idExpression}) AS locale`;
+}

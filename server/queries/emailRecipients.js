@@ -7,7 +7,7 @@ export const IS_UNDELIVERABLE = `EXISTS (
 
 /** A select list on `participant_account participant`. */
 export const RECIPIENT_FIELDS = `
-  participant.id, external_id AS "externalId", email, full_name AS "fullName",
+  participant.id, external_id AS "externalId", email, full_name AS "fullName", locale,
   access_status = 'revoked' AS "isRevoked", password_hash IS NOT NULL AS "hasPassword",
   email_messages AS "emailMessages", ${HAS_DEVICE} AS "hasDevice", ${IS_IN_PILOT} AS "isInPilot",
   ${IS_UNDELIVERABLE} AS "isUndeliverable"`;

@@ -1,4 +1,4 @@
-import { renderMessage } from '../notices/renderMessage.js';
+import { buildLocaleField } from './accounts.js';
 
 /** The select list, over the table `message`, from which renderMessage makes a title and a body. */
 export const MESSAGE_TEXT_FIELDS = `
@@ -49,25 +49,26 @@ export const LIST_MESSAGES = {
            )) AS items,
            (SELECT json_build_array(format_instant(sent_at), sequence_number) FROM page
             WHERE (SELECT count(*) FROM page) > $5 OFFSET $5 - 1 LIMIT 1) AS "lastSortKey",
-           (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount"`,
+           (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount",
+           ${buildLocaleField('$1')}`,
 };
 
-/** Returns `{ items, lastSortKey, unreadCount }`: `items` are unrendered, `lastSortKey` null on the last page. */
+/** Returns `{ items, lastSortKey, unreadCount, locale }`: `items` are unrendered, `lastSortKey` null at the end. */
 export function listMessagePage(database, participantId, { runId, cursor = ['infinity', 0], limit }) {
   return database.queryRow(LIST_MESSAGES, [participantId, runId, ...cursor, limit]);
 }
 
-export async function findVisibleMessage(database, participantId, messageId) {
-  const row = await database.queryRow(
+/** Returns the unrendered message with the `locale` of `participantId`. */
+export function findVisibleMessage(database, participantId, messageId) {
+  return database.queryRow(
     {
       name: 'find_visible_message',
       text: `
-        SELECT ${MESSAGE_FIELDS}, ${VIEWER_FIELDS} FROM message
+        SELECT ${MESSAGE_FIELDS}, ${VIEWER_FIELDS}, ${buildLocaleField('$1')} FROM message
         WHERE id = $2 AND EXISTS (SELECT FROM visible_message WHERE viewer_id = $1 AND id = $2)`,
     },
     [participantId, messageId],
   );
-  return row && renderMessage(row);
 }
 
 export async function countUnreadMessages(database, participantId) {
@@ -108,13 +109,16 @@ export function markMessagesRead(database, participantId, { messageId, includesO
   return database.queryRow(includesOlder ? MARK_OLDER_READ : MARK_ONE_READ, [participantId, messageId]);
 }
 
-/** Returns `messageIds` in sending order. `recipientIds` is null for a broadcast. */
-export async function listMessagesWithRecipients(database, messageIds) {
-  const rows = await database.queryRows(
+/**
+ * Returns `messageIds`, unrendered, in sending order. `recipientIds` is null for a broadcast, and `locale` is that
+ * of a personal message's recipient.
+ */
+export function listMessagesWithRecipients(database, messageIds) {
+  return database.queryRows(
     {
       name: 'list_messages_with_recipients',
       text: `
-        SELECT ${MESSAGE_FIELDS}, NULL AS "readAt",
+        SELECT ${MESSAGE_FIELDS}, NULL AS "readAt", ${buildLocaleField('message.participant_id')},
                CASE WHEN audience IN ('participant', 'run') THEN
                  to_json(ARRAY(SELECT viewer_id FROM visible_message WHERE id = message.id))
                END AS "recipientIds"
@@ -122,7 +126,6 @@ export async function listMessagesWithRecipients(database, messageIds) {
     },
     [messageIds],
   );
-  return rows.map(renderMessage);
 }
 
 /** Returns those of `participantIds` whose inbox has `messageId`. */

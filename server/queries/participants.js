@@ -4,7 +4,7 @@ import { deleteAuthSessions } from './authSessions.js';
 /** The select list on participant_account that produces the participant record of the API. */
 export const PARTICIPANT_FIELDS = `
   id, email, full_name AS "fullName", '/me/avatar/' || avatar_key AS "avatarUrl",
-  marketing_opt_in AS "marketingOptIn", access_status AS "accessStatus", updated_at AS "updatedAt"`;
+  marketing_opt_in AS "marketingOptIn", locale, access_status AS "accessStatus", updated_at AS "updatedAt"`;
 
 export function findParticipant(database, participantId) {
   return database.queryRow(

@@ -15,7 +15,7 @@ export async function insertPasswordToken(
 
 export function findPasswordTokenOwner(database, tokenHash, { isUsed = false } = {}) {
   return database.queryRow(
-    `SELECT id, email, password_hash AS "passwordHash"
+    `SELECT id, email, locale, password_hash AS "passwordHash"
      FROM password_token JOIN participant_account ON id = participant_id AND email = address
      WHERE token_hash = $1 AND used = $2 AND expires_at > now() AND access_status = 'active'`,
     [tokenHash, isUsed],

@@ -1,12 +1,13 @@
 import { ACTIVE_ENROLMENT_STATUSES } from '../../utils/domain/enrolments.js';
 import { REMINDER_LEAD_MS } from '../../utils/domain/notifications.js';
+import { buildLocaleField } from './accounts.js';
 import { IS_ELIGIBLE_FOR_EVALUATION } from './evaluations.js';
 import { MESSAGE_TEXT_FIELDS } from './messages.js';
 import { IS_NOTIFIABLE } from './schedules.js';
 
 export function listMessagePushes(database, messageIds) {
   return database.queryRows(
-    `SELECT token, message.id AS "messageId", ${MESSAGE_TEXT_FIELDS}
+    `SELECT token, message.id AS "messageId", ${MESSAGE_TEXT_FIELDS}, ${buildLocaleField('viewer_id')}
      FROM visible_message JOIN message USING (id) JOIN push_target ON push_target.participant_id = viewer_id
      WHERE visible_message.id = ANY($1) AND push_messages
        AND NOT EXISTS (SELECT FROM message_read WHERE participant_id = viewer_id AND message_id = message.id)`,
@@ -28,7 +29,7 @@ function claimPushes(transaction, { dueQuery, preference, values }) {
        ORDER BY 1, 2
        ON CONFLICT DO NOTHING RETURNING *
      )
-     SELECT token, subject_id AS "subjectId", run_id AS "runId"
+     SELECT token, subject_id AS "subjectId", run_id AS "runId", ${buildLocaleField('claimed.participant_id')}
      FROM claimed JOIN due USING (participant_id, subject_id) JOIN push_target USING (participant_id)`,
     values,
   );

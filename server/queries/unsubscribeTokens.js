@@ -12,7 +12,7 @@ export async function insertUnsubscribeToken(database, { recipient, tokenHash })
 
 export function findUnsubscribeTokenOwner(database, tokenHash) {
   return database.queryRow(
-    `SELECT id, email, email_messages AS "emailMessages"
+    `SELECT id, email, locale, email_messages AS "emailMessages"
      FROM unsubscribe_token JOIN participant_account ON id = participant_id AND email = address
      WHERE token_hash = $1 AND expires_at > now()`,
     [tokenHash],

@@ -18,7 +18,7 @@ export async function startRealtime(httpServer, { config, database, logger }) {
   const registry = createSocketRegistry();
   const syncRequests = await startSyncRequests({ config, database, logger }, registry);
   const eventHandlers = {
-    ...createEventHandlers(database, registry),
+    ...createEventHandlers({ config, database }, registry),
     syncRequired: syncRequests.requestSyncs,
   };
   const runSequentially = pLimit(1);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { requireRecord } from '../errors.js';
+import { getI18n } from '../i18n.js';
 import { renderMessage } from '../notices/renderMessage.js';
 import { findVisibleMessage, listMessagePage, markMessagesRead } from '../queries/messages.js';
 import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
@@ -21,11 +22,16 @@ const messageSchema = z.object({
   readAt: instantSchema.nullable(),
 });
 
-export function buildMessagePageBody({ items, lastSortKey, unreadCount }) {
-  return { items: items.map(renderMessage), nextCursor: encodeCursor(lastSortKey), unreadCount };
+export function buildMessagePageBody(config, { items, lastSortKey, unreadCount, locale }) {
+  const i18n = getI18n(config, locale);
+  return {
+    items: items.map((item) => renderMessage(item, i18n)),
+    nextCursor: encodeCursor(lastSortKey),
+    unreadCount,
+  };
 }
 
-export function createMessageRoutes({ database }) {
+export function createMessageRoutes({ config, database }) {
   return [
     {
       method: 'get',
@@ -36,7 +42,7 @@ export function createMessageRoutes({ database }) {
       responses: { 200: createPageSchema(messageSchema).extend({ unreadCount: z.int() }) },
       async handle({ auth, query }, response) {
         const page = await listMessagePage(database, auth.participantId, query);
-        sendVersionedJson(response, buildMessagePageBody(page));
+        sendVersionedJson(response, buildMessagePageBody(config, page));
       },
     },
     {
@@ -47,7 +53,10 @@ export function createMessageRoutes({ database }) {
       params: idParamsSchema,
       responses: { 200: messageSchema },
       async handle({ auth, params }, response) {
-        response.json(requireRecord(await findVisibleMessage(database, auth.participantId, params.id)));
+        const { locale, ...row } = requireRecord(
+          await findVisibleMessage(database, auth.participantId, params.id),
+        );
+        response.json(renderMessage(row, getI18n(config, locale)));
       },
     },
     {

@@ -1,3 +1,4 @@
+import { createPageContext } from '../i18n.js';
 import { renderHomePage } from '../templates/homePage.js';
 
 // The error handler then answers with a page too.
@@ -22,7 +23,7 @@ export function createHomeRoutes({ config }) {
     definePageRoute({
       path: '/',
       summary: 'Show the page that leads to the app',
-      handle: (input, response) => response.send(renderHomePage(config)),
+      handle: ({ request }, response) => response.send(renderHomePage(createPageContext(config, request))),
     }),
   ];
 }

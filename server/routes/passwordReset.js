@@ -2,6 +2,7 @@ import express from 'express';
 import { z } from 'zod';
 import { isValidEmail, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
 import { createValidationError } from '../errors.js';
+import { createPageContext } from '../i18n.js';
 import { createDisconnectSignal } from '../middleware/disconnectSignal.js';
 import { parseJsonBody } from '../middleware/parseJsonBody.js';
 import { createPasswordResetService } from '../services/passwordReset.js';
@@ -38,22 +39,25 @@ export function createPasswordResetRoutes({ config, database }) {
   });
 
   async function submitForgotForm({ email, ipAddress }, response) {
+    // The language of the address's participant would reveal that it has an account.
+    const context = createPageContext(config, response.req);
     if (!isValidEmail(email)) {
-      return response.status(400).send(renderForgotPasswordPage(config, { email, isEmailRejected: true }));
+      return response.status(400).send(renderForgotPasswordPage(context, { email, isEmailRejected: true }));
     }
     try {
       await requestReset({ email, ipAddress });
-      response.status(202).send(renderLinkSentPage(config, { email }));
+      response.status(202).send(renderLinkSentPage(context, { email }));
     } catch (error) {
       if (error.code !== 'rate_limited') throw error;
-      response.status(429).set('Retry-After', error.retryAfterSeconds).send(renderLinkLimitPage(config));
+      response.status(429).set('Retry-After', error.retryAfterSeconds).send(renderLinkLimitPage(context));
     }
   }
 
   async function submitPasswordForm({ token, password }, response) {
     const owner = await findTokenOwner(token);
     if (owner && !hasValidLength(password)) {
-      const page = renderPasswordFormPage(config, { token, email: owner.email, isPasswordRejected: true });
+      const context = createPageContext(config, response.req, owner);
+      const page = renderPasswordFormPage(context, { token, email: owner.email, isPasswordRejected: true });
       return response.status(400).send(page);
     }
     const submission = { token, password, signal: createDisconnectSignal(response) };
@@ -62,15 +66,17 @@ export function createPasswordResetRoutes({ config, database }) {
       // After a double tap or a reload, the browser shows the response to the second submission.
       return findCompletedReset(submission);
     });
-    if (account) response.send(renderPasswordSavedPage(config, account));
-    else response.status(400).send(renderExpiredLinkPage(config));
+    const context = createPageContext(config, response.req, account);
+    if (account) response.send(renderPasswordSavedPage(context, account));
+    else response.status(400).send(renderExpiredLinkPage(context));
   }
 
   return [
     definePageRoute({
       path: '/auth/forgot',
       summary: 'Show the page for requesting a link',
-      handle: (input, response) => response.send(renderForgotPasswordPage(config)),
+      handle: ({ request }, response) =>
+        response.send(renderForgotPasswordPage(createPageContext(config, request))),
     }),
     {
       method: 'post',
@@ -91,10 +97,11 @@ export function createPasswordResetRoutes({ config, database }) {
       path: '/auth/reset',
       summary: 'Show the page for choosing a password; this does not use up the token',
       query: z.object({ token: z.string().default('') }),
-      async handle({ query: { token } }, response) {
+      async handle({ query: { token }, request }, response) {
         const owner = await findTokenOwner(token);
-        if (owner) response.send(renderPasswordFormPage(config, { token, email: owner.email }));
-        else response.status(400).send(renderExpiredLinkPage(config));
+        const context = createPageContext(config, request, owner);
+        if (owner) response.send(renderPasswordFormPage(context, { token, email: owner.email }));
+        else response.status(400).send(renderExpiredLinkPage(context));
       },
     }),
     {

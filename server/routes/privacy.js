@@ -1,3 +1,4 @@
+import { createPageContext } from '../i18n.js';
 import { renderPrivacyPage } from '../templates/privacyPage.js';
 
 export function createPrivacyRoutes({ config }) {
@@ -8,8 +9,8 @@ export function createPrivacyRoutes({ config }) {
       summary: 'Show the privacy policy, which also says how to have an account deleted',
       access: 'public',
       responses: { 200: 'text/html' },
-      handle(input, response) {
-        response.send(renderPrivacyPage(config));
+      handle({ request }, response) {
+        response.send(renderPrivacyPage(createPageContext(config, request)));
       },
     },
   ];

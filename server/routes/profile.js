@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { MAX_AVATAR_BYTES } from '../../utils/domain/limits.js';
+import { buildLocale, LOCALE_PATTERN, parseLocale } from '../../utils/domain/locales.js';
 import { requireRecord } from '../errors.js';
 import { createDisconnectSignal } from '../middleware/disconnectSignal.js';
 import { createUploadParser } from '../middleware/parseUpload.js';
+import { setChosenLocale } from '../queries/accounts.js';
 import { findAvatarOwner } from '../queries/avatars.js';
 import { setMarketingConsent } from '../queries/marketingConsents.js';
 import { findParticipant } from '../queries/participants.js';
@@ -11,6 +13,17 @@ import { fileFieldSchema, idParamsSchema, participantSchema } from './schemas.js
 import { sendVersionedJson } from './sendJsonList.js';
 import { sendStoredFile } from './sendStoredFile.js';
 import { createVersionsRoute } from './versions.js';
+
+const profileChangeSchema = z
+  .object({
+    marketingOptIn: z.boolean().optional(),
+    locale: z
+      .string()
+      .regex(LOCALE_PATTERN, 'must be a language tag, such as de, de-AT or en-US-u-hc-h23')
+      .describe('For notices, e-mails and pages. It takes precedence over an imported locale')
+      .optional(),
+  })
+  .refine((change) => Object.keys(change).length > 0, 'must have marketingOptIn or locale');
 
 export function createProfileRoutes({ config, database, pushSender, storage }) {
   return [
@@ -28,14 +41,18 @@ export function createProfileRoutes({ config, database, pushSender, storage }) {
     {
       method: 'patch',
       path: '/me',
-      summary: 'Give or withdraw consent to marketing',
+      summary: 'Give or withdraw consent to marketing, or set the locale',
       access: 'participant',
-      body: z.object({ marketingOptIn: z.boolean() }),
+      body: profileChangeSchema,
       responses: { 200: participantSchema },
-      async handle({ auth: { participantId }, body }, response) {
-        await setMarketingConsent(database, participantId, {
-          isOptedIn: body.marketingOptIn,
-          source: 'participant',
+      async handle({ auth: { participantId }, body: { marketingOptIn, locale } }, response) {
+        await database.runTransaction(async (transaction) => {
+          if (locale) await setChosenLocale(transaction, participantId, buildLocale(parseLocale(locale)));
+          if (marketingOptIn === undefined) return;
+          await setMarketingConsent(transaction, participantId, {
+            isOptedIn: marketingOptIn,
+            source: 'participant',
+          });
         });
         response.json(await findParticipant(database, participantId));
       },

@@ -17,6 +17,7 @@ export const participantSchema = z.object({
   fullName: z.string(),
   avatarUrl: z.string().nullable(),
   marketingOptIn: z.boolean(),
+  locale: z.string().nullable().describe('The locale that the app has sent, or else the imported one'),
   accessStatus: z.enum(['active', 'revoked']),
   updatedAt: instantSchema,
 });

@@ -5,6 +5,7 @@ import { sendVersionedJson } from './sendJsonList.js';
 export function buildProviderBody({ config, pushSender }) {
   return {
     ...config.provider,
+    defaultLocale: config.defaultLocale,
     privacyPolicyUrl: config.privacyPolicyUrl,
     remotePushEnabled: Boolean(pushSender),
   };
@@ -33,6 +34,7 @@ export function createStatusRoutes({ config, database, pushSender }) {
           name: z.string(),
           email: z.string(),
           phone: z.string().nullable(),
+          defaultLocale: z.string().describe('For a phone none of whose languages is shipped'),
           privacyPolicyUrl: z.string(),
           remotePushEnabled: z.boolean(),
         }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createPageContext } from '../i18n.js';
 import { updateNotificationPrefs } from '../queries/notificationPrefs.js';
 import { findUnsubscribeTokenOwner } from '../queries/unsubscribeTokens.js';
 import { hashToken } from '../services/tokens.js';
@@ -11,32 +12,33 @@ import {
 import { definePageRoute } from './pageRoutes.js';
 
 export function createUnsubscribeRoutes({ config, database }) {
-  /** Completes a route whose `execute(owner)` acts on the owner of the link's token and returns a page. */
+  /** Completes a route whose `execute(context, owner)` acts on the owner of the link's token and returns a page. */
   function defineRoute({ execute, ...route }) {
     return definePageRoute({
       ...route,
       query: z.object({ token: z.string().default('') }),
-      async handle({ query: { token } }, response) {
+      async handle({ query: { token }, request }, response) {
         const owner = await findUnsubscribeTokenOwner(database, hashToken(token));
-        if (owner) response.send(await execute({ ...owner, token }));
-        else response.status(400).send(renderExpiredUnsubscribePage(config));
+        const context = createPageContext(config, request, owner);
+        if (owner) response.send(await execute(context, { ...owner, token }));
+        else response.status(400).send(renderExpiredUnsubscribePage(context));
       },
     });
   }
 
-  const createUpdate = (emailMessages, renderResult) => async (owner) => {
+  const createUpdate = (emailMessages, renderResult) => async (context, owner) => {
     await updateNotificationPrefs(database, owner.id, { emailMessages });
-    return renderResult(config, owner);
+    return renderResult(context, owner);
   };
 
   return [
     {
       path: '/unsubscribe',
       summary: 'Show the page for switching off messages by e-mail; this changes nothing',
-      execute: (owner) =>
+      execute: (context, owner) =>
         owner.emailMessages
-          ? renderUnsubscribeFormPage(config, owner)
-          : renderUnsubscribedPage(config, owner),
+          ? renderUnsubscribeFormPage(context, owner)
+          : renderUnsubscribedPage(context, owner),
     },
     {
       method: 'post',

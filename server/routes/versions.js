@@ -25,7 +25,7 @@ export function createVersionsRoute({ config, database, pushSender }) {
     );
     return {
       ...listVersions,
-      messages: getVersion(buildMessagePageBody(messagePage)),
+      messages: getVersion(buildMessagePageBody(config, messagePage)),
       prefs: getVersion(prefs),
       participant: getVersion(participant),
       provider: providerVersion,

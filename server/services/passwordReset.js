@@ -32,7 +32,7 @@ export function createPasswordResetService({ database }) {
     return findPasswordTokenOwner(database, hashToken(token));
   }
 
-  /** Sets the password of the owner of `token` and returns their `{ email }`. */
+  /** Sets the password of the owner of `token` and returns their `{ email, locale }`. */
   async function resetPassword({ token, password, signal }) {
     const tokenHash = hashToken(token);
     const owner = await findPasswordTokenOwner(database, tokenHash);
@@ -50,7 +50,7 @@ export function createPasswordResetService({ database }) {
         isUsed: true,
       });
     });
-    return { email: owner.email };
+    return { email: owner.email, locale: owner.locale };
   }
 
   /** Returns the result of resetPassword if `token` has just set `password`, or else null. */
@@ -63,7 +63,7 @@ export function createPasswordResetService({ database }) {
       await deletePasswordToken(database, tokenHash, { isUsed: true });
     }
     return (await findPasswordTokenOwner(database, tokenHash, { isUsed: true }))
-      ? { email: owner.email }
+      ? { email: owner.email, locale: owner.locale }
       : null;
   }
 

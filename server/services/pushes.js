@@ -1,13 +1,15 @@
 import { buildEvaluationNotification, buildReminderNotification } from '../../utils/domain/notifications.js';
+import { getI18n } from '../i18n.js';
 import { renderMessage } from '../notices/renderMessage.js';
 import { claimDueEvaluationPushes, claimDueReminders, listMessagePushes } from '../queries/pushes.js';
 import { listRuns } from '../queries/runs.js';
 
 const MAX_PUSH_BODY_LENGTH = 200;
 
-export async function sendMessagePushes({ database, pushSender }, messageIds) {
+export async function sendMessagePushes({ config, database, pushSender }, messageIds) {
   const rows = await listMessagePushes(database, messageIds);
-  const pushes = rows.map(renderMessage).map(({ token, messageId, title, body }) => ({
+  const messages = rows.map((row) => renderMessage(row, getI18n(config, row.locale)));
+  const pushes = messages.map(({ token, messageId, title, body }) => ({
     token,
     title,
     body: [...body].slice(0, MAX_PUSH_BODY_LENGTH).join(''),
@@ -17,7 +19,7 @@ export async function sendMessagePushes({ database, pushSender }, messageIds) {
 }
 
 // Sending inside the transaction releases the claims when the sender fails, so the next run repeats them.
-function sendClaimedPushes({ database, pushSender }, claimPushes, buildNotification) {
+function sendClaimedPushes({ config, database, pushSender }, claimPushes, buildNotification) {
   return database.runTransaction(async (transaction) => {
     const claims = await claimPushes(transaction);
     if (claims.length === 0) return;
@@ -27,9 +29,9 @@ function sendClaimedPushes({ database, pushSender }, claimPushes, buildNotificat
     );
     const runsById = new Map(runs.map((run) => [run.id, run]));
     await pushSender.sendPushes(
-      claims.map(({ token, runId, subjectId }) => ({
+      claims.map(({ token, runId, subjectId, locale }) => ({
         token,
-        ...buildNotification(runsById.get(runId), subjectId),
+        ...buildNotification(getI18n(config, locale), runsById.get(runId), subjectId),
       })),
     );
   });
@@ -40,7 +42,7 @@ export function sendDueReminders(dependencies) {
 }
 
 export function sendDueEvaluationPushes(dependencies) {
-  return sendClaimedPushes(dependencies, claimDueEvaluationPushes, (run, evaluationId) =>
-    buildEvaluationNotification(evaluationId, run.course.title),
+  return sendClaimedPushes(dependencies, claimDueEvaluationPushes, (i18n, run, evaluationId) =>
+    buildEvaluationNotification(i18n, evaluationId, run.course.title),
   );
 }

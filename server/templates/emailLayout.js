@@ -29,19 +29,20 @@ const renderLinkedText = (plainText) =>
 const formatLink = ({ label, url }) => `${label}:\n${url}`;
 
 /**
- * Returns `{ subject, text, html }`. `paragraphs`, `details` (set apart and linked), `closingParagraphs` and `notes`
- * are arrays of plain text; `action`, `footerLink` and the elements of `links` are `{ label, url }`.
+ * Returns `{ subject, text, html }`. `context` is `{ config, i18n }`. `paragraphs`, `details` (set apart and
+ * linked), `closingParagraphs` and `notes` are arrays of plain text; `action`, `footerLink` and the elements of
+ * `links` are `{ label, url }`.
  */
-export function renderEmail(config, content) {
+export function renderEmail(context, content) {
   const { subject, paragraphs, details = [], closingParagraphs = [] } = content;
   const { action, links = [], notes = [], footerLink, hasContactLine = true } = content;
-  const footnotes = hasContactLine ? [...notes, formatContactLine(config)] : notes;
+  const footnotes = hasContactLine ? [...notes, formatContactLine(context)] : notes;
   const renderParagraph = (text) => html`<p>${renderLines(text)}</p>`;
   const renderDetail = (text) => html`<p style="${STYLES.detail}">${renderLinkedText(text)}</p>`;
   const renderLink = ({ label, url }, style) => html`<p><a href="${url}" style="${style}">${label}</a></p>`;
 
   const markup = html`<!doctype html>
-    <html lang="en">
+    <html lang="${context.i18n.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -49,7 +50,7 @@ export function renderEmail(config, content) {
       </head>
       <body style="${STYLES.body}">
         <div role="main" style="${STYLES.card}">
-          <p style="${STYLES.sender}">${config.provider.name}</p>
+          <p style="${STYLES.sender}">${context.config.provider.name}</p>
           <h1 style="${STYLES.heading}">${subject}</h1>
           ${paragraphs.map(renderParagraph)}
           ${details.length > 0 && html`<div style="${STYLES.details}">${details.map(renderDetail)}</div>`}

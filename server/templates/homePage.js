@@ -1,22 +1,24 @@
 import { BRAND } from '../../brand.js';
 import { html } from './html.js';
 import { renderPage } from './pageLayout.js';
-import { APP_DESCRIPTION, listStoreLinks } from './providerDetails.js';
+import { listStoreLinks } from './providerDetails.js';
 
-export function renderAppLinks(config) {
-  return html`<a class="button" href="${BRAND.linkScheme}://">Open ${BRAND.appName}</a>
-    ${listStoreLinks(config).map(({ label, url }) => html`<a class="button secondary" href="${url}">${label}</a>`)}`;
+export function renderAppLinks(context) {
+  return html`<a class="button" href="${BRAND.linkScheme}://">${context.i18n.t('pages.openApp')}</a>
+    ${listStoreLinks(context).map(({ label, url }) => html`<a class="button secondary" href="${url}">${label}</a>`)}`;
 }
 
-export function renderHomePage(config) {
+export function renderHomePage(context) {
+  const { t } = context.i18n;
+  const { publicUrl, privacyPolicyUrl } = context.config;
   return renderPage(
-    config,
-    'Your courses, on your phone',
-    html`<p>${APP_DESCRIPTION}</p>
-      ${renderAppLinks(config)}
+    context,
+    t('pages.homeTitle'),
+    html`<p>${t('emails.appDescription')}</p>
+      ${renderAppLinks(context)}
       <nav class="links">
-        <a href="${config.publicUrl}/auth/forgot">Choose or reset your password</a>
-        <a href="${config.privacyPolicyUrl}">Privacy policy</a>
+        <a href="${publicUrl}/auth/forgot">${t('pages.passwordLink')}</a>
+        <a href="${privacyPolicyUrl}">${t('privacy.policy')}</a>
       </nav>`,
   );
 }

@@ -24,10 +24,17 @@ const PAGE_SCRIPT = `document.getElementById('show-password')?.addEventListener(
 /** The Content-Security-Policy source that permits PAGE_SCRIPT and no other script. */
 export const PAGE_SCRIPT_SOURCE = `'sha256-${hash('sha256', PAGE_SCRIPT, 'base64')}'`;
 
-export function renderPage(config, title, content) {
+/** Renders the text of `key` as a paragraph, with its parameter `email` in bold. */
+export function renderAddressParagraph({ t }, key, email) {
+  const parts = t(key, { email: '\0' }).split('\0');
+  return html`<p>${parts.map((part, index) => [index > 0 && html`<strong>${email}</strong>`, part])}</p>`;
+}
+
+/** `context` is `{ config, i18n }`, here and in every page for participants. */
+export function renderPage(context, title, content) {
   return String(
     html`<!doctype html>
-      <html lang="en">
+      <html lang="${context.i18n.language}">
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -38,11 +45,11 @@ export function renderPage(config, title, content) {
         </head>
         <body>
           <main>
-            <p class="provider">${config.provider.name}</p>
+            <p class="provider">${context.config.provider.name}</p>
             <h1>${title}</h1>
             ${content}
           </main>
-          <footer>${formatContactLine(config)}</footer>
+          <footer>${formatContactLine(context)}</footer>
           ${trustMarkup(`<script>${PAGE_SCRIPT}</script>`)}
         </body>
       </html>`,

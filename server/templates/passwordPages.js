@@ -1,20 +1,20 @@
-import { BRAND } from '../../brand.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/domain/credentials.js';
 import { renderAppLinks } from './homePage.js';
 import { html } from './html.js';
-import { renderPage } from './pageLayout.js';
+import { renderAddressParagraph, renderPage } from './pageLayout.js';
 
 // Form actions are relative, so the pages also work when PUBLIC_URL has a path.
 
-export function renderPasswordFormPage(config, { token, email, isPasswordRejected = false }) {
+export function renderPasswordFormPage(context, { token, email, isPasswordRejected = false }) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'Choose a password',
-    html`<p>You will sign in to ${BRAND.appName} as <strong>${email}</strong>.</p>
+    context,
+    t('emails.choosePassword'),
+    html`${renderAddressParagraph(context.i18n, 'passwordPages.signInAs', email)}
       <form method="post" action="reset">
         <input type="hidden" name="token" value="${token}" />
         <input type="email" autocomplete="username" value="${email}" hidden readonly />
-        <label for="password">New password</label>
+        <label for="password">${t('passwordPages.newPassword')}</label>
         <input
           class="field"
           id="password"
@@ -29,30 +29,30 @@ export function renderPasswordFormPage(config, { token, email, isPasswordRejecte
           required
         />
         <p id="password-rule" ${isPasswordRejected ? html`class="error" role="alert"` : html`class="note"`}>
-          Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.
+          ${t('passwordPages.rule', { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH })}
         </p>
-        <label class="checkbox"><input type="checkbox" id="show-password" /> Show what I type</label>
-        <button class="button">Save password</button>
+        <label class="checkbox"
+          ><input type="checkbox" id="show-password" /> ${t('passwordPages.reveal')}</label
+        >
+        <button class="button">${t('passwordPages.save')}</button>
       </form>
-      <p class="note">
-        Saving a password signs you out on every device and cancels any other link we sent you.
-      </p>`,
+      <p class="note">${t('passwordPages.saveNote')}</p>`,
   );
 }
 
-export function renderPasswordSavedPage(config, { email }) {
+export function renderPasswordSavedPage(context, { email }) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'Your password is saved',
-    html`<p>Open ${BRAND.appName} on your phone and sign in as <strong>${email}</strong>.</p>
-      ${renderAppLinks(config)}
-      <p class="note">Any device that was signed in has been signed out.</p>`,
+    context,
+    t('passwordPages.savedTitle'),
+    html`${renderAddressParagraph(context.i18n, 'passwordPages.savedText', email)} ${renderAppLinks(context)}
+      <p class="note">${t('passwordPages.savedNote')}</p>`,
   );
 }
 
-function renderLinkRequestForm(buttonLabel, { email, isEmailRejected = false } = {}) {
+function renderLinkRequestForm({ t }, buttonKey, { email, isEmailRejected = false } = {}) {
   return html`<form method="post" action="forgot">
-    <label for="email">E-mail</label>
+    <label for="email">${t('common.email')}</label>
     <input
       class="field"
       id="email"
@@ -65,64 +65,61 @@ function renderLinkRequestForm(buttonLabel, { email, isEmailRejected = false } =
       ${isEmailRejected && html`aria-invalid="true" aria-describedby="email-rule"`}
       required
     />
-    ${isEmailRejected && html`<p id="email-rule" class="error" role="alert">Enter a valid e-mail address.</p>`}
-    <button class="button">${buttonLabel}</button>
+    ${isEmailRejected && html`<p id="email-rule" class="error" role="alert">${t('passwordPages.invalidEmail')}</p>`}
+    <button class="button">${t(buttonKey)}</button>
   </form>`;
 }
 
-export function renderForgotPasswordPage(config, formState) {
+export function renderForgotPasswordPage(context, formState) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'Get a password link',
-    html`<p>Enter the address you enrolled with, and we will send you a link for choosing a password.</p>
-      ${renderLinkRequestForm('Send link', formState)}`,
+    context,
+    t('passwordPages.requestTitle'),
+    html`<p>${t('forgotPassword.introduction')}</p>
+      ${renderLinkRequestForm(context.i18n, 'forgotPassword.submit', formState)}`,
   );
 }
 
-export function renderExpiredLinkPage(config) {
+export function renderExpiredLinkPage(context) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'This link has expired',
-    html`<p>
-        It is too old or has already been used. Enter your e-mail address and we will send you a new one.
-      </p>
-      ${renderLinkRequestForm('Send a new link')}`,
+    context,
+    t('pages.expiredTitle'),
+    html`<p>${t('passwordPages.expiredText')}</p>
+      ${renderLinkRequestForm(context.i18n, 'passwordPages.resend')}`,
   );
 }
 
-export function renderLinkLimitPage(config) {
+export function renderLinkLimitPage(context) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'No new link was sent',
-    html`<p>Too many links have been requested. Use the latest one we sent you, or try again in an hour.</p>
-      <p class="note">Cannot find it? Look in your spam folder.</p>`,
+    context,
+    t('passwordPages.limitTitle'),
+    html`<p>${t('passwordPages.limitText')}</p>
+      <p class="note">${t('passwordPages.limitNote')}</p>`,
   );
 }
 
-export function renderLinkSentPage(config, { email }) {
+export function renderLinkSentPage(context, { email }) {
+  const { t } = context.i18n;
   return renderPage(
-    config,
-    'Check your e-mail',
-    html`<p>If <strong>${email}</strong> has an account, a link is on its way. It is valid for 1 hour.</p>
-      <p class="note">Nothing after a few minutes? Look in your spam folder.</p>`,
+    context,
+    t('forgotPassword.sentTitle'),
+    html`${renderAddressParagraph(context.i18n, 'forgotPassword.sentText', email)}
+      <p class="note">${t('passwordPages.sentNote')}</p>`,
   );
 }
 
-export function renderErrorPage(config, { code }) {
+export function renderErrorPage(context, { code }) {
+  const { t } = context.i18n;
   if (code === 'not_found') {
     return renderPage(
-      config,
-      'Page not found',
-      html`<p>
-          There is nothing at this address. If you followed a link in an e-mail, check that it is complete.
-        </p>
-        <a class="button" href="${config.publicUrl}/">Go to the start page</a>`,
+      context,
+      t('pages.notFoundTitle'),
+      html`<p>${t('pages.notFoundText')}</p>
+        <a class="button" href="${context.config.publicUrl}/">${t('pages.goHome')}</a>`,
     );
   }
-  const title = code === 'rate_limited' ? 'Too many attempts' : 'Something went wrong';
-  return renderPage(
-    config,
-    title,
-    html`<p>Nothing was changed. Please go back and try again in a while.</p>`,
-  );
+  const title = t(code === 'rate_limited' ? 'pages.rateLimitedTitle' : 'errors.unknownTitle');
+  return renderPage(context, title, html`<p>${t('pages.errorText')}</p>`);
 }

@@ -1,14 +1,11 @@
-import { BRAND } from '../../brand.js';
-
-export const APP_DESCRIPTION = `The ${BRAND.appName} app shows when and where your courses are, and keeps your documents, certificates and messages in one place.`;
-
-export function formatContactLine({ provider }) {
-  return `Need help? Contact ${provider.name}: ${[provider.email, provider.phone].filter(Boolean).join(', ')}`;
+export function formatContactLine({ config: { provider }, i18n }) {
+  const contacts = [provider.email, provider.phone].filter(Boolean).join(', ');
+  return i18n.t('emails.contactLine', { provider: provider.name, contacts });
 }
 
-export function listStoreLinks({ iosAppUrl, androidAppUrl }) {
+export function listStoreLinks({ config, i18n }) {
   return [
-    { label: 'Get the app for iPhone', url: iosAppUrl },
-    { label: 'Get the app for Android', url: androidAppUrl },
+    { label: i18n.t('emails.iosLink'), url: config.iosAppUrl },
+    { label: i18n.t('emails.androidLink'), url: config.androidAppUrl },
   ].filter((link) => link.url);
 }

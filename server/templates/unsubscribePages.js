@@ -1,59 +1,50 @@
-import { BRAND } from '../../brand.js';
 import { html } from './html.js';
-import { renderPage } from './pageLayout.js';
-
-const REMAINING_EMAIL_NOTE = 'We still e-mail you when a booking, a time or a place changes.';
+import { renderAddressParagraph, renderPage } from './pageLayout.js';
 
 // The action is relative, so the page also works when PUBLIC_URL has a path.
-function renderForm({ action, token, label, buttonClass }) {
+function renderForm({ t }, { action, token, labelKey, buttonClass }) {
   return html`<form method="post" action="${action}?${new URLSearchParams({ token })}">
-      <button class="${buttonClass}">${label}</button>
+      <button class="${buttonClass}">${t(labelKey)}</button>
     </form>
-    <p class="note">${REMAINING_EMAIL_NOTE}</p>`;
+    <p class="note">${t('unsubscribePages.note')}</p>`;
 }
 
-export function renderUnsubscribeFormPage(config, { email, token }) {
+export function renderUnsubscribeFormPage(context, { email, token }) {
+  const { i18n } = context;
+  return renderPage(context, i18n.t('unsubscribePages.title'), [
+    renderAddressParagraph(i18n, 'unsubscribePages.text', email),
+    renderForm(i18n, {
+      action: 'unsubscribe',
+      token,
+      labelKey: 'unsubscribePages.unsubscribe',
+      buttonClass: 'button',
+    }),
+  ]);
+}
+
+export function renderUnsubscribedPage(context, { email, token }) {
+  const { i18n } = context;
+  return renderPage(context, i18n.t('unsubscribePages.unsubscribedTitle'), [
+    renderAddressParagraph(i18n, 'unsubscribePages.unsubscribedText', email),
+    renderForm(i18n, {
+      action: 'resubscribe',
+      token,
+      labelKey: 'unsubscribePages.resubscribe',
+      buttonClass: 'button secondary',
+    }),
+  ]);
+}
+
+export function renderResubscribedPage(context, { email }) {
+  const { i18n } = context;
   return renderPage(
-    config,
-    'Stop messages by e-mail?',
-    html`<p>
-        We will stop e-mailing course messages and certificate notices to <strong>${email}</strong>. You can
-        still read them in the ${BRAND.appName} app.
-      </p>
-      ${renderForm({ action: 'unsubscribe', token, label: 'Unsubscribe', buttonClass: 'button' })}`,
+    context,
+    i18n.t('unsubscribePages.resubscribedTitle'),
+    renderAddressParagraph(i18n, 'unsubscribePages.resubscribedText', email),
   );
 }
 
-export function renderUnsubscribedPage(config, { email, token }) {
-  return renderPage(
-    config,
-    'You are unsubscribed',
-    html`<p>
-        We no longer e-mail course messages and certificate notices to <strong>${email}</strong>. You can read
-        them in the ${BRAND.appName} app.
-      </p>
-      ${renderForm({ action: 'resubscribe', token, label: 'Subscribe again', buttonClass: 'button secondary' })}`,
-  );
-}
-
-export function renderResubscribedPage(config, { email }) {
-  return renderPage(
-    config,
-    'You are subscribed again',
-    html`<p>
-      We will e-mail course messages and certificate notices to <strong>${email}</strong> unless you have read
-      them in the ${BRAND.appName} app.
-    </p>`,
-  );
-}
-
-export function renderExpiredUnsubscribePage(config) {
-  return renderPage(
-    config,
-    'This link has expired',
-    html`<p>
-      Nothing was changed. Use the link in a newer e-mail, or switch off messages by e-mail under Profile in
-      the ${BRAND.appName} app.
-    </p>`,
-  );
+export function renderExpiredUnsubscribePage(context) {
+  const { t } = context.i18n;
+  return renderPage(context, t('pages.expiredTitle'), html`<p>${t('unsubscribePages.expiredText')}</p>`);
 }

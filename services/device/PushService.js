@@ -29,15 +29,6 @@ const FOREGROUND_BEHAVIOUR = {
   shouldSetBadge: false,
 };
 
-// Android 13 shows no permission prompt until the app has a channel.
-async function createAndroidChannel() {
-  if (Platform.OS !== 'android') return;
-  await setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Course updates',
-    importance: AndroidImportance.HIGH,
-  });
-}
-
 /** Calls `listener({ data, wasTapped })` for each notification, starting with a tap that launched the app. */
 function onMessage(listener) {
   function handleTap({ notification }) {
@@ -72,15 +63,19 @@ async function setBadgeCount(count) {
 
 export function createPushService() {
   setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
+  let channelName;
 
   return {
     onMessage,
     setBadgeCount,
     hasPermission: async () => (await getPermissionsAsync()).granted,
+    requestPermission: async () => (await requestPermissionsAsync()).granted,
 
-    async requestPermission() {
-      await createAndroidChannel();
-      return (await requestPermissionsAsync()).granted;
+    /** Creates or renames Android's channel. Android 13 shows no permission prompt until the app has one. */
+    async ensureChannel(name) {
+      if (Platform.OS !== 'android' || name === channelName) return;
+      await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.HIGH });
+      channelName = name;
     },
 
     /** Resolves with the APNs or FCM token, or with null where the build has no push configuration. */
@@ -100,17 +95,13 @@ export function createPushService() {
           await cancelScheduledNotificationAsync(identifier);
         }
       }
-      if (notifications.length > 0) await createAndroidChannel();
       for (const notification of notifications.filter(({ triggerAtMs }) => triggerAtMs > Date.now())) {
         const trigger = { type: SchedulableTriggerInputTypes.DATE, date: notification.triggerAtMs };
         await requestNotification(notification, trigger);
       }
     },
 
-    async showNotification(notification) {
-      await createAndroidChannel();
-      await requestNotification(notification);
-    },
+    showNotification: (notification) => requestNotification(notification),
 
     async clearNotifications() {
       clearLastNotificationResponse();

@@ -6,6 +6,7 @@ import { Files } from './Files';
 import FileView from './FileView';
 import HtmlView from './HtmlView';
 import { Lifecycle } from './Lifecycle';
+import { Localization } from './Localization';
 import { createNetwork } from './Network';
 import { Photos } from './Photos';
 import { createPushService } from './PushService';
@@ -21,6 +22,7 @@ export function createDevice() {
     files: Files,
     keyValueStore: AsyncStorage,
     lifecycle: Lifecycle,
+    localization: Localization,
     network: createNetwork(),
     photos: Photos,
     push: createPushService(),

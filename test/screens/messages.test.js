@@ -78,7 +78,7 @@ test('a new message renders only its own row', async () => {
   const rowRenderSpy = jest.spyOn(scheduleText, 'formatRecentTime');
   const message = buildMessage();
   await emitEvent(phone, { type: 'message.new', message });
-  expect(rowRenderSpy.mock.calls.map(([sentAt]) => sentAt)).toEqual([message.sentAt]);
+  expect(rowRenderSpy.mock.calls.map(([, sentAt]) => sentAt)).toEqual([message.sentAt]);
 });
 
 test('older messages load at the end of the list, and Mark all read covers them', async () => {

@@ -269,7 +269,7 @@ test('a new booking is a notice for someone who has signed in, unless its run ha
     ),
   });
   assert.deepEqual(await listItems(participant, '/messages', 'body'), [
-    `Your booking for First Aid on ${MONDAY} at Harbour Centre is confirmed.\n\nYour schedule from now on:\n• ${MONDAY} · Harbour Centre`,
+    `Your booking for First Aid on ${MONDAY} at Harbour Centre, 12 Quay Street is confirmed.\n\nYour schedule from now on:\n• ${MONDAY} · Harbour Centre`,
   ]);
   const countNoticeEmails = async (address) =>
     (await server.listEmails(address)).filter(({ subject }) => subject === 'Booking confirmed: First Aid')
@@ -292,7 +292,7 @@ test('a booking moved to a new run makes one notice with both dates', async () =
   assert.deepEqual(
     (await listItems(participant, '/messages', 'body')).map((body) => body.split(/\n+/)[0]),
     [
-      `Your booking for First Aid is now on ${WEDNESDAY} at Harbour Centre (was ${MONDAY} at Harbour Centre).`,
+      `Your booking for First Aid is now on ${WEDNESDAY} at Harbour Centre, 12 Quay Street (was ${MONDAY} at Harbour Centre).`,
     ],
   );
 });

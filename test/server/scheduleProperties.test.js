@@ -9,6 +9,7 @@ import { HOUR_MS, MINUTE_MS } from '../../utils/domain/durations.js';
 import { isEnrolmentUpcoming } from '../../utils/domain/enrolments.js';
 import { listLocalNotifications } from '../../utils/localNotifications.js';
 import { listItems } from '../support/assertions.js';
+import { i18n, language } from '../support/english.js';
 import { generateId } from '../support/fixtures.js';
 import { applyEdit, editArbitrary } from '../support/scheduleEdits.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -77,7 +78,7 @@ function listFutureFacts(model) {
 
 /** Returns the `events` and `records` of a calendar after the app has reconciled it with `enrolments`. */
 function reconcileCalendar({ events, records }, enrolments, requestedRunId) {
-  const steps = planCalendarSteps({ enrolments, records, events, requestedRunId, nowMs });
+  const steps = planCalendarSteps({ language, enrolments, records, events, requestedRunId, nowMs });
   return {
     records: collectRecords(steps),
     events: steps
@@ -111,6 +112,7 @@ function assertCalendar({ events }, expectedSessions) {
 
 function assertReminder(enrolment, expectedSessions) {
   const reminders = listLocalNotifications({
+    i18n,
     enrolments: [enrolment],
     evaluations: [],
     prefs: { pushReminders: true },

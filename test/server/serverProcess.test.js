@@ -20,6 +20,7 @@ test('GET /health and GET /provider need no token', async () => {
     email: 'courses@example.com',
     phone: '+44 117 496 0123',
     privacyPolicyUrl: 'https://courses.example.com/privacy',
+    defaultLocale: 'en',
     remotePushEnabled: false,
   });
 });

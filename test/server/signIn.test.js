@@ -26,6 +26,7 @@ test('POST /auth/login ignores case and surrounding spaces in email', async () =
     fullName: 'Alex Example',
     avatarUrl: null,
     marketingOptIn: false,
+    locale: null,
     accessStatus: 'active',
   });
   await server.api.get('/me').auth(body.accessToken, { type: 'bearer' }).expect(200, body.participant);

@@ -27,6 +27,7 @@ function createAccount(email, fields) {
     fullName: 'Alex Example',
     avatarUrl: null,
     marketingOptIn: false,
+    locale: null,
     accessStatus: 'active',
   };
   return {
@@ -163,6 +164,7 @@ export function createFakeServer() {
       email: 'office@example.com',
       phone: '+44 (0)117 496',
       privacyPolicyUrl: 'https://courses.example.com/privacy',
+      defaultLocale: 'en',
       remotePushEnabled: false,
     },
     courses: [],

@@ -7,6 +7,7 @@ const { createBackgroundTaskStandIn } = await import('@/dev/standIns/backgroundT
 const { createCalendarStandIn } = await import('@/dev/standIns/calendar');
 const { createPhone } = await import('@/dev/standIns/createPhone');
 const { createLifecycleStandIn } = await import('@/dev/standIns/lifecycle');
+const { createLocalizationStandIn } = await import('@/dev/standIns/localization');
 const { createNetworkStandIn } = await import('@/dev/standIns/network');
 const { createPushStandIn } = await import('@/dev/standIns/push');
 const { createSecureStoreStandIn } = await import('@/dev/standIns/secureStore');
@@ -37,6 +38,7 @@ export async function startHeadlessApp(
     files: createMemoryFiles(network, (implementation) => implementation),
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createLifecycleStandIn(phone),
+    localization: createLocalizationStandIn(phone),
     photos: { getPendingPhoto: async () => null },
     push: createPushStandIn(phone),
     secureStore: createSecureStoreStandIn(phone),

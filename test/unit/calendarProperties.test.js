@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { buildCalendarEvents } from '@/utils/calendarEvents';
 import { planCalendarSteps } from '@/utils/calendarPlan';
 import { collectRecords } from '@/utils/calendarRecords';
+import { i18n, language } from '../support/english';
 import { buildInterval } from '../support/instants';
 import { buildEnrolment } from '../support/records';
 
@@ -55,6 +56,7 @@ test("after any changes and sign-outs the calendar equals the booking, and keeps
     (firstVersion, laterVersions) => {
       const nowMs = Date.now();
       let steps = planCalendarSteps({
+        language,
         enrolments: buildEnrolments({ ...firstVersion, isCancelled: false }),
         records: {},
         events: [],
@@ -69,11 +71,11 @@ test("after any changes and sign-outs the calendar equals the booking, and keeps
         const records = version.signsOutFirst && events.length > 0 ? {} : collectRecords(steps);
         const annotatedEvents = events.map((event) => ({ ...event, notes: USER_NOTE + event.notes }));
         annotatedCount = events.length || annotatedCount;
-        steps = planCalendarSteps({ enrolments, records, events: annotatedEvents, nowMs });
+        steps = planCalendarSteps({ language, enrolments, records, events: annotatedEvents, nowMs });
         const updatedEvents = applySteps(annotatedEvents, steps);
         events = updatedEvents.map((event) => ({ ...event, notes: event.notes.replace(USER_NOTE, '') }));
 
-        expect(sortEvents(events)).toEqual(sortEvents(Object.values(buildCalendarEvents(enrolments))));
+        expect(sortEvents(events)).toEqual(sortEvents(Object.values(buildCalendarEvents(i18n, enrolments))));
         expect(updatedEvents.filter(({ notes }) => notes.startsWith(USER_NOTE))).toHaveLength(
           Math.min(annotatedCount, events.length),
         );

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { planCalendarSteps } from '@/utils/calendarPlan';
 import { createTestPhone } from '../support/app/createTestPhone';
+import { language } from '../support/english';
 import { buildInterval } from '../support/instants';
 import { buildEnrolment } from '../support/records';
 
@@ -255,6 +256,7 @@ test("an event and its record from version 1.0.0 follow a moved session and keep
   Object.assign(run.sessions[0], { startsAt: '2091-03-05T11:00:00.000Z', room: '5' });
 
   const [{ action, event, fields }, ...otherSteps] = planCalendarSteps({
+    language,
     enrolments,
     records: readStoredValue('calendarEvents'),
     events: calendarEvents.map(editEvent),

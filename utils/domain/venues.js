@@ -22,6 +22,14 @@ export function isOnlineVenue(venue) {
 }
 
 /** Prefixes a bare room number, such as "2.14" or "B12", with "Room". */
-export function formatRoom(room) {
-  return /^[A-Z]?-?\d\S*$/.test(room) ? `Room ${room}` : room;
+export function formatRoom({ t }, room) {
+  return /^[A-Z]?-?\d\S*$/.test(room) ? t('location.room', { room }) : room;
+}
+
+export function formatVenueName({ t }, { venue }) {
+  return venue?.name ?? t('location.online');
+}
+
+export function formatVenueAndRoom(i18n, { venue, room }) {
+  return [formatVenueName(i18n, { venue }), room && formatRoom(i18n, room)].filter(Boolean).join(', ');
 }

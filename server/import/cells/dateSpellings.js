@@ -1,15 +1,16 @@
-import { Info } from 'luxon';
 import { DAY_MS } from '../../../utils/domain/durations.js';
+import { foldText } from '../../foldText.js';
 import { CellError } from '../importErrors.js';
+import { findMonthNumber, WEEKDAY_NAMES } from './calendarNames.js';
 
-const MONTH_NAMES = Info.months('long', { locale: 'en' }).map((name) => name.toLowerCase());
-
-const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?`;
-const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|\.)?`;
+// The patterns apply to folded text, in which the French "à" is "a".
+const WEEKDAY = String.raw`(?:(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|${WEEKDAY_NAMES.join('|')})\.?,? )?`;
+const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|\.)?`;
 const YEAR = String.raw`(?<year>\d{4}|\d{2})`;
-const MONTH_NAME = String.raw`(?<monthName>[a-z]{3,9})\.?`;
-const CLOCK = String.raw`(?<hour>\d{1,2})(?=[:.h]\d| ?[ap])(?:[:.h](?<minute>\d\d)(?:[:.](?<seconds>\d\d(?:\.\d+)?))?)?`;
-const MERIDIEM = String.raw`(?: ?(?<meridiem>[ap])\.?m\.?)?`;
+const MONTH_NAME = String.raw`(?<monthName>\p{L}{3,20})\.?`;
+const CLOCK = String.raw`(?<hour>\d{1,2})(?=[:.h]\d| ?(?:[aph]|uhr))(?:[:.h](?<minute>\d\d)(?:[:.](?<seconds>\d\d(?:\.\d+)?))?)?`;
+const CLOCK_SUFFIX = String.raw`(?: ?(?:(?<meridiem>[ap])\.?m\.?|uhr|h))?`;
+const CLOCK_PREFIX = String.raw`(?:t|,? (?:(?:at|um|a|a las?|o|godz\.|kl\.?) )?)`;
 const OFFSET = String.raw`(?: ?(?<utc>z|utc|gmt))?(?: ?(?<sign>[+-])(?<offsetHour>0\d|1[0-4])(?::?(?<offsetMinute>[0-5]\d))?)?`;
 const NEXT_DAY = String.raw`(?<nextDay> \(next day\))?`;
 export const NEXT_DAY_SUFFIX = ' (next day)';
@@ -17,19 +18,22 @@ export const NEXT_DAY_SUFFIX = ' (next day)';
 const DATE_PATTERNS = [
   String.raw`(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})`,
   String.raw`(?<first>\d{1,2})(?<separator>[-/.]) ?(?<second>\d{1,2})\k<separator> ?${YEAR}`,
-  String.raw`${DAY}[-/ ]?${MONTH_NAME}(?:[-/ ]|, )?${YEAR}`,
+  String.raw`${DAY}(?:[-/ ]| de )?${MONTH_NAME}(?:[-/ ]|, | de )?${YEAR}`,
   String.raw`${MONTH_NAME} ${DAY},? ${YEAR}`,
   String.raw`(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)`,
 ].map(
   (date) =>
-    new RegExp(`^${WEEKDAY}(?<date>${date})(?:(?:t|,? (?:at )?)${CLOCK}${MERIDIEM}${OFFSET}${NEXT_DAY})?$`),
+    new RegExp(
+      `^${WEEKDAY}(?<date>${date})(?: ?r\\.)?(?:${CLOCK_PREFIX}${CLOCK}${CLOCK_SUFFIX}${OFFSET}${NEXT_DAY})?$`,
+      'u',
+    ),
 );
 
 // ISO 8601, SQL and RFC 2822, where a trailing "-12:00" or "-1200" is an offset and not the end of a range.
 const MACHINE_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d(T| \d\d:\d\d:)|:\d\d:\d\d -\d{4}$/i;
 
 function matchDate(text) {
-  const normalisedText = text.toLowerCase().replace(/\s+/g, ' ');
+  const normalisedText = (/[^ -~]/.test(text) ? foldText(text) : text.toLowerCase()).replace(/\s+/g, ' ');
   for (const pattern of DATE_PATTERNS) {
     const match = pattern.exec(normalisedText);
     if (match) return match.groups;
@@ -53,8 +57,14 @@ export function inferDateOrders(texts) {
   return dateOrders;
 }
 
-function readMonthAndDay({ month, monthName, day, first, second, separator }, getDateOrder) {
-  if (monthName) return [MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1, day];
+function readMonthName(monthName, locale) {
+  const month = findMonthNumber(monthName, locale);
+  if (month) return month;
+  throw new CellError(`is not a date: "${monthName}" is not a month in English or in DEFAULT_LOCALE`);
+}
+
+function readMonthAndDay({ month, monthName, day, first, second, separator }, getDateOrder, locale) {
+  if (monthName) return [readMonthName(monthName, locale), day];
   if (month) return [month, day];
 
   // No locale writes the month first in a date with full stops.
@@ -92,8 +102,9 @@ function readOffsetMinutes({ utc, sign, offsetHour, offsetMinute = 0 }) {
 /**
  * Parses `text` into `{ wallClockMs, hasTime, offsetMinutes }`, where `wallClockMs` is the written date and
  * time read as UTC. `getDateOrder(separator)` is called only for a numeric date that ends with its year.
+ * A month's name is in English or in the optional `locale`.
  */
-export function parseDateText(text, getDateOrder) {
+export function parseDateText(text, getDateOrder, locale) {
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     throw new CellError("is a spreadsheet's day number, not a date. Format the column as dates");
   }
@@ -107,7 +118,7 @@ export function parseDateText(text, getDateOrder) {
 
   const year = Number(parts.year) + (parts.year.length === 4 ? 0 : parts.year < 70 ? 2000 : 1900);
   if (year < 1900 || year > 9000) throw new CellError('has a year outside 1900 to 9000');
-  const [month, day] = readMonthAndDay(parts, getDateOrder).map(Number);
+  const [month, day] = readMonthAndDay(parts, getDateOrder, locale).map(Number);
   const date = new Date(Date.UTC(year, month - 1, day));
   if (date.getUTCMonth() !== month - 1) {
     throw new CellError(`is not a date: there is no day ${day} in month ${parts.monthName ?? month}`);

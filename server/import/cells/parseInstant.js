@@ -21,8 +21,8 @@ function listNearbyOffsets(zone, wallClockMs) {
  * Converts `text` to a Date. Without an offset it is local to `timeZone`; without a time it is the start of
  * the day, or its last millisecond when `isEndOfDay` is set.
  */
-export function parseInstant(text, { timeZone, isEndOfDay, getDateOrder }) {
-  const { wallClockMs, hasTime, offsetMinutes } = parseDateText(text, getDateOrder);
+export function parseInstant(text, { timeZone, isEndOfDay, getDateOrder, locale }) {
+  const { wallClockMs, hasTime, offsetMinutes } = parseDateText(text, getDateOrder, locale);
   if (offsetMinutes !== undefined) return new Date(wallClockMs - offsetMinutes * MINUTE_MS);
 
   const zone = IANAZone.create(timeZone);

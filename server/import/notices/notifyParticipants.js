@@ -1,3 +1,4 @@
+import { STAFF_I18N } from '../../i18n.js';
 import { NOTICE_KINDS } from '../../notices/noticeKinds.js';
 import { insertNotices } from '../../queries/messageDelivery.js';
 import { claimDueEvaluationPushes } from '../../queries/pushes.js';
@@ -13,7 +14,7 @@ function summariseNotices(notices) {
   const titles = new Map();
   return notices.map(({ participantId, email, kind, parameters }) => {
     const key = parameters ?? kind;
-    if (!titles.has(key)) titles.set(key, NOTICE_KINDS[kind].render({ ...parameters }).title);
+    if (!titles.has(key)) titles.set(key, NOTICE_KINDS[kind].render(STAFF_I18N, { ...parameters }).title);
     return { participantId, email, title: titles.get(key) };
   });
 }

@@ -1,4 +1,5 @@
 import { ERROR_CATALOGUE } from '../../errors.js';
+import { STAFF_I18N } from '../../i18n.js';
 import { html } from '../html.js';
 import { renderPage } from '../pageLayout.js';
 import { renderActions, renderCard, renderLinkButton } from './components.js';
@@ -35,7 +36,10 @@ export function renderStaffErrorPage(config, viewer, error) {
   const [title, text] = describeError(error);
   const paragraph = html`<p>${text}</p>`;
   if (!viewer) {
-    return renderPage(config, title, [paragraph, renderLinkButton('Go to the staff pages', '/staff')]);
+    return renderPage({ config, i18n: STAFF_I18N }, title, [
+      paragraph,
+      renderLinkButton('Go to the staff pages', '/staff'),
+    ]);
   }
   const backButton = renderButton('Go back', { type: 'button', 'data-back': true, hidden: true });
   return renderStaffPage(

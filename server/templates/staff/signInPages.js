@@ -1,3 +1,4 @@
+import { STAFF_I18N } from '../../i18n.js';
 import { html } from '../html.js';
 import { renderPage } from '../pageLayout.js';
 import { STAFF_SCRIPT } from './layout.js';
@@ -13,7 +14,7 @@ export function renderSignInPage(config, { reason, rejectedEmail }) {
   const [title, introduction] = SIGN_IN_TEXTS[reason];
   const isRejected = rejectedEmail !== undefined;
   return renderPage(
-    config,
+    { config, i18n: STAFF_I18N },
     title,
     html`<p>${introduction}</p>
       <form method="post" action="/staff/sign-in">
@@ -37,7 +38,7 @@ export function renderSignInPage(config, { reason, rejectedEmail }) {
 
 export function renderLinkRequestedPage(config) {
   return renderPage(
-    config,
+    { config, i18n: STAFF_I18N },
     'Check your e-mail',
     html`<p>
         If that address belongs to a member of staff, a link is on its way. It is valid for 15 minutes.
@@ -51,7 +52,7 @@ export function renderLinkRequestedPage(config) {
 
 export function renderLinkPage(config, { token, email }) {
   return renderPage(
-    config,
+    { config, i18n: STAFF_I18N },
     'Staff pages',
     html`<p>Continue as <strong>${email}</strong>. This browser stays signed in for 12 hours.</p>
       <form method="post" action="/staff/link">

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { createBackgroundTaskStandIn } from '@/dev/standIns/backgroundTask';
 import { createCalendarStandIn } from '@/dev/standIns/calendar';
 import { createPhone } from '@/dev/standIns/createPhone';
+import { createLocalizationStandIn } from '@/dev/standIns/localization';
 import { createNetworkStandIn } from '@/dev/standIns/network';
 import { createPushStandIn } from '@/dev/standIns/push';
 import { createSecureStoreStandIn } from '@/dev/standIns/secureStore';
@@ -62,6 +63,7 @@ export function createTestPhone(data) {
       isForeground: () => lifecycle.getState().isForeground,
       subscribe: (listener) => lifecycle.subscribe(({ isForeground }) => listener(isForeground)),
     },
+    localization: createLocalizationStandIn(state),
     photos: createMemoryPhotos(),
     push: createPushStandIn(state),
     secureStore: createSecureStoreStandIn(state),

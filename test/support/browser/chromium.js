@@ -1,6 +1,10 @@
 import which from 'which';
 
-export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, timezoneId: 'Europe/London' };
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};
 
 export function buildLaunchOptions() {
   const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'].filter(

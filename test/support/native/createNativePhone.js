@@ -11,6 +11,7 @@ import { createCalendarStub } from './modules/calendar.js';
 import { createFileSystemStub } from './modules/fileSystem.js';
 import { createFrameworkStub } from './modules/framework.js';
 import { createLinkingStub } from './modules/linking.js';
+import { createLocalizationStub } from './modules/localization.js';
 import { createNetworkStub } from './modules/network.js';
 import { createNotificationStub } from './modules/notifications.js';
 import { createPhotoStub } from './modules/photos.js';
@@ -37,6 +38,7 @@ function createNativePhone(platform, onError) {
     fileSystem,
     framework: createFrameworkStub({ platform }),
     linking: createLinkingStub({ platform }),
+    localization: createLocalizationStub(),
     network,
     notifications: createNotificationStub({ platform }),
     photos: createPhotoStub({ platform, fileSystem }),
