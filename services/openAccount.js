@@ -57,7 +57,8 @@ function createAccountServices(appServices, { api, signal, storage }) {
     toasts,
   });
   const preferences = createPreferenceService({ api, cache, notifications, pendingChanges, toasts });
-  const { reportLocale } = createLocaleReporter({ api, cache, language, storage });
+  const onReported = () => sync.runSync();
+  const { reportLocale } = createLocaleReporter({ api, cache, language, onReported, storage });
   // These also run at a change of language, without waiting for the network.
   const languageReconcilers = [notifications.reconcileNotifications, calendar.reconcileEvents, reportLocale];
   const applyLanguage = () => languageReconcilers.forEach((reconcile) => reconcile().catch(reportError));
