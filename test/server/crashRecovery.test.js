@@ -69,7 +69,7 @@ test('a server killed between storing a photo and committing leaves no orphan fi
     .auth(participant.accessToken, { type: 'bearer' });
   const photo = await createImage(8, 8).png().toBuffer();
   await interruptWriteTo(
-    'participant',
+    'account',
     () => assert.rejects(upload.attach('avatar', photo, 'a.png')),
     (failedUpload) => Promise.all([serverProcess.stopProcess('SIGKILL'), failedUpload]),
   );
