@@ -85,6 +85,20 @@ test('searches ignore case, accents and word order, and take wildcards literally
   );
 });
 
+test('a list continues on a second page that keeps its search', async () => {
+  const participants = Array.from({ length: 51 }, (_, index) => ({
+    id: `L${index}`,
+    fullName: `Listed ${10 + index}`,
+  }));
+  await server.importRows({ participants });
+  const { text } = await staff.getPage('/staff/participants?query=listed');
+  const nextQuery = text.match(/href="([^"]+)">Next/)[1].replace('&amp;', '&');
+  assert.deepEqual(
+    (await staff.getText(`/staff/participants${nextQuery}`)).match(/Listed \d+|Previous|Next/g),
+    ['Listed 60', 'Previous'],
+  );
+});
+
 test('ratings are averaged by course, instructor and month, and can be filtered', async () => {
   for (const [title, instructor, interval, ratings] of [
     ['Welding', 'Jo Brandt', { startsAt: '2020-06-01T00:30', endsAt: '2020-06-01T08:00' }, [5, 5, 2]],
