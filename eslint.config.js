@@ -42,7 +42,7 @@ const LITERAL_TEXT_SELECTORS = [
   `Literal[value=${PROSE}]:not(${TECHNICAL_LITERALS})`,
   `TemplateLiteral:not(${TECHNICAL_LITERALS}) > TemplateElement[value.raw=${SPACED_WORD}]`,
   // Any word where a text is expected.
-  ...[0, 1, 2].map(
+  ...[0, 1, 2, 3].map(
     (depth) =>
       `${TEXT_POSITION}${` > ${TRANSPARENT_NODE}`.repeat(depth)} > Literal[raw=/^['"]/][value=${WORD}]:not([value=${PROSE}])`,
   ),

@@ -10,7 +10,7 @@ function doubleTextSize() {
   }
 }
 
-function listClippedTexts() {
+export function listClippedTexts() {
   return [...document.querySelectorAll('[dir=auto]:not(input), h1, p, button, label')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
     .filter((element) => {
