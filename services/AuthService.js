@@ -14,6 +14,7 @@ export function createAuthService({
   connectivity,
   deviceStorage,
   http,
+  loadSettings,
   openAccount,
   reportError,
   signal,
@@ -66,6 +67,7 @@ export function createAuthService({
   function restoreSignIn() {
     return runTransition(async () => {
       try {
+        await loadSettings();
         // The iOS keychain survives an uninstall and isSignedIn does not, so both must be present.
         const [isSignedIn, tokens] = await Promise.all([
           deviceStorage.readValue('isSignedIn'),

@@ -117,3 +117,9 @@ export function createAvatarService({
     removePhoto,
   };
 }
+
+/** Deletes a picked photo that Android still holds, which would otherwise be uploaded for the next participant. */
+export async function discardPendingPhoto({ files, photos }) {
+  const photo = await photos.getPendingPhoto();
+  if (photo) await files.deleteTemporaryFile(photo.uri);
+}

@@ -8,11 +8,11 @@ const LIST_NAMES = ['enrolments', 'evaluations', 'messages'];
 export function createLocalNotifier({ cache, device, language, reportError, signal, storage }) {
   const { push } = device;
   let history;
+  let hasSyncedBefore;
   let scheduledNotifications;
 
   /** Calls must not overlap. Without `isAllowed` it cancels the schedule and shows nothing. */
   async function updateNotifications({ isAllowed }) {
-    history ??= await storage.readValue('notificationHistory');
     const [enrolments, evaluations, messages] = LIST_NAMES.map((name) => cache.getResource(name)?.items);
     const prefs = cache.getResource('prefs');
     if (signal.aborted || !enrolments || !evaluations || !messages || !prefs) return;
@@ -31,13 +31,21 @@ export function createLocalNotifier({ cache, device, language, reportError, sign
       await push.scheduleNotifications(plan.scheduledNotifications);
       ({ scheduledNotifications } = plan);
     }
-    for (const notification of plan.dueNotifications) await push.showNotification(notification);
     if (signal.aborted) return push.clearNotifications();
 
-    if (hasEqualJson(plan.history, history)) return;
+    const dueNotifications = !history && hasSyncedBefore ? [] : plan.dueNotifications;
+    // Stored first: a task that is killed, or finds the storage full, would otherwise repeat them at every run.
+    if (!hasEqualJson(plan.history, history)) await storage.writeValue('notificationHistory', plan.history);
     ({ history } = plan);
-    await storage.writeValue('notificationHistory', history).catch(reportError);
+    for (const notification of dueNotifications) await push.showNotification(notification);
+    if (signal.aborted) await push.clearNotifications();
   }
 
-  return { updateNotifications };
+  async function restoreState() {
+    history = await storage.readValue('notificationHistory');
+    // Version 1.0.0 synced without a history, and the system has shown the reminders that it scheduled.
+    hasSyncedBefore = Boolean(await storage.readValue('sync'));
+  }
+
+  return { restoreState, updateNotifications };
 }

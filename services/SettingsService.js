@@ -14,7 +14,7 @@ export function createSettingsService({ deviceStorage, http, reportError, signal
   const store = createStore(DEFAULT_SETTINGS);
 
   async function loadSettings() {
-    store.setState(await deviceStorage.readValue('settings').catch(reportError));
+    store.setState(await deviceStorage.readValue('settings'));
   }
 
   function updateSettings(changedSettings) {

@@ -44,11 +44,12 @@ export function createServices({
     reportError,
     signal,
     tokenStore,
+    loadSettings: settings.loadSettings,
     openAccount: (authSession) => openAccount(appServices, { accountStorage, http, tokenStore }, authSession),
     clearAccountData: () => clearAccountData({ accountStorage, device, reportError, settings }),
   });
 
-  const restoration = settings.loadSettings().then(auth.restoreSignIn);
+  const restoration = auth.restoreSignIn();
   device.backgroundTask.defineTask(async () => {
     await restoration;
     if (auth.store.getState().status === 'unreadable') await auth.restoreSignIn();

@@ -1,5 +1,5 @@
 import { createApiClient } from './ApiClient';
-import { createAvatarService } from './AvatarService';
+import { createAvatarService, discardPendingPhoto } from './AvatarService';
 import { createCalendarService } from './CalendarService';
 import { createChangeQueue } from './ChangeQueue';
 import { createClockService } from './ClockService';
@@ -99,6 +99,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
     calendar,
     documents,
     avatar,
+    localNotifier,
     notifications,
     preferences,
     sync,
@@ -151,6 +152,7 @@ export async function clearAccountData({ accountStorage, device, reportError, se
     accountStorage.removeAllValues(),
     device.files.deleteDirectory([ACCOUNT_DIRECTORY]),
     device.push.clearNotifications(),
+    discardPendingPhoto(device).catch(reportError),
     device.backgroundTask.unregisterTask().catch(reportError),
     settings.resetReminderOffer(),
   ]);
