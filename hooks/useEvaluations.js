@@ -33,7 +33,9 @@ export function useDistinctName(evaluation) {
 export function useEvaluationDraft(evaluation) {
   const { store, saveDraftAnswer, submitDraft } = useAccount().evaluations;
   const { toasts } = useServices();
-  const { runAction, isPending } = useAction(() => toasts.runWithRetry(() => submitDraft(evaluation.id)));
+  const { runAction, isPending } = useAction(() =>
+    toasts.runWithRetry(() => submitDraft(evaluation.id), evaluation.id),
+  );
 
   return {
     draftAnswers: useStore(store, (state) => state.draftsById[evaluation.id]) ?? {},

@@ -26,6 +26,8 @@ export function useRecordQuery(resourceName, id, offlineRecord) {
       enabled: !offlineRecord,
       gcTime: 0,
       initialData: () => findPagedRecord(cache, resourceName, id) ?? offlineRecord,
+      // A record that leaves the synced data may have been deleted, so it is then requested at once.
+      initialDataUpdatedAt: offlineRecord ? 0 : undefined,
     },
     cache.queryClient,
   );

@@ -69,15 +69,27 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
         showWarning('evaluation.alreadyAnswered');
       }
     }
-    const unsentAnswers = listUnsentAnswers(findEvaluation(evaluationId), getDraft(evaluationId), Date.now());
-    filterDraft(evaluationId, (questionId) =>
-      unsentAnswers.some((answer) => answer.questionId === questionId),
-    );
+  }
+
+  // A response also arrives through a sync, when the answer to its submission was lost.
+  function discardSubmittedAnswers() {
+    for (const evaluation of cache.getResource('evaluations')?.items ?? []) {
+      const draft = store.getState().draftsById[evaluation.id];
+      if (!draft || !evaluation.response) continue;
+      const unsentIds = listUnsentAnswers(evaluation, draft, Date.now()).map(({ questionId }) => questionId);
+      filterDraft(evaluation.id, (questionId) => unsentIds.includes(questionId));
+      toasts.dismissToast(evaluation.id);
+    }
+  }
+
+  function startService() {
+    discardSubmittedAnswers();
+    return [cache.subscribeToResource('evaluations', discardSubmittedAnswers)];
   }
 
   async function restoreState() {
     store.setState({ draftsById: (await storage.readValue('evaluationDrafts')) ?? {} });
   }
 
-  return { store, restoreState, saveDraftAnswer, discardDraftAnswers, submitDraft };
+  return { store, restoreState, startService, saveDraftAnswer, discardDraftAnswers, submitDraft };
 }

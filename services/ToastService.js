@@ -41,10 +41,10 @@ export function createToastService({ device, reportError }) {
   }
 
   /** Runs `operation` and shows its failure, until the next attempt, with a Retry action. */
-  function runWithRetry(operation) {
-    dismissToast(runWithRetry);
+  function runWithRetry(operation, cause = runWithRetry) {
+    dismissToast(cause);
     return operation().catch((error) =>
-      showError(error, () => runWithRetry(operation), undefined, runWithRetry),
+      showError(error, () => runWithRetry(operation, cause), undefined, cause),
     );
   }
 
