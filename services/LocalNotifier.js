@@ -5,7 +5,7 @@ import { planNotifications } from '@/utils/planNotifications';
 const LIST_NAMES = ['enrolments', 'evaluations', 'messages'];
 
 /** Schedules and shows the notifications of the cached data, and stores which ones it has, so that none repeats. */
-export function createLocalNotifier({ cache, device, language, reportError, signal, storage }) {
+export function createLocalNotifier({ cache, device, language, signal, storage }) {
   const { push } = device;
   let history;
   let hasSyncedBefore;

@@ -28,7 +28,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
 
   const inbox = createInboxService({ api, cache, createQueue });
   const wishlist = createWishlistService({ api, createQueue, toasts });
-  const evaluations = createEvaluationService({ api, cache, reportError, storage, toasts });
+  const evaluations = createEvaluationService({ api, cache, storage, toasts });
   const clock = createClockService({ device });
   const calendar = createCalendarService({ cache, device, language, reportError, signal, storage, toasts });
   const documents = createDocumentService({ api, apiUrl, cache, connectivity, device, reportError, signal });
@@ -42,7 +42,7 @@ function createAccountServices(appServices, { api, signal, storage }) {
     signal,
     toasts,
   });
-  const localNotifier = createLocalNotifier({ cache, device, language, reportError, signal, storage });
+  const localNotifier = createLocalNotifier({ cache, device, language, signal, storage });
   const notifications = createNotificationService({
     api,
     cache,
