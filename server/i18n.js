@@ -1,9 +1,9 @@
+import QuickLru from 'quick-lru';
 import { CATALOGUES, createI18n, SOURCE_LANGUAGE } from '../utils/domain/createI18n.js';
 import { findLanguage } from '../utils/domain/locales.js';
 
 // Participants choose their regions, so the number of locales has no small limit of its own.
-const MAX_CACHED_LOCALE_COUNT = 200;
-const i18nByLocale = new Map();
+const i18nByLocale = new QuickLru({ maxSize: 100 });
 
 /** For what staff read: their pages, their e-mails and the command line. */
 export const STAFF_I18N = createI18n(SOURCE_LANGUAGE);
@@ -15,10 +15,7 @@ export function isLocaleShipped(locale) {
 /** Returns the texts and formats of `participantLocale` or, when that is null or not shipped, of DEFAULT_LOCALE. */
 export function getI18n({ defaultLocale }, participantLocale) {
   const locale = isLocaleShipped(participantLocale) ? participantLocale : defaultLocale;
-  if (!i18nByLocale.has(locale)) {
-    if (i18nByLocale.size === MAX_CACHED_LOCALE_COUNT) i18nByLocale.clear();
-    i18nByLocale.set(locale, createI18n(locale));
-  }
+  if (!i18nByLocale.has(locale)) i18nByLocale.set(locale, createI18n(locale));
   return i18nByLocale.get(locale);
 }
 

@@ -1,9 +1,13 @@
+import QuickLru from 'quick-lru';
 import { LINK_PATTERN_SOURCE } from '../../utils/domain/venues.js';
 import { STAFF_I18N } from '../i18n.js';
 import { NOTICE_KINDS } from './noticeKinds.js';
 
 // What follows a link in its paragraph goes with it, since that is where a passcode is written.
 const LINK_PATTERN = new RegExp(`${LINK_PATTERN_SOURCE}.*(?:\n.+)*`, 'g');
+
+// Every read of an inbox renders its notices again, and a whole class has the same ones.
+const renderedNotices = new QuickLru({ maxSize: 2000 });
 
 const removeLinks = ({ t }, text) => text.replace(LINK_PATTERN, () => t('notices.linkRemoved'));
 
@@ -16,10 +20,12 @@ function removeParameterLinks(i18n, parameters) {
 
 function renderText(i18n, { title, body }, notice, hidesLinks) {
   if (!notice?.kind) return { title, body: hidesLinks ? removeLinks(i18n, body) : body };
-  return NOTICE_KINDS[notice.kind].render(
-    i18n,
-    hidesLinks ? removeParameterLinks(i18n, notice.parameters) : notice.parameters,
-  );
+  const parameters = hidesLinks ? removeParameterLinks(i18n, notice.parameters) : notice.parameters;
+  const cacheKey = JSON.stringify([i18n.locale, notice.kind, parameters]);
+  if (!renderedNotices.has(cacheKey)) {
+    renderedNotices.set(cacheKey, NOTICE_KINDS[notice.kind].render(i18n, parameters));
+  }
+  return renderedNotices.get(cacheKey);
 }
 
 /**
