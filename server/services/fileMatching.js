@@ -1,35 +1,23 @@
 import path from 'node:path';
 import { foldText } from '../foldText.js';
+import {
+  hasCommonWord,
+  hasName,
+  listNameSpellings,
+  listSpellings,
+  listWords,
+  splitCamelCase,
+} from './nameMatching.js';
 
 // What macOS, Windows and Office leave beside the user's own files.
 const SYSTEM_FILE_PATTERN = /^(\.|~\$|Icon\r$|__MACOSX$|thumbs\.db$|desktop\.ini$)/i;
 
-const WORD_PATTERN = /[\p{L}\p{M}]+|\p{N}+/gu;
 const DOMAIN_PATTERN = /@([\p{L}\p{N}-]+\.)+\p{L}+/gu;
 // "_" and "-" also separate the words of a file name, so they may precede an address.
 const ADDRESS_PREFIX_PATTERN = /[\p{L}\p{N}.+']$/u;
 const ADDRESS_SUFFIX_PATTERN = /^([\p{L}\p{N}]|(-[\p{L}\p{N}-]*)?\.\p{L})/u;
 
 export const isSystemFile = (fileName) => SYSTEM_FILE_PATTERN.test(fileName);
-
-/** Returns the words of `foldedText` in two spellings, because O'Brien is saved as O_Brien or as OBrien. */
-function listSpellings(foldedText) {
-  return [foldedText, foldedText.replaceAll("'", '')].map((text) => text.match(WORD_PATTERN) ?? []);
-}
-
-/** A word that `requiredWords` has twice must also occur twice in `words`. */
-function hasAllWords(words, requiredWords) {
-  const countWord = (list, word) => list.filter((other) => other === word).length;
-  return (
-    requiredWords.length > 0 &&
-    requiredWords.every(
-      (word) => words.includes(word) && countWord(words, word) >= countWord(requiredWords, word),
-    )
-  );
-}
-
-const hasName = (spellings, { nameSpellings }) =>
-  spellings.some((words) => nameSpellings.some((nameWords) => hasAllWords(words, nameWords)));
 
 const removeAddresses = (foldedText, owners) =>
   owners.reduce((text, { address }) => text.replace(address, ' '), foldedText);
@@ -53,40 +41,56 @@ function listAddressOwners(foldedText, candidates) {
 }
 
 function createCandidate(participant) {
-  const { externalId, otherIds = [], email, fullName } = participant;
+  const { externalId, otherIds = [], email, sharedEmail, fullName } = participant;
   return {
     participant,
     ids: [externalId, ...otherIds],
-    address: email && foldText(email),
-    nameSpellings: listSpellings(foldText(fullName)),
+    address: foldText(email ?? sharedEmail ?? ''),
+    nameSpellings: listNameSpellings(fullName),
   };
+}
+
+function listMentionedCandidates(baseName, enrolled, unenrolled) {
+  const text = foldText(baseName);
+  const addressHolders = listAddressOwners(text, [...enrolled, ...unenrolled]);
+  // The words of a known address or of any domain name nobody else.
+  const spellings = listSpellings(removeAddresses(text, addressHolders).replace(DOMAIN_PATTERN, ' '));
+  const isNamed = (candidate) => hasName(spellings, candidate);
+  // A name selects among those who were booked under one address.
+  const addressOwners = addressHolders.filter(
+    (holder) =>
+      isNamed(holder) || !addressHolders.some((other) => other.address === holder.address && isNamed(other)),
+  );
+  // The name beside its owner's address does not also stand for their namesake.
+  const nameOwners = enrolled.filter(
+    (candidate) =>
+      isNamed(candidate) &&
+      !addressOwners.some((owner) => isNamed(owner) && hasName(owner.nameSpellings, candidate)),
+  );
+  // A namesake in another run is no competing match for Ann Lee, but Mary Ann Lee and Lee Ann Smith are.
+  const competitors = unenrolled.filter(
+    (candidate) =>
+      isNamed(candidate) &&
+      nameOwners.some((owner) => hasCommonWord(owner, candidate) && !hasName(owner.nameSpellings, candidate)),
+  );
+  return [...addressOwners, ...nameOwners, ...competitors];
 }
 
 function listMatchingCandidates(fileName, enrolled, unenrolled) {
   const baseName = path.parse(fileName).name.normalize('NFC');
-  const candidates = [...enrolled, ...unenrolled];
-  const idOwner = candidates.find(({ ids }) => ids.includes(baseName));
+  const idOwner = [...enrolled, ...unenrolled].find(({ ids }) => ids.includes(baseName));
   if (idOwner) return [idOwner];
+  const candidates = listMentionedCandidates(baseName, enrolled, unenrolled);
+  if (candidates.length > 0) return candidates;
 
-  const text = foldText(baseName);
-  const addressOwners = listAddressOwners(text, candidates);
-  // The words of a known address or of any domain name nobody else.
-  const spellings = listSpellings(removeAddresses(text, addressOwners).replace(DOMAIN_PATTERN, ' '));
-  // The name beside its owner's address does not also stand for their namesake.
-  const nameOwners = enrolled.filter(
-    (candidate) =>
-      hasName(spellings, candidate) &&
-      !addressOwners.some((owner) => hasName(spellings, owner) && hasName(owner.nameSpellings, candidate)),
-  );
-  // A namesake in another run is no competing match, but Mary Ann Lee is one for Ann Lee.
-  const longerNameOwners = unenrolled.filter(
-    (candidate) =>
-      hasName(spellings, candidate) &&
-      nameOwners.some(
-        (owner) => hasName(candidate.nameSpellings, owner) && !hasName(owner.nameSpellings, candidate),
-      ),
-  );
-  return [...addressOwners, ...nameOwners, ...longerNameOwners];
+  // One word must hold the whole name: AnnLee is Ann Lee, and JoAnn Lee is not.
+  const hasCamelCaseName = listWords(baseName)
+    .map((word) => listSpellings(splitCamelCase(word)))
+    .some((spellings) => enrolled.some((candidate) => hasName(spellings, candidate)));
+  // Splitting would also break up an address.
+  return hasCamelCaseName && !baseName.includes('@')
+    ? listMentionedCandidates(splitCamelCase(baseName), enrolled, unenrolled)
+    : [];
 }
 
 function findProblem(candidates, soleCandidates) {

@@ -22,12 +22,18 @@ const RUN_PARTICIPANTS = [
   ['P10', 'Ida Berg', null, 'no_show'],
   ['P11', '???'],
   ['P12', 'Eva Roth', 'eva@example.com'],
+  ['P13', 'May Ward'],
+  ['P14', 'Ian McDonald', 'office@firm.example'],
+  ['P15', 'Hana Novak'],
 ].map(buildParticipant);
 RUN_PARTICIPANTS[0].otherIds = ['OLD-1'];
+RUN_PARTICIPANTS.at(-1).sharedEmail = 'office@firm.example';
 
 const OTHER_PARTICIPANTS = [
   { externalId: 'X1', fullName: 'Eva Maria Roth', email: 'maria_eva@example.com' },
   { externalId: 'X2', fullName: 'Joann Price', email: 'price@example.org' },
+  { externalId: 'X3', fullName: 'Rob Ward' },
+  { externalId: 'X4', fullName: 'LeeAnn Smith' },
 ];
 
 const EXPECTED_RESULTS = {
@@ -67,6 +73,19 @@ const EXPECTED_RESULTS = {
   'maria_eva@example.com.pdf': 'notEnrolled',
   'Joann Price.pdf': 'P3',
   'Joann Price price@example.org.pdf': 'notEnrolled',
+  'Mueller-Weiss_Zoe.pdf': 'P4',
+  'Certificate_AnnLee.pdf': 'P1',
+  'ROTHEvaCertificate2031.pdf': 'P12',
+  'IanMcDonald.pdf': 'P14',
+  'SeanOBrien.pdf': 'P5',
+  'MaryAnnLee.pdf': 'ambiguous',
+  'JoAnn Lee.pdf': 'noMatch',
+  'LeeAnn Smith.pdf': 'ambiguous',
+  'Rob Ward 3 May 2031.pdf': 'ambiguous',
+  'Eva Roth, taught by Rob Ward.pdf': 'P12',
+  'office@firm.example.pdf': 'ambiguous',
+  'Hana Novak office@firm.example.pdf': 'P15',
+  'Ian McDonald office@firm.example.pdf': 'P14',
 };
 
 const listResults = (fileNames) =>
