@@ -18,7 +18,7 @@ export const SUMMARY_LABELS = {
   hiddenCertificate: 'Certificates hidden because the enrolment is not completed',
   outOfRangeSession: "Future sessions outside their run's startsAt and endsAt, which widen its dates",
   retainedRecord: 'Absent records kept because a skipped row may be theirs',
-  withdrawnRecord: 'Messages and documents skipped because staff have withdrawn them',
+  withdrawnRecord: 'Messages and documents skipped because staff have withdrawn or replaced them',
   erasedRow: 'Rows of erased participants skipped',
 };
 

@@ -81,7 +81,8 @@ async function applyImport(context) {
  * Imports `sources` (see sources/createSources.js) in one transaction and returns the report. `options` has
  * `dryRun`, `notify`, `snapshot`, `force`, `forceAddresses`, `forceLabels`, `skipInvalid`, a `signal` that drops the
  * import while it is queued, `onProgress(processedRowCount, totalRowCount)`, and `reviewOutcome(outcome)`, which can
- * throw to roll the import back.
+ * throw to roll the import back. `isStaffAction` marks a message, publication or withdrawal by staff, which releases no
+ * due invitation and takes precedence over later exports (see recordTypes/withdrawals.js).
  */
 export async function importRecords(dependencies, sources, options = {}) {
   async function runImport(transaction, files) {

@@ -49,7 +49,7 @@ CREATE TABLE staged_file (
   UNIQUE (upload_id, name)
 );
 
--- The hash of the id, audience and content of a message or document that staff have withdrawn.
+-- The hash of the id, audience and content of a message or document that staff have withdrawn or replaced.
 CREATE TABLE withdrawn_record (hash text PRIMARY KEY);
 
 -- A run's page lists the personal documents and messages of all its participants.

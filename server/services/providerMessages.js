@@ -19,7 +19,7 @@ export async function sendProviderMessage(
     body: escapeCell(body.trim()),
   };
   try {
-    await importRecords(dependencies, createJsonSources({ messages: [row] }));
+    await importRecords(dependencies, createJsonSources({ messages: [row] }), { isStaffAction: true });
   } catch (error) {
     if (!(error instanceof ImportRejectedError)) throw error;
     throw createValidationError(error.details.map(({ column, message }) => ({ field: column, message })));
@@ -28,7 +28,7 @@ export async function sendProviderMessage(
 
 export function withdrawProviderMessage(dependencies, externalId) {
   return importRecords(dependencies, createJsonSources({ messages: [{ id: externalId, deleted: true }] }), {
-    isWithdrawal: true,
+    isStaffAction: true,
   });
 }
 

@@ -7,6 +7,7 @@ import { createJsonSources } from '../import/sources/jsonSources.js';
 import { listMentionedParticipants, listRunParticipants } from '../queries/staffParticipants.js';
 import { findRunSummary, listRunDocuments } from '../queries/staffRuns.js';
 import { matchFileNames } from './fileMatching.js';
+import { contractDigraphs } from './nameMatching.js';
 
 export async function requireRunSummary(database, externalId) {
   return requireRecord(await findRunSummary(database, externalId), `No run has the id ${externalId}.`);
@@ -17,7 +18,10 @@ export const buildCertificateName = (run) => `${[...run.title].slice(0, 140).joi
 /** Returns the `participants` of `run`, and the `matches` that matchFileNames finds for `fileNames`. */
 export async function matchRunFiles(database, run, fileNames) {
   const participants = await listRunParticipants(database, run.id);
-  const otherParticipants = await listMentionedParticipants(database, run.id, fileNames);
+  const otherParticipants = await listMentionedParticipants(database, run.id, [
+    ...fileNames,
+    ...fileNames.map(contractDigraphs),
+  ]);
   return { participants, matches: matchFileNames(fileNames, participants, otherParticipants) };
 }
 
@@ -109,7 +113,7 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
   try {
     return await importRecords(dependencies, sources, {
       dryRun,
-      restoresWithdrawn: true,
+      isStaffAction: true,
       reviewOutcome: assertEnrolmentsWereActive,
     });
   } catch (error) {
@@ -125,6 +129,6 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
 
 export function withdrawDocument(dependencies, externalId) {
   return importRecords(dependencies, createJsonSources({ documents: [{ id: externalId, deleted: true }] }), {
-    isWithdrawal: true,
+    isStaffAction: true,
   });
 }

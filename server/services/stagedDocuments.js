@@ -27,10 +27,16 @@ function listAudiences(kind, participants) {
     : personalAudiences;
 }
 
-function proposeAudience(kind, { participant, problem }) {
+/** `namesakes` are the stored documents that have the name proposed for the file. */
+function proposeAudience(kind, { participant, problem }, namesakes) {
   if (participant) return encodeAudience({ participantExternalId: participant.externalId });
-  // A material that is named after anyone may be personal, so it is never shared by default.
-  return kind === 'material' && problem === 'noMatch' ? 'run' : '';
+  // A material that is named after anyone, or like a personal one, is never shared by default.
+  const isPersonal =
+    kind === 'certificate' ||
+    problem !== 'noMatch' ||
+    namesakes.some((stored) => stored.participantExternalId);
+  if (isPersonal) return '';
+  return encodeAudience(namesakes.length === 1 ? namesakes[0] : {});
 }
 
 /** Returns what a staff member reviews before `upload` is published, with the proposed `choices`. */
@@ -42,17 +48,18 @@ export async function loadDocumentReview(database, upload) {
     run,
     files.map(({ name }) => name),
   );
-  const documents = matches.map((match) => ({
-    fileName: match.fileName,
-    audience: proposeAudience(kind, match),
-    name: kind === 'certificate' ? buildCertificateName(run) : path.parse(match.fileName).name,
-  }));
+  const storedDocuments = (await listRunDocuments(database, run.id)).filter((stored) => stored.kind === kind);
+  const documents = matches.map(({ fileName, ...match }) => {
+    const name = kind === 'certificate' ? buildCertificateName(run) : path.parse(fileName).name;
+    const namesakes = storedDocuments.filter((stored) => stored.name === name);
+    return { fileName, name, audience: proposeAudience(kind, match, namesakes) };
+  });
   return {
     upload,
     run,
     matches,
     audiences: listAudiences(kind, participants),
-    storedDocuments: (await listRunDocuments(database, run.id)).filter((stored) => stored.kind === kind),
+    storedDocuments,
     choices: { documents },
   };
 }

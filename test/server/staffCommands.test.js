@@ -180,6 +180,29 @@ test('a booking that is cancelled after the matching is not completed', async ()
   assert.equal(await getStatus(participant), 'cancelled');
 });
 
+test('a message or certificate releases no invitation that --no-notify has deferred', async () => {
+  const { participant, run } = await server.insertEnrolment();
+  const otherRun = await server.insertRun();
+  const uninvited = buildParticipantRow();
+  await server.importRows({ participants: [uninvited] });
+  await server.enrolParticipant(uninvited, otherRun, 'confirmed', { notify: false });
+
+  await server.runAdmin('message', '--run', run.id, '--title', 'Hello', '--body', 'Text');
+  await importCertificates(run, { [`${participant.id}.pdf`]: 'a' });
+  assert.equal((await listMessageTexts(participant)).length, 2);
+  assert.deepEqual(await server.listEmails(uninvited.email), []);
+});
+
+test('a longer name in another run prevents a match when the file spells its umlaut as two letters', async () => {
+  const run = await server.insertRun();
+  await insertRunParticipant(run, 'Hans Müller');
+  await server.insertParticipant({ fullName: 'Hans Peter Müller' });
+  assert.match(
+    (await importCertificates(run, { 'Hans Peter Mueller.pdf': 'a' })).stdout,
+    /more than one person/,
+  );
+});
+
 test('add-staff and remove-staff accept any case and refuse an invalid or unknown address', async () => {
   assert.match(
     (await server.runAdmin('add-staff', 'Kim@Example.com')).stdout,

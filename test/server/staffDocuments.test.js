@@ -177,3 +177,39 @@ test('a withdrawn document can be uploaded and published again', async () => {
   await publishFile();
   assert.deepEqual(await listDocumentTexts(participant), ['map']);
 });
+
+test('an import does not undo the correction of its certificate, until its own file has changed', async () => {
+  const [run, participant] = await insertRunWithParticipants('Eli Wren');
+  const importContent = (content) =>
+    server.importFiles({
+      'enrolments.csv': `participantId,runId,status\n${participant.id},${run.id},confirmed\n`,
+      'documents.csv': `id,runId,participantId,kind,name,file\nC1,${run.id},${participant.id},certificate,Diploma,a.pdf\n`,
+      'a.pdf': content,
+    });
+  await importContent('misspelt');
+  const uploadPath = await stageFiles(run, 'certificate', { 'Eli Wren.pdf': 'corrected' });
+  await staff
+    .submitForm(`${uploadPath}/publish`, { name: 'Diploma', audience0: encodeParticipant(participant) })
+    .expect(303);
+
+  const { withdrawnRecordCount, certificateNoticeCount } = await importContent('misspelt');
+  assert.deepEqual([withdrawnRecordCount, certificateNoticeCount], [1, 0]);
+  assert.deepEqual(await listDocumentTexts(participant), ['corrected']);
+  await importContent('reissued');
+  assert.deepEqual(await listDocumentTexts(participant), ['reissued']);
+});
+
+test('a new version of a material is proposed for its course, and one of a personal material for nobody', async () => {
+  const [run, participant] = await insertRunWithParticipants('Gus Hale');
+  const stageVersion = (version) =>
+    stageFiles(run, 'material', { 'Feedback.pdf': `feedback ${version}`, 'Guide.pdf': `guide ${version}` });
+  await staff
+    .submitForm(`${await stageVersion(1)}/publish`, {
+      audience0: encodeParticipant(participant),
+      name0: 'Feedback',
+      audience1: 'course',
+      name1: 'Guide',
+    })
+    .expect(303);
+  assert.deepEqual(await listProposedAudiences(await stageVersion(2)), ['', 'course']);
+});

@@ -38,13 +38,14 @@ export async function notifyParticipants(changeSet, context) {
   // A participant's invitation precedes their other e-mail. The search for them would dominate a document's upload.
   const { documents, ...otherSources } = context.sourcesByType;
   const hasOnlyDocuments = documents.length > 0 && Object.values(otherSources).flat().length === 0;
-  const invitations = hasOnlyDocuments
-    ? []
-    : await enqueueDueInvitations(
-        transaction,
-        config,
-        listIdsWithChangedField(changeSet.participants, 'email'),
-      );
+  const invitations =
+    options.isStaffAction || hasOnlyDocuments
+      ? []
+      : await enqueueDueInvitations(
+          transaction,
+          config,
+          listIdsWithChangedField(changeSet.participants, 'email'),
+        );
   const deliveredMessageCount = await deliverDueMessages(transaction, { sendsPush: true });
   const certificateNotices = await insertNotices(transaction, dueCertificateNotices);
   const changeNotices = await insertNotices(transaction, [

@@ -2,29 +2,31 @@ import { hash } from 'node:crypto';
 import { insertWithdrawnHashes, listWithdrawnHashes } from '../../queries/withdrawals.js';
 
 /**
- * Creates the `reviewChanges` hook that keeps a nightly export from restoring a record that staff have withdrawn,
- * while its id and `fields` are the same. `options.isWithdrawal` marks the deletion, and `options.restoresWithdrawn`
- * a deliberate publication.
+ * Creates the `reviewChanges` hook that keeps a nightly export from restoring a version of a record that staff have
+ * withdrawn or replaced. A version consists of the record's id and `fields`.
  */
 export function createWithdrawalGuard(fields) {
-  const hashRecord = (record) =>
+  const hashVersion = (record) =>
     hash('sha256', JSON.stringify(['externalId', ...fields].map((field) => record[field])));
+  const hasNewVersion = ({ record, stored }) =>
+    !record.deleted && (!stored || hashVersion(record) !== hashVersion(stored));
 
   return async (changes, { transaction, options, summary }) => {
-    if (options.isWithdrawal) {
-      await insertWithdrawnHashes(
-        transaction,
-        changes.map(({ stored }) => hashRecord(stored)),
-      );
+    if (options.isStaffAction) {
+      const hashes = changes
+        .filter((change) => change.stored && (change.record.deleted || hasNewVersion(change)))
+        .map(({ stored }) => hashVersion(stored));
+      await insertWithdrawnHashes(transaction, hashes);
+      return;
     }
-    const creations = changes.filter(({ stored }) => !stored);
-    if (creations.length === 0 || options.restoresWithdrawn) return;
 
-    const hashes = creations.map(({ record }) => hashRecord(record));
+    const candidates = changes.filter(hasNewVersion);
+    if (candidates.length === 0) return;
+    const hashes = candidates.map(({ record }) => hashVersion(record));
     const withdrawnHashes = new Set(await listWithdrawnHashes(transaction, hashes));
-    for (const { record } of creations.filter((_, index) => withdrawnHashes.has(hashes[index]))) {
-      record.deleted = true;
-      summary.addRecord('withdrawnRecord', record.externalId);
+    for (const change of candidates.filter((_, index) => withdrawnHashes.has(hashes[index]))) {
+      summary.addRecord('withdrawnRecord', change.record.externalId);
+      change.record = change.stored ?? { ...change.record, deleted: true };
     }
   };
 }

@@ -19,8 +19,9 @@ import { formatCount, formatDateSpan, formatFileSize, joinDetails } from './text
 const MAX_OPTION_COUNT = 10_000;
 
 function describeAudience({ participant, isCourseWide }) {
-  if (participant) return `${participant.fullName} (${participant.email ?? participant.externalId})`;
-  return isCourseWide ? 'Everyone in every run of this course' : 'Everyone in this run';
+  if (!participant) return isCourseWide ? 'Everyone in every run of this course' : 'Everyone in this run';
+  const { fullName, email, externalId, status } = participant;
+  return `${fullName} (${email ?? externalId})${status === 'no_show' ? ', did not attend' : ''}`;
 }
 
 function renderFileRow({ upload, matches, choices, storedDocuments }, audienceOptions, index) {

@@ -22,7 +22,7 @@ export const IMPORT_FLAGS = [
   {
     name: 'noNotify',
     label: 'Tell nobody',
-    hint: 'Sends no notice. Invitations wait for the next import, message or document.',
+    hint: 'Sends no notice. Invitations wait for the next import.',
   },
   {
     name: 'forceAddresses',

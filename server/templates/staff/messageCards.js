@@ -25,7 +25,9 @@ const CHANNEL_TEXTS = { none: 'not reached', email: 'by e-mail', app: 'in the ap
 
 function renderReach(recipients) {
   if (recipients.length === 0) {
-    return renderNote('Nobody is booked yet. Anyone who books later finds the message in the app.');
+    return renderNote(
+      'Reaches nobody now, only anyone who books later. To write to someone whose booking is cancelled, open their page.',
+    );
   }
   const lines = Object.entries(CHANNEL_TEXTS).flatMap(([channel, text]) =>
     recipients

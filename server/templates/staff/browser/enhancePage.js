@@ -53,8 +53,9 @@ for (const template of document.querySelectorAll('[data-options]')) {
     select.replaceChildren(template.content.cloneNode(true));
     select.value = value;
   };
-  for (const eventName of ['pointerdown', 'focusin'])
-    {template.closest('form').addEventListener(eventName, fillOptions);}
+  for (const eventName of ['pointerdown', 'focusin']) {
+    template.closest('form').addEventListener(eventName, fillOptions);
+  }
 }
 
 async function pollProgress(element) {
