@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { cp, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { connectClient } from '../../server/migrate.js';
 import { listItems } from '../support/assertions.js';
 import { PROJECT_DIRECTORY } from '../support/processes.js';
+import { restoreDatabase } from '../support/restoreDatabase.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
 
@@ -15,11 +15,7 @@ async function startServerOnStoredData(directory) {
   await cp(path.join(directory, 'storage'), storageDirectory, { recursive: true });
   return startTestServer({
     settings: { STORAGE_DIRECTORY: storageDirectory },
-    async prepareDatabase(databaseUrl) {
-      const client = await connectClient(databaseUrl);
-      await client.query(await readFile(path.join(directory, 'database.sql'), 'utf8'));
-      await client.end();
-    },
+    prepareDatabase: (databaseUrl) => restoreDatabase(path.basename(directory), databaseUrl),
   });
 }
 
