@@ -11,6 +11,7 @@ import { importRecords } from './importRecords.js';
 import { RECORD_TYPES } from './recordTypes/recordTypes.js';
 import { readFileSources } from './sources/fileSources.js';
 import { selectRecordTypes } from './sources/selectRecordTypes.js';
+import { listOutgoing } from './summariseImport.js';
 
 /** Thrown to roll back an import whose outcome is not that of its dry run. */
 class OutcomeChanged extends Error {}
@@ -78,10 +79,7 @@ export async function importStagedUpload(dependencies, { upload, mapping, progre
 
   let report;
   function reviewOutcome(outcome) {
-    const { invitations, changeNotices, certificateNotices } = outcome.notifications;
-    const outgoing = [...invitations, ...changeNotices, ...certificateNotices]
-      .filter(({ email }) => email)
-      .map(({ email, title = 'Invitation' }) => ({ email, title }));
+    const outgoing = listOutgoing(outcome.notifications);
     const outcomeHash = hashOutcome({ ...outcome, outgoing, options });
     report = { ...outcome.report, ignoredFiles, outgoing: groupOutgoing(outgoing), outcomeHash };
     if (state === 'applying' && outcomeHash !== upload.outcomeHash) throw new OutcomeChanged();

@@ -71,12 +71,17 @@ async function summariseUnreachedRecords({ transaction, sourcesByType, changeSet
   }
 }
 
+/** Lists the `{ email, title }` of each invitation and notice whose recipient has an address. */
+export function listOutgoing({ invitations, changeNotices, certificateNotices }) {
+  return [...invitations, ...changeNotices, ...certificateNotices]
+    .filter(({ email }) => email)
+    .map(({ email, title = 'Invitation' }) => ({ email, title }));
+}
+
 function summariseNotifications({ deliveredMessageCount, ...lists }, { changeSet, now, options, summary }) {
-  const outgoing = [];
   for (const subject of ['invitation', 'changeNotice', 'certificateNotice']) {
     for (const { email, title } of lists[`${subject}s`].filter((recipient) => recipient.email)) {
       summary.addRecord(subject, title ? `${email}: ${title}` : email);
-      if (options.dryRun) outgoing.push({ email, title: title ?? 'Invitation' });
     }
   }
   for (const { after } of changeSet.messages) {
@@ -85,7 +90,11 @@ function summariseNotifications({ deliveredMessageCount, ...lists }, { changeSet
     }
   }
   // The count also covers the messages of earlier imports that have become due.
-  Object.assign(summary.report, { deliveredMessageCount }, options.dryRun && { outgoing });
+  Object.assign(
+    summary.report,
+    { deliveredMessageCount },
+    options.dryRun && { outgoing: listOutgoing(lists) },
+  );
 }
 
 /** Returns the report of an import that has been applied. `notifications` is the result of notifyParticipants. */

@@ -104,7 +104,11 @@ export function renderDocumentReviewPage(viewer, review) {
     renderForm(
       viewer,
       { action: `${uploadPath}/publish` },
-      sharesOptions && html`<template data-options>${renderOptions(audienceOptions)}</template>`,
+      sharesOptions &&
+        html`<template data-options>${renderOptions(audienceOptions)}</template
+          ><noscript
+            >${renderNote('To choose other people for this many files, switch on JavaScript or upload fewer at a time.')}</noscript
+          >`,
       renderFileCard('Needs your choice', false),
       isCertificate && renderMissingFileCard(review),
       renderFileCard(isCertificate ? 'Matched' : 'Ready', true),
