@@ -1,4 +1,6 @@
 import { TEST_ACCOUNTS } from '../../../dev/testAccounts.js';
+import { findAccountByEmail } from '../../../server/queries/participants.js';
+import { inviteAccounts } from '../../../server/services/invitations.js';
 
 const { email } = TEST_ACCOUNTS.empty;
 const [PASSWORD_PATH, UNSUBSCRIBE_PATH] = ['/auth/reset', '/unsubscribe'];
@@ -25,6 +27,8 @@ const submitForm =
     if (fieldValue) await page.getByRole('textbox').fill(fieldValue);
     await page.getByRole('button').click();
   };
+const sendInvitation = async ({ server }) =>
+  inviteAccounts(server.dependencies, [await findAccountByEmail(server.database, email)]);
 const sendMessage = ({ server }) =>
   server.importRows({
     messages: [
@@ -42,12 +46,7 @@ const openBlankPage = ({ app }) => app.page.goto('about:blank');
 
 /** The steps, as in TOURS, through the server's own pages and e-mails. */
 export const SERVER_PAGE_TOUR = [
-  [
-    'invitation e-mail',
-    ({ server }) => server.runAdmin('invite', email),
-    openBlankPage,
-    showEmail(PASSWORD_PATH),
-  ],
+  ['invitation e-mail', sendInvitation, openBlankPage, showEmail(PASSWORD_PATH)],
   ['message e-mail', sendMessage, showEmail(UNSUBSCRIBE_PATH)],
   ['unsubscribe page', openEmailLink(UNSUBSCRIBE_PATH)],
   ['unsubscribe page, submitted', submitForm()],
