@@ -55,3 +55,16 @@
   text-align: left;
   cursor: pointer;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. In a browser, react-native-screens gives it display: none, so a list
+ * would measure its rows as empty and lose its scroll position.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+}
+
+#root div[style*='display: none'],
+#root div[style*='display: none'] * {
+  visibility: hidden !important;
+}
