@@ -12,8 +12,8 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
     storage.writeValue('evaluationDrafts', store.getState().draftsById).catch(toasts.showError),
   );
   const getDraft = (evaluationId) => store.getState().draftsById[evaluationId] ?? {};
-  const findEvaluation = (evaluationId) =>
-    cache.getResource('evaluations').items.find(({ id }) => id === evaluationId);
+  const listEvaluations = () => cache.getResource('evaluations')?.items ?? [];
+  const findEvaluation = (evaluationId) => listEvaluations().find(({ id }) => id === evaluationId);
   const showWarning = (messageKey) => toasts.showToast({ messageKey, tone: 'warning' });
 
   function setDraft(evaluationId, draft) {
@@ -73,7 +73,7 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
 
   // A response also arrives through a sync, when the answer to its submission was lost.
   function discardSubmittedAnswers() {
-    for (const evaluation of cache.getResource('evaluations')?.items ?? []) {
+    for (const evaluation of listEvaluations()) {
       const draft = store.getState().draftsById[evaluation.id];
       if (!draft || !evaluation.response) continue;
       const unsentIds = listUnsentAnswers(evaluation, draft, Date.now()).map(({ questionId }) => questionId);
@@ -82,9 +82,27 @@ export function createEvaluationService({ api, cache, storage, toasts }) {
     }
   }
 
+  // A draft does not say which answers were typed, so a chosen option that has gone would count as unsent text.
+  function discardRemovedOptions({ id, questions }) {
+    const draft = getDraft(id);
+    const listChosenIds = (formQuestions = []) =>
+      formQuestions
+        .filter((question) => question.options.includes(draft[question.id]))
+        .map((question) => question.id);
+    const keptIds = listChosenIds(findEvaluation(id)?.questions);
+    const removedIds = listChosenIds(questions).filter((questionId) => !keptIds.includes(questionId));
+    if (removedIds.length > 0) discardDraftAnswers(id, removedIds);
+  }
+
   function startService() {
-    discardSubmittedAnswers();
-    return [cache.subscribeToResource('evaluations', discardSubmittedAnswers)];
+    let previousEvaluations = [];
+    function pruneDrafts() {
+      previousEvaluations.forEach(discardRemovedOptions);
+      previousEvaluations = listEvaluations();
+      discardSubmittedAnswers();
+    }
+    pruneDrafts();
+    return [cache.subscribeToResource('evaluations', pruneDrafts)];
   }
 
   async function restoreState() {

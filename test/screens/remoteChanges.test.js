@@ -52,3 +52,12 @@ test('text whose submission lost its response is not called unsent when the eval
   await renderApp(phone);
   expect(screen.queryByText('Your feedback was not sent')).toBeNull();
 });
+
+test('a chosen option of a withdrawn evaluation is not shown as unsent text', async () => {
+  const phone = await typeEvaluation();
+  await pressControl('Fast', 'radio');
+  phone.account.evaluations = [];
+  await emitSyncRequired(phone);
+  expect(screen.getByText('More time')).toBeOnTheScreen();
+  expect(screen.queryByText('Fast')).toBeNull();
+});
