@@ -3,20 +3,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '@/components/ErrorBoundary';
 import ErrorScreen from '@/components/ErrorScreen';
-import TextButton from '@/components/TextButton';
+import StartAgainButton from '@/components/StartAgainButton';
 import ThemeProvider from '@/components/ThemeProvider';
 import { AccountContext } from '@/context/AccountContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { useAuth } from '@/hooks/useAuth';
 import { useServices } from '@/hooks/useServices';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
-import { useTranslation } from '@/hooks/useTranslation';
 import RootNavigator from './RootNavigator';
 import UnreadableSignInScreen from './unreadable-sign-in';
 
 function AppContent() {
-  const { t } = useTranslation();
-  const { status, account, restoreSignIn, signOut } = useAuth();
+  const { status, account, restoreSignIn } = useAuth();
   const { reportError } = useServices();
   const isReady = useSplashScreen(status !== 'loading');
 
@@ -31,7 +29,7 @@ function AppContent() {
   if (status === 'failed') {
     return (
       <ErrorScreen onRetry={restoreSignIn}>
-        <TextButton label={t('signIn.startAgain')} onPress={signOut} />
+        <StartAgainButton />
       </ErrorScreen>
     );
   }

@@ -1,13 +1,11 @@
 import EmptyState from '@/components/EmptyState';
 import ScreenFrame from '@/components/ScreenFrame';
 import ScrollContent from '@/components/ScrollContent';
-import TextButton from '@/components/TextButton';
-import { useAuth } from '@/hooks/useAuth';
+import StartAgainButton from '@/components/StartAgainButton';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export default function UnreadableSignInScreen() {
   const { t } = useTranslation();
-  const { signOut } = useAuth();
   return (
     <ScreenFrame>
       <ScrollContent>
@@ -16,7 +14,7 @@ export default function UnreadableSignInScreen() {
           title={t('signIn.unreadableTitle')}
           description={t('signIn.unreadableText')}
         >
-          <TextButton label={t('signIn.startAgain')} onPress={signOut} />
+          <StartAgainButton />
         </EmptyState>
       </ScrollContent>
     </ScreenFrame>

@@ -5,7 +5,7 @@ import Touchable from './Touchable';
 export default function TextButton({ label, color = 'primary', isUnderlined = false, ...touchableProps }) {
   return (
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      <AppText variant="label" color={color} style={isUnderlined && styles.underlined}>
+      <AppText variant="label" color={color} style={[styles.label, isUnderlined && styles.underlined]}>
         {label}
       </AppText>
     </Touchable>
@@ -14,5 +14,6 @@ export default function TextButton({ label, color = 'primary', isUnderlined = fa
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
+  label: { textAlign: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -127,5 +127,7 @@ export const STATE_TOURS = {
       restartApp,
       waitForText('Something went wrong'),
     ],
+    ['start again dialog', 'Sign out and start again'],
+    ['sign-in after starting again', 'Sign out anyway', waitForText('Forgot password?')],
   ],
 };
