@@ -26,7 +26,7 @@ const PROSE = String.raw`/(^|\s)\p{Lu}\p{Ll}|\p{L}{2},? \p{L}{2}/u`;
 const WORD = String.raw`/\p{L}{2}/u`;
 const SPACED_WORD = String.raw`/(^|\s)\p{L}{2,}(\s|[.:,?!]?$)/u`;
 const TEXT_PROPERTY =
-  '/(^|-)(label|title|subtitle|message|description|placeholder|caption|note|text|details|subject|error)$|(Label|Message|accessibilityHint)$/';
+  '/(^|-)(label|title|subtitle|message|description|placeholder|caption|note|text|details|subject|error)$|[a-z](Label|Message)$|^accessibilityHint$/';
 const TECHNICAL_LITERALS = [
   'CallExpression[callee.name="navigate"] > .arguments:first-child',
   'CallExpression[callee.object.name="navigation"] > .arguments:first-child',

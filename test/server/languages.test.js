@@ -89,8 +89,9 @@ test("a reminder and an evaluation are pushed in the participant's language", as
   await setLocale(participant, 'es').expect(200);
   await registerDevice(participant, { pushReminders: true, pushEvaluations: true });
   await server.insertEvaluation(run);
-  for (const taskName of ['sendDueReminders', 'sendDueEvaluationPushes'])
+  for (const taskName of ['sendDueReminders', 'sendDueEvaluationPushes']) {
     await server.runPeriodicTask(taskName);
+  }
   await waitUntil(() => listPushTitles(participant).length === 2);
   assert.deepEqual(listPushTitles(participant).sort(), [
     'Recordatorio: First Aid',
