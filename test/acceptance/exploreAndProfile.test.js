@@ -34,7 +34,7 @@ test('a hearted course appears in Wishlist, and removing it by heart or swipe re
 test('a catalogue course shows the note and has no booking control', async ({ app, server }) => {
   await openExplore(app, server);
   await app.pressControl(/^Café Hygiene,/);
-  await expect(app.getText('For kitchens')).toBeVisible();
+  await expect(app.page.frameLocator('iframe').getByText('For kitchens')).toBeVisible();
   await expect(app.getText('Booking is not available in the app; contact the provider.')).toBeVisible();
   await expect(app.page.getByRole('button')).toHaveCount(2);
   await expect(app.getControl(/^(Back|Save Café Hygiene to wishlist)$/)).toHaveCount(2);
