@@ -2,7 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { ApiError, OperatorError } from './errors.js';
-import { createAuthenticator } from './middleware/authenticate.js';
+import { createAuthenticators } from './middleware/authenticate.js';
 import { createErrorHandler } from './middleware/handleErrors.js';
 import { createRequestLogger } from './middleware/logRequests.js';
 import { parseJsonBody } from './middleware/parseJsonBody.js';
@@ -48,10 +48,11 @@ export function createApp(dependencies, participantDependencies) {
   }
   app.use(disableCaching);
 
+  const authenticators = createAuthenticators(database);
   for (const route of listRoutes(dependencies, participantDependencies)) {
     app[route.method](
       route.path,
-      createAuthenticator(database, route.access),
+      authenticators[route.access],
       route.middleware ?? (route.body ? [parseJsonBody] : []),
       (request, response) =>
         route.handle({ request, auth: request.auth, ...validateRequest(route, request) }, response),

@@ -1,19 +1,18 @@
 import { authenticateApiKey } from '../services/apiKeys.js';
-import { authenticateAccessToken } from '../services/authSessions.js';
+import { createAccessTokenAuthenticator } from '../services/authSessions.js';
 
-/** The credential check of each `access` level that a route can declare. */
-const AUTHENTICATORS = {
-  public: () => undefined,
-  participant: authenticateAccessToken,
-  apiKey: authenticateApiKey,
-};
-
-/** Creates middleware that checks the bearer token for `access` and stores its owner in `request.auth`. */
-export function createAuthenticator(database, access) {
-  const authenticateToken = AUTHENTICATORS[access];
+function createMiddleware(authenticateToken) {
   return async (request, response, next) => {
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    request.auth = await authenticateToken(database, token);
+    request.auth = await authenticateToken(request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]);
     next();
+  };
+}
+
+/** Returns, per `access` level of a route, middleware that checks the bearer token and sets `request.auth`. */
+export function createAuthenticators(database) {
+  return {
+    public: [],
+    participant: createMiddleware(createAccessTokenAuthenticator(database)),
+    apiKey: createMiddleware((key) => authenticateApiKey(database, key)),
   };
 }

@@ -19,20 +19,26 @@ export async function insertTokenPair(database, tokenPair) {
   );
 }
 
-export function findAuthSessionByAccessHash(database, accessHash) {
-  return database.queryRow(
+/** Returns the authSession, or null, for each of `accessHashes`. */
+export async function listAuthSessionsByAccessHash(database, accessHashes) {
+  const rows = await database.queryRows(
     {
-      name: 'find_auth_session_by_access_hash',
+      name: 'list_auth_sessions_by_access_hash',
       text: `
-        SELECT auth_session_id AS "authSessionId", participant_id AS "participantId",
-               access_status AS "accessStatus", access_expires_at <= now() AS "isExpired"
-        FROM auth_token
-        JOIN auth_session ON auth_session.id = auth_session_id
-        JOIN participant ON participant.id = participant_id
-        WHERE access_hash = $1`,
+        SELECT (SELECT to_json(fields) FROM (
+          SELECT auth_session_id AS "authSessionId", participant_id AS "participantId",
+                 access_status AS "accessStatus", access_expires_at <= now() AS "isExpired"
+          FROM auth_token
+          JOIN auth_session ON auth_session.id = auth_session_id
+          JOIN participant ON participant.id = participant_id
+          WHERE access_hash = requested_hash
+        ) fields) AS "authSession"
+        -- The subquery hides the array's length, which would make PostgreSQL plan every execution anew.
+        FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS requested(requested_hash) ORDER BY ordinality`,
     },
-    [accessHash],
+    [accessHashes],
   );
+  return rows.map((row) => row.authSession);
 }
 
 /** Locks the authSession that `refreshHash` belongs to, so that its refreshes run one at a time. */

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
 import { SERVICE_RESTART_CLOSE_CODE, SIGNED_OUT_CLOSE_CODE } from '../../utils/domain/sync.js';
 import { ApiError } from '../errors.js';
-import { authenticateAccessToken } from '../services/authSessions.js';
+import { createAccessTokenAuthenticator } from '../services/authSessions.js';
 import { createEventHandlers } from './eventHandlers.js';
 import { createSocketRegistry } from './socketRegistry.js';
 import { startEventListener } from './startEventListener.js';
@@ -16,6 +16,7 @@ const MAX_PENDING_EVENTS = 10_000;
 /** Serves /ws on `httpServer`. Whenever an event may have been missed it drops every socket, so clients refetch. */
 export async function startRealtime(httpServer, { config, database, logger }) {
   const registry = createSocketRegistry();
+  const authenticateAccessToken = createAccessTokenAuthenticator(database);
   const syncRequests = await startSyncRequests({ config, database, logger }, registry);
   const eventHandlers = {
     ...createEventHandlers({ config, database }, registry),
@@ -25,7 +26,7 @@ export async function startRealtime(httpServer, { config, database, logger }) {
 
   async function authenticateRequest(request) {
     if (!listener.isListening()) throw new ApiError('service_unavailable');
-    return authenticateAccessToken(database, new URLSearchParams(request.url.split('?')[1]).get('token'));
+    return authenticateAccessToken(new URLSearchParams(request.url.split('?')[1]).get('token'));
   }
 
   const socketServer = new WebSocketServer({

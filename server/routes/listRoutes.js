@@ -1,6 +1,6 @@
 import { createAdminImportRoutes } from './admin/imports.js';
-import { createAdminMonitoringRoutes } from './admin/monitoring.js';
 import { createAdminInvitationRoutes } from './admin/invitations.js';
+import { createAdminMonitoringRoutes } from './admin/monitoring.js';
 import { createAdminParticipantRoutes } from './admin/participants.js';
 import { createAdminReportRoutes } from './admin/reports.js';
 import { createAuthRoutes } from './auth.js';
@@ -48,7 +48,7 @@ const PROVIDER_ROUTE_FACTORIES = [
  * Returns the definition of every route, each on the dependencies of its workload (see workloads.js):
  *
  * - `method`, `path`, `summary`.
- * - `access`: a key of AUTHENTICATORS in middleware/authenticate.js.
+ * - `access`: a level of createAuthenticators in middleware/authenticate.js.
  * - `params`, `query`, `body`: zod schemas, each optional.
  * - `documentedBody`: the full schema, where `handle` applies its parts itself to report errors by row.
  * - `middleware`, `bodyType`: replace the JSON body parser and name the media type that they read.

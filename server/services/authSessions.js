@@ -1,12 +1,13 @@
+import DataLoader from 'dataloader';
 import { ApiError } from '../errors.js';
 import {
   deleteAuthSessionByRefreshHash,
   deleteAuthSessions,
   deleteSupersededTokenPairs,
-  findAuthSessionByAccessHash,
   hasRefreshHash,
   insertAuthSession,
   insertTokenPair,
+  listAuthSessionsByAccessHash,
   lockAuthSessionByRefreshHash,
 } from '../queries/authSessions.js';
 import { updateAccessStatus } from '../queries/participants.js';
@@ -31,12 +32,24 @@ export async function startAuthSession(transaction, participantId) {
   return issueTokenPair(transaction, await insertAuthSession(transaction, participantId), null);
 }
 
-/** Returns `{ participantId, authSessionId }` for `accessToken`, or throws the error to answer with. */
-export async function authenticateAccessToken(database, accessToken) {
-  const authSession = accessToken && (await findAuthSessionByAccessHash(database, hashToken(accessToken)));
-  if (authSession?.accessStatus === 'revoked') throw new ApiError('access_revoked');
-  if (!authSession || authSession.isExpired) throw new ApiError('invalid_access_token');
-  return authSession;
+/**
+ * Creates a function that returns `{ participantId, authSessionId }` for an access token, or throws the error to answer
+ * with. The tokens that arrive in one turn of the event loop share a statement.
+ */
+export function createAccessTokenAuthenticator(database) {
+  const authSessions = new DataLoader(
+    (accessHashes) => listAuthSessionsByAccessHash(database, accessHashes),
+    {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    },
+  );
+  return async (accessToken) => {
+    const authSession = accessToken && (await authSessions.load(hashToken(accessToken)));
+    if (authSession?.accessStatus === 'revoked') throw new ApiError('access_revoked');
+    if (!authSession || authSession.isExpired) throw new ApiError('invalid_access_token');
+    return authSession;
+  };
 }
 
 export function refreshAuthSession(database, refreshToken) {
