@@ -8,7 +8,7 @@ import { createMetrics } from './metrics.js';
 import { openDependencies } from './openDependencies.js';
 import { startOutbox } from './outbox/startOutbox.js';
 import { startRealtime } from './realtime/startRealtime.js';
-import { refreshCatalogueUnlessLocked } from './services/catalogue.js';
+import { refreshDerivedTables } from './services/derivedTables.js';
 import { openWorkload } from './workloads.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -60,7 +60,7 @@ export async function startServer({ config, logger, pushSender }) {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   try {
     // After an upgrade or a long stop, the listings must be current before the first request.
-    await refreshCatalogueUnlessLocked(dependencies);
+    await refreshDerivedTables(dependencies);
     await bindPort(httpServer, config);
   } catch (error) {
     await closeDatabases();

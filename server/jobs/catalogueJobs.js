@@ -1,5 +1,5 @@
-import { refreshCatalogueUnlessLocked } from '../services/catalogue.js';
+import { refreshDerivedTables } from '../services/derivedTables.js';
 
 export function createCatalogueJobs(dependencies) {
-  return { periodicTasks: { refreshNextStarts: () => refreshCatalogueUnlessLocked(dependencies) } };
+  return { periodicTasks: { refreshDerivedTables: () => refreshDerivedTables(dependencies) } };
 }

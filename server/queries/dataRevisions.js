@@ -32,3 +32,13 @@ const GET_DATA_REVISION = {
 export async function getDataRevision(database, participantId) {
   return (await database.queryRow(GET_DATA_REVISION, [participantId])).revision;
 }
+
+const GET_SHARED_REVISION = {
+  name: 'get_shared_revision',
+  text: 'SELECT ARRAY(SELECT revision FROM data_revision WHERE scope_key = get_scope_key(NULL) ORDER BY 1)::text AS revision',
+};
+
+/** Returns a text that changes after any write to the records that all participants share, such as the catalogue. */
+export async function getSharedRevision(database) {
+  return (await database.queryRow(GET_SHARED_REVISION)).revision;
+}

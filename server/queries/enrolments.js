@@ -1,11 +1,12 @@
 import { queryJsonList } from './jsonLists.js';
-import { buildRunQuery } from './runs.js';
+import { buildRunJsonExpression } from './storedRuns.js';
 
 export const LIST_ENROLMENTS = {
   name: 'list_enrolments',
   text: `
     SELECT enrolment.id, participant_id AS "participantId", run_id AS "runId",
-           get_served_status(status, run_id) AS status, format_instant(completed_at) AS "completedAt", run,
+           get_served_status(status, run_id) AS status, format_instant(completed_at) AS "completedAt",
+           ${buildRunJsonExpression("status = 'cancelled'")} AS run,
            -- The certificate rule of visible_document, whose other branches would make this statement a third slower.
            CASE WHEN status = 'completed' THEN (
              SELECT id FROM document
@@ -14,7 +15,6 @@ export const LIST_ENROLMENTS = {
            ) END AS "certificateId"
     FROM enrolment
     JOIN course_run ON course_run.id = run_id
-    CROSS JOIN LATERAL (${buildRunQuery("status = 'cancelled'")}) run
     WHERE participant_id = $1
     ORDER BY served_starts_at, enrolment.id`,
 };

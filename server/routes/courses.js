@@ -3,7 +3,9 @@ import { MAX_SEARCH_LENGTH } from '../../utils/domain/limits.js';
 import { requireRecord } from '../errors.js';
 import { listCoursePage } from '../queries/coursePages.js';
 import { findVisibleCourse } from '../queries/courses.js';
+import { getSharedRevision } from '../queries/dataRevisions.js';
 import { listCourseFilters } from '../services/catalogue.js';
+import { createRevisionCache } from '../services/revisionCache.js';
 import { createTextSchema } from '../textSchema.js';
 import { createPageQuerySchema, createPageSchema, encodeCursor } from './paging.js';
 import { courseSchema, idParamsSchema, idSchema, instantSchema } from './schemas.js';
@@ -29,7 +31,11 @@ const courseDetailSchema = courseSchema.extend({
     .describe('The next 50 bookable runs'),
 });
 
+// Many participants ask for the same first pages, and broad searches are the costly ones.
+const MAX_CACHED_PAGE_COUNT = 50;
+
 export function createCourseRoutes({ database }) {
+  const readCachedPage = createRevisionCache(MAX_CACHED_PAGE_COUNT);
   return [
     {
       method: 'get',
@@ -45,7 +51,11 @@ export function createCourseRoutes({ database }) {
       }),
       responses: { 200: createPageSchema(courseSchema) },
       async handle({ query }, response) {
-        const { items, lastSortKey } = await listCoursePage(database, query);
+        const { items, lastSortKey } = await readCachedPage(
+          JSON.stringify(query),
+          await getSharedRevision(database),
+          () => listCoursePage(database, query),
+        );
         sendJsonList(response, items, { nextCursor: encodeCursor(lastSortKey) });
       },
     },

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { requireRecord } from '../errors.js';
+import { getDataRevision } from '../queries/dataRevisions.js';
 import { findVersionSources } from '../queries/versions.js';
-import { createVersionCache } from '../services/versionCache.js';
+import { createRevisionCache } from '../services/revisionCache.js';
 import { buildMessagePageBody } from './messages.js';
 import { getVersion } from './sendJsonList.js';
 import { buildProviderBody } from './status.js';
+
+const MAX_CACHED_PARTICIPANT_COUNT = 20_000;
 
 const RESOURCE_NAMES = [
   'enrolments',
@@ -19,7 +22,9 @@ const RESOURCE_NAMES = [
 
 export function createVersionsRoute({ config, database, pushSender }) {
   const providerVersion = getVersion(buildProviderBody({ config, pushSender }));
-  const getVersions = createVersionCache(database, async (participantId) => {
+  const readCachedVersions = createRevisionCache(MAX_CACHED_PARTICIPANT_COUNT);
+
+  async function computeVersions(participantId) {
     const { listVersions, messagePage, prefs, participant } = requireRecord(
       await findVersionSources(database, participantId),
     );
@@ -30,15 +35,17 @@ export function createVersionsRoute({ config, database, pushSender }) {
       participant: getVersion(participant),
       provider: providerVersion,
     };
-  });
+  }
+
   return {
     method: 'get',
     path: '/me/versions',
     summary: 'Get the ETag, without quotes, of each resource; that of messages is for limit=200',
     access: 'participant',
     responses: { 200: z.object(Object.fromEntries(RESOURCE_NAMES.map((name) => [name, z.string()]))) },
-    async handle({ auth }, response) {
-      response.json(await getVersions(auth.participantId));
+    async handle({ auth: { participantId } }, response) {
+      const revision = await getDataRevision(database, participantId);
+      response.json(await readCachedVersions(participantId, revision, () => computeVersions(participantId)));
     },
   };
 }

@@ -2,7 +2,6 @@ import { DateTime } from 'luxon';
 import { listFilterSpellings } from '../queries/courses.js';
 import { publishSyncRequired } from '../queries/events.js';
 import { listExpiredCourses, replaceListings } from '../queries/listings.js';
-import { IMPORT_LOCK_NAME, tryTransactionLock } from '../queries/locks.js';
 import { buildFilterKey, buildSearchTitle, listSearchWords } from '../searchText.js';
 
 const BATCH_SIZE = 1000;
@@ -74,15 +73,6 @@ export async function refreshCatalogue(transaction, providerTimeZone) {
   );
   await publishSyncRequired(transaction, { wishlistCourseIds: courses.map((course) => course.id) });
   if (courses.length === BATCH_SIZE) return refreshCatalogue(transaction, providerTimeZone);
-}
-
-/** Calls refreshCatalogue, unless an import holds the lock. */
-export function refreshCatalogueUnlessLocked({ config, database }) {
-  return database.runTransaction(async (transaction) => {
-    if (await tryTransactionLock(transaction, IMPORT_LOCK_NAME)) {
-      await refreshCatalogue(transaction, config.providerTimeZone);
-    }
-  });
 }
 
 const hasMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUpperCase();

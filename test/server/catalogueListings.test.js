@@ -90,7 +90,7 @@ test('a listing moves to the next city when a run starts, without an import', as
   ]);
   await server.importRows({ runs: [{ ...runs[0], ...buildInterval(2 / 3600) }] });
   await waitUntil(async () => {
-    await server.runPeriodicTask('refreshNextStarts');
+    await server.runPeriodicTask('refreshDerivedTables');
     return (await listCards({ city: 'Truro' })).length === 0;
   });
   assert.deepEqual(await listCards(), ['Bath 2091-03-15']);

@@ -106,7 +106,7 @@ test('nextStart is the earliest future start of a bookable, uncancelled run, and
     run.uuid,
   ]);
   await waitUntil(async () => {
-    await server.runPeriodicTask('refreshNextStarts');
+    await server.runPeriodicTask('refreshDerivedTables');
     return (await getNextStart()) === '2091-12-01T00:00:00.000Z';
   });
 });

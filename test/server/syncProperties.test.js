@@ -69,7 +69,7 @@ const ACTIONS = {
   },
   async passTime() {
     await sleep(SCHEDULE_DELAY_MS);
-    await server.runPeriodicTask('refreshNextStarts');
+    await server.runPeriodicTask('refreshDerivedTables');
   },
   restartApp: (scenario, app) => app.restartApp(),
 };

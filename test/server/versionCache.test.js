@@ -30,8 +30,9 @@ async function readVersionSql() {
 
 test('every table that a version reads records its writes as revisions', async () => {
   const sql = await readVersionSql();
+  // stored_run only repeats what recorded tables hold.
   const unrecordedTables = await database.queryRows(
-    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'stored_run'
      EXCEPT SELECT tgrelid::regclass::text FROM pg_trigger WHERE tgfoid = 'record_revision'::regproc`,
   );
   assert.deepEqual(
