@@ -14,10 +14,12 @@ import { openWorkload } from './workloads.js';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than a reverse proxy's idle timeout, so the proxy never reuses a connection that is being closed.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+// After a restart all apps reconnect within seconds, and a connection beyond the backlog waits for TCP to retry.
+const CONNECTION_BACKLOG = 4096;
 
 async function bindPort(httpServer, { host, port }) {
   try {
-    await once(httpServer.listen(port, host), 'listening');
+    await once(httpServer.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening');
   } catch (error) {
     throw new OperatorError(
       error.code === 'EADDRINUSE'
