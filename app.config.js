@@ -46,7 +46,7 @@ const PLUGINS = [
 export const APP_CONFIG = {
   name: appName,
   slug: linkScheme,
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: linkScheme,
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
@@ -56,7 +56,7 @@ export const APP_CONFIG = {
   ),
   ios: {
     bundleIdentifier: applicationId,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...buildPermissionTexts(SOURCE_LANGUAGE),
@@ -65,7 +65,7 @@ export const APP_CONFIG = {
   },
   android: {
     package: applicationId,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -56,3 +56,26 @@ for (const version of await readdir(STORED_DATA_DIRECTORY)) {
     assert.equal((await server.importRows({ participants: [{ id: 'erased' }] })).erasedRowCount, 1);
   });
 }
+
+test('the notices, merged id and pending e-mail that 1.1.0 stored stay usable', async (context) => {
+  const server = await startServerOnStoredData(path.join(STORED_DATA_DIRECTORY, '1.1.0'));
+  context.after(server.stop);
+  const participant = await server.signIn({ email: 'blended@example.com' });
+  await participant.api.patch('/me').send({ locale: 'en' }).expect(200);
+
+  assert.deepEqual((await listItems(participant, '/messages', 'title')).slice(-9), [
+    'Your certificate expires soon',
+    'Your certificate has been updated',
+    'Your certificate is ready',
+    'Time changed',
+    'Booking moved',
+    'Booking restored',
+    'Booking cancelled',
+    'A course on your wishlist has a date',
+    'Booking confirmed',
+  ]);
+  const [pendingInvitation] = await server.listEmails('blended@example.com');
+  assert.match(pendingInvitation.text, /Crane Signals/);
+  const adminApi = await server.createAdminApi();
+  assert.equal((await adminApi.get('/admin/participants/blended-old')).body.id, 'blended');
+});

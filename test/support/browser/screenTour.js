@@ -28,7 +28,7 @@ export async function runScreenTour({ app, server, steps, titleSuffix = '' }, in
   for (const [table, column] of Object.entries(TITLE_COLUMNS)) {
     await server.database.query(`UPDATE ${table} SET ${column} = ${column} || $1`, [titleSuffix]);
   }
-  await server.runPeriodicTask('refreshNextStarts');
+  await server.runPeriodicTask('refreshDerivedTables');
   await app.setPhoneState({ notificationPermission: 'denied' });
 
   for (const [screenName, ...actions] of steps) {
