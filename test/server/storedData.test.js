@@ -64,8 +64,8 @@ test('the notices, merged id and pending e-mail that 1.1.0 stored stay usable', 
   await participant.api.patch('/me').send({ locale: 'en' }).expect(200);
 
   assert.deepEqual((await listItems(participant, '/messages', 'title')).slice(-9), [
-    'Your certificate expires soon',
     'Your certificate has been updated',
+    'Your certificate expires soon',
     'Your certificate is ready',
     'Time changed',
     'Booking moved',
