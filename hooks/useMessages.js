@@ -66,15 +66,16 @@ export function useOpenedMessage(messageId) {
   const { lifecycle } = useServices().device;
   const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
   const isShown = useIsFocused() && isForeground && message;
-  const unreadRevision = isShown && isMessageUnread(inbox, message) && `${messageId} ${message.editedAt}`;
+  const editedAt = message?.editedAt;
+  const unreadRevision = isShown && isMessageUnread(inbox, message) && `${messageId} ${editedAt}`;
   // A read that is rejected or cannot be stored makes the message unread again, which must not repeat it.
   const markedRevisionRef = useRef(null);
 
   useEffect(() => {
     if (!unreadRevision || unreadRevision === markedRevisionRef.current) return;
     markedRevisionRef.current = unreadRevision;
-    markMessageRead(messageId);
-  }, [markMessageRead, messageId, unreadRevision]);
+    markMessageRead(messageId, editedAt);
+  }, [markMessageRead, messageId, editedAt, unreadRevision]);
 
   return messageQuery;
 }

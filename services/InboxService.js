@@ -13,7 +13,10 @@ export function createInboxService({ api, cache, createQueue }) {
     resourceName: 'messages',
     applyChange: markRead,
     async sendChange(read) {
-      await api.sendRequest(`/messages/${read.messageId}/read`, { method: 'PUT' });
+      await api.sendRequest(`/messages/${read.messageId}/read`, {
+        method: 'PUT',
+        body: { editedAt: read.editedAt },
+      });
       await refetchOlderPages(read);
     },
   });
@@ -48,7 +51,8 @@ export function createInboxService({ api, cache, createQueue }) {
     sendChanges,
     restoreState,
     applyEvent,
-    markMessageRead: (messageId) => enqueueChange({ messageId, readAt: new Date().toISOString() }),
+    markMessageRead: (messageId, editedAt) =>
+      enqueueChange({ messageId, editedAt, readAt: new Date().toISOString() }),
     markAllRead: () => markListedMessagesRead(listCachedIds()),
   };
 }

@@ -18,15 +18,20 @@ export function addMessage(inbox, message) {
   };
 }
 
-/** Marks `messageId`, or `upToMessageId` and all older items, read. A given `unreadCount` is the server's. */
+/**
+ * Marks `messageId` read, unless it has changed since `editedAt`, or else `upToMessageId` and all older items. A given
+ * `unreadCount` is the server's.
+ */
 export function markRead(
   inbox,
-  { messageId, upToMessageId, unreadCount, readAt = new Date().toISOString() },
+  { messageId, editedAt, upToMessageId, unreadCount, readAt = new Date().toISOString() },
 ) {
   const { items, olderReadIds = [] } = inbox;
   const upToIndex = items.findIndex(({ id }) => id === upToMessageId);
+  const isReadText = (message) => editedAt === undefined || message.editedAt === editedAt;
   const isAffected = (message, index) =>
-    !message.readAt && (message.id === messageId || (upToIndex >= 0 && index >= upToIndex));
+    !message.readAt &&
+    ((message.id === messageId && isReadText(message)) || (upToIndex >= 0 && index >= upToIndex));
   const isOnLaterPage = messageId && inbox.nextCursor !== null && !items.some(({ id }) => id === messageId);
   const addedIds = isOnLaterPage && !olderReadIds.includes(messageId) ? [messageId] : [];
   return {

@@ -84,7 +84,9 @@ function buildMarkReadStatement(eventField, selectedIds) {
       inserted AS (
         INSERT INTO message_read (participant_id, message_id)
         -- The lock leaves out a message that an import is deleting, which would violate the foreign key.
-        SELECT $1, id FROM message WHERE id = ANY(ARRAY(${selectedIds})) ORDER BY id FOR KEY SHARE
+        SELECT $1, id FROM message
+        WHERE id = ANY(ARRAY(${selectedIds})) AND (date_trunc('milliseconds', edited_at) > $3) IS NOT true
+        ORDER BY id FOR KEY SHARE
         ON CONFLICT DO NOTHING RETURNING 1
       )
       SELECT CASE WHEN EXISTS (SELECT FROM inserted) THEN
@@ -103,10 +105,19 @@ const MARK_OLDER_READ = buildMarkReadStatement(
 
 /**
  * Marks `messageId` read, with every older message when `includesOlder` is set, and publishes the change.
+ * `editedAt` is that of the text that was read; a message with a later edit stays unread.
  * Returns undefined when the participant's inbox does not have `messageId`.
  */
-export function markMessagesRead(database, participantId, { messageId, includesOlder = false }) {
-  return database.queryRow(includesOlder ? MARK_OLDER_READ : MARK_ONE_READ, [participantId, messageId]);
+export function markMessagesRead(
+  database,
+  participantId,
+  { messageId, includesOlder = false, editedAt = 'infinity' },
+) {
+  return database.queryRow(includesOlder ? MARK_OLDER_READ : MARK_ONE_READ, [
+    participantId,
+    messageId,
+    editedAt ?? '-infinity',
+  ]);
 }
 
 /**

@@ -65,9 +65,16 @@ export function createMessageRoutes({ config, database }) {
       summary: 'Mark a message read',
       access: 'participant',
       params: idParamsSchema,
+      body: z.object({
+        editedAt: instantSchema
+          .nullish()
+          .describe('That of the text that was read; a message with a later edit stays unread'),
+      }),
       responses: { 204: null },
-      async handle({ auth, params }, response) {
-        requireRecord(await markMessagesRead(database, auth.participantId, { messageId: params.id }));
+      async handle({ auth, params, body }, response) {
+        requireRecord(
+          await markMessagesRead(database, auth.participantId, { messageId: params.id, ...body }),
+        );
         response.status(204).end();
       },
     },

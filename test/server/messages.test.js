@@ -132,3 +132,17 @@ test('a delivered message with a new body is unread again and has editedAt', asy
     ['Corrected', null, true, 1],
   );
 });
+
+test('a read of the text before an edit leaves the message unread', async () => {
+  const participant = await server.insertParticipant();
+  const { id, uuid } = await server.insertMessage({ participantId: participant.id });
+  await server.importRows({ messages: [{ id, body: 'Corrected' }] });
+  const getMessage = async () => (await participant.api.get(`/messages/${uuid}`)).body;
+  const putRead = (editedAt) => participant.api.put(`/messages/${uuid}/read`).send({ editedAt }).expect(204);
+
+  await putRead(null);
+  const { readAt, editedAt } = await getMessage();
+  assert.equal(readAt, null);
+  await putRead(editedAt);
+  assert.notEqual((await getMessage()).readAt, null);
+});

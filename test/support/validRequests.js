@@ -74,7 +74,7 @@ export async function createValidRequests(server) {
     }),
     'get /messages': async () => ({ query: { runId: run.uuid, cursor: await getSortKey('/messages') } }),
     'get /messages/:id': buildIdRequest(message.uuid),
-    'put /messages/:id/read': buildIdRequest(message.uuid),
+    'put /messages/:id/read': buildIdRequest(message.uuid, { body: { editedAt: null } }),
     'put /messages/read': () => ({ body: { upToMessageId: message.uuid } }),
     'get /courses': async () => ({
       query: { query: 'aid', city: course.city, cursor: await getSortKey('/courses') },
