@@ -11,8 +11,9 @@ import { runExclusiveTransaction } from './exclusiveTransactions.js';
  * `otherId`, since the address of `id` may be a stranger's. Repeating a merge changes nothing.
  */
 export async function mergeParticipants(storage, id, otherId) {
-  if (id === otherId)
+  if (id === otherId) {
     throw createValidationError([{ field: 'otherId', message: `must differ from id (${id})` }]);
+  }
 
   await runExclusiveTransaction(storage, async (transaction, files) => {
     const requireParticipantId = async (externalId) =>

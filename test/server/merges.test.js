@@ -30,8 +30,9 @@ test('merge joins the bookings, documents, messages, responses and wishlist of b
     .send({ answers: { useful: 2 } })
     .expect(201);
   await superseded.api.patch('/me').send({ marketingOptIn: true }).expect(200);
-  for (const { api } of [superseded, current])
+  for (const { api } of [superseded, current]) {
     await api.put(`/wishlist/${enrolment.run.course.uuid}`).expect(204);
+  }
 
   const { exitCode } = await server.runAdmin('merge', superseded.id, current.id);
 

@@ -85,8 +85,9 @@ test("participants follow a provider's nightly exports with one notice each", as
   };
   assert.equal((await runNightlyImport({ eventsByCustomer })).exitCode, 0);
   const participants = [];
-  for (const customerNumber of [1, 2, 3, 4, 20])
+  for (const customerNumber of [1, 2, 3, 4, 20]) {
     participants.push(await acceptInvitation(server, getEmail(customerNumber)));
+  }
 
   // Customer 1 moves, 2 is deleted, 3's run is cancelled, and 21 has an invalid address.
   const secondNight = {

@@ -24,15 +24,13 @@ async function collectPushes(token) {
 
 test('the push prefs start false, and /provider reports the sender', async () => {
   const participant = await server.insertParticipant();
-  await participant.api
-    .get('/me/prefs')
-    .expect(200, {
-      pushReminders: false,
-      pushMessages: false,
-      pushEvaluations: false,
-      emailMessages: true,
-      deviceTokens: [],
-    });
+  await participant.api.get('/me/prefs').expect(200, {
+    pushReminders: false,
+    pushMessages: false,
+    pushEvaluations: false,
+    emailMessages: true,
+    deviceTokens: [],
+  });
   assert.equal((await server.api.get('/provider')).body.remotePushEnabled, true);
 });
 

@@ -10,8 +10,9 @@ export async function findRepeatedAddresses(sources, transaction) {
   function addOccurrence({ address, externalId }) {
     if (!firstIdsByAddress.has(address)) firstIdsByAddress.set(address, externalId);
     const firstId = firstIdsByAddress.get(address);
-    if (firstId !== externalId)
+    if (firstId !== externalId) {
       idsByAddress.set(address, (idsByAddress.get(address) ?? new Set([firstId])).add(externalId));
+    }
   }
 
   await forEachRow(sources, (source, rowIndex) => {
