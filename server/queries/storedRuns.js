@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { buildRunQuery } from './runs.js';
 
-// Keeps one statement well within the jobs' timeout.
-const MAX_STORED_COUNT = 50_000;
+// Bounds how long a start of the server, or an import, waits for this.
+const MAX_STORED_COUNT = 10_000;
 
 const buildRunJson = (hidesLinks) => `(SELECT to_json(run) FROM (${buildRunQuery(hidesLinks)}) run)`;
 const QUERY_HASH = hash('md5', buildRunJson());
@@ -13,12 +13,13 @@ export function buildRunJsonExpression(hidesLinks) {
   return `coalesce(CASE WHEN NOT (${hidesLinks}) THEN (${STORED_RUN}) END, ${buildRunJson(hidesLinks)})`;
 }
 
-/** Stores the JSON of runs that have none. `transaction` must hold the import lock. */
+/** Stores the JSON of runs that have none, and returns how many. `transaction` must hold the import lock. */
 export async function storeMissingRuns(transaction) {
-  await transaction.query(
+  const { rowCount } = await transaction.query(
     `INSERT INTO stored_run
      SELECT id, $1, ${buildRunJson()} FROM course_run WHERE NOT EXISTS (${STORED_RUN}) LIMIT $2
      ON CONFLICT (run_id) DO UPDATE SET query_hash = excluded.query_hash, run = excluded.run`,
     [QUERY_HASH, MAX_STORED_COUNT],
   );
+  return rowCount;
 }
