@@ -74,8 +74,9 @@ test('the notices, merged id and pending e-mail that 1.1.0 stored stay usable', 
     'A course on your wishlist has a date',
     'Booking confirmed',
   ]);
-  const [pendingInvitation] = await server.listEmails('blended@example.com');
-  assert.match(pendingInvitation.text, /Crane Signals/);
+  // The invitation lasts until its run ends. Whether the other pending e-mails have expired depends on today's date.
+  const emails = await server.listEmails('blended@example.com');
+  assert.match(emails.find(({ text }) => text.includes('/auth/reset')).text, /Crane Signals/);
   const adminApi = await server.createAdminApi();
   assert.equal((await adminApi.get('/admin/participants/blended-old')).body.id, 'blended');
 });
