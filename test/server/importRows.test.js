@@ -80,6 +80,24 @@ test('a cancelled or deleted enrolment row yields to another, but two other stat
   );
 });
 
+test("an enrolment that one day's export lists and the next day's cancels or deletes is a conflict", async () => {
+  const { participant, run } = await server.insertEnrolment();
+  const buildExport = (cells) => `participantId,runId,status,deleted\n${participant.id},${run.id},${cells}\n`;
+  for (const [cells, expectedColumn] of [
+    ['cancelled,', 'status'],
+    ['confirmed,yes', 'deleted'],
+  ]) {
+    const [error] = await getImportErrors(
+      server.importFiles({
+        'enrolments-2091-03-01.csv': buildExport('confirmed,'),
+        'enrolments-2091-03-02.csv': buildExport(cells),
+      }),
+    );
+    assert.deepEqual([error.file, error.column], ['enrolments-2091-03-02.csv', expectedColumn]);
+    assert.match(error.message, /^conflicts with .* in row 2 of enrolments-2091-03-01\.csv/);
+  }
+});
+
 const IMPORTERS_BY_FORMAT = {
   JSON: (typeName, row) => server.importRows({ [typeName]: [row] }),
   CSV: (typeName, row) =>

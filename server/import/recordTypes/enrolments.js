@@ -22,6 +22,14 @@ function selectCurrentRows(parsedRows) {
   return undeletedRows.filter(({ values }) => !outdatedStatuses.includes(values.status));
 }
 
+/** Rows yield only within a file. Two files may be the exports of two days, and nothing says which one is current. */
+function selectRowsPerFile(parsedRows) {
+  const sources = new Set(parsedRows.map(({ row }) => row.source));
+  return [...sources]
+    .flatMap((source) => selectCurrentRows(parsedRows.filter(({ row }) => row.source === source)))
+    .map((parsed) => ({ ...parsed, values: { deleted: false, ...parsed.values } }));
+}
+
 /** An export that records no completion still lists a finished booking as confirmed, which would hide its certificate. */
 async function keepCertifiedCompletions(changes, { transaction }) {
   const reversals = changes.filter(
@@ -53,7 +61,7 @@ export const enrolments = defineRecordType({
     selectRemovals: keepDuplicateEnrolments,
     removedFields: { status: 'cancelled' },
   },
-  selectRows: selectCurrentRows,
+  selectRows: selectRowsPerFile,
   completeRecord({ record, stored, references }) {
     if (!references.runId.cancelled || record.status === 'completed') return;
     // An export marks every booking of a cancelled run as cancelled, so its rows do not undo a completion either.
