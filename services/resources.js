@@ -14,6 +14,7 @@ const addScheduleFields = ({ run, ...enrolment }) => ({
       ...courseSession,
       title: null,
       joinUrl: null,
+      online: false,
       venueId: null,
       venue: null,
     })),

@@ -45,7 +45,7 @@ export function buildRunQuery(hidesLinks = 'false') {
                     ${selectText(`coalesce(room, CASE
                       WHEN coalesce(venue_id = course_run.venue_id, join_url IS NULL) THEN course_run.room
                     END)`)} AS room,
-                    ${selectUrl('join_url')} AS "joinUrl", venue_id AS "venueId",
+                    ${selectUrl('join_url')} AS "joinUrl", join_url IS NOT NULL AS online, venue_id AS "venueId",
                     CASE WHEN venue_id <> course_run.venue_id THEN ${selectVenue()} END AS venue
              FROM course_session WHERE run_id = course_run.id ORDER BY starts_at, id
            ) fields) AS sessions`;

@@ -23,7 +23,10 @@ const courseSessionSchema = z.object({
   title: z.string().nullable(),
   room: z.string().nullable(),
   joinUrl: z.string().nullable().describe("Its own link; otherwise the run's applies"),
-  venueId: idSchema.nullable().describe("Its own venue; otherwise the run's applies, unless it has joinUrl"),
+  online: z
+    .boolean()
+    .describe('Whether it has a link of its own, also one that a cancelled enrolment is not given'),
+  venueId: idSchema.nullable().describe("Its own venue; otherwise the run's applies, unless it is online"),
   venue: venueSchema.nullable().describe("Set when it differs from the run's"),
 });
 

@@ -109,6 +109,12 @@ test("a blended course's sessions have their own venue, room and link, or the ru
       [null, 'Hall', undefined],
     ],
   );
+
+  await server.enrolParticipant(participant, run, 'cancelled');
+  assert.deepEqual((await listLocations(participant)).slice(0, 2), [
+    'Harbour Centre, Hall, directions',
+    'online',
+  ]);
 });
 
 test("a run's link applies beside its physical venue, but not to the classroom day of an online run", async () => {

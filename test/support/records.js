@@ -48,6 +48,7 @@ export function buildEnrolment({
       title: null,
       room: null,
       joinUrl: null,
+      online: Boolean(fields.joinUrl),
       venueId: null,
       venue: null,
       ...fields,

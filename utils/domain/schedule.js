@@ -19,7 +19,8 @@ import { isOnlineVenue, splitAddressLink } from './venues.js';
 
 function resolveLocation(run, courseSession) {
   const hasOwnVenue = Boolean(courseSession.venue ?? courseSession.venueId);
-  const venue = courseSession.joinUrl && !hasOwnVenue ? null : (courseSession.venue ?? run.venue);
+  const hasOwnLink = courseSession.joinUrl || courseSession.online;
+  const venue = hasOwnLink && !hasOwnVenue ? null : (courseSession.venue ?? run.venue);
   const isAtRunVenue = venue === run.venue;
   const hasDirections = venue !== null && !isOnlineVenue(venue);
   const addressUrl = splitAddressLink(venue?.address).url;

@@ -27,7 +27,7 @@ export function formatRoom({ t }, room) {
 }
 
 export function formatVenueName({ t }, { venue }) {
-  return venue?.name ?? t('location.online');
+  return venue?.name || t('location.online');
 }
 
 export function formatVenueAndRoom(i18n, { venue, room }) {
