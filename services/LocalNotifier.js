@@ -31,6 +31,7 @@ export function createLocalNotifier({ cache, device, language, signal, storage }
       await push.scheduleNotifications(plan.scheduledNotifications);
       ({ scheduledNotifications } = plan);
     }
+    await push.dismissNotifications(plan.obsoleteIds);
     if (signal.aborted) return push.clearNotifications();
 
     const dueNotifications = !history && hasSyncedBefore ? [] : plan.dueNotifications;

@@ -4,11 +4,14 @@ const MAX_SCHEDULED_COUNT = 64;
 const HANDLED = 0;
 
 /**
- * Divides `notifications` (LocalNotification) into those for the system's schedule and those to show now.
+ * Divides `notifications` (LocalNotification) into those for the system's schedule and those to show now, and lists
+ * the `obsoleteIds` of earlier ones that no longer apply.
  * `history` has, by id, when the system shows each one; it is undefined before the first plan of an account.
  */
 export function planNotifications(notifications, { history, nowMs, isAllowed, isForeground }) {
-  const plan = { scheduledNotifications: [], dueNotifications: [], history: {} };
+  const currentIds = new Set(notifications.filter(({ isEnabled }) => isEnabled).map(({ id }) => id));
+  const obsoleteIds = Object.keys(history ?? {}).filter((id) => !currentIds.has(id));
+  const plan = { scheduledNotifications: [], dueNotifications: [], obsoleteIds, history: {} };
   // The open app shows news on its screens, and what the first sync finds is not news.
   const announcesNews = Boolean(history) && !isForeground;
   let futureCount = 0;

@@ -35,11 +35,13 @@ export default function NotificationSection({ phoneState, services }) {
           </button>
         </p>
       )}
-      {phoneState.shownNotifications.map((notification, index) => (
-        <button key={index} onClick={() => push.tapNotification(notification)}>
-          <b>{notification.title}</b> {notification.body}
-        </button>
-      ))}
+      {phoneState.shownNotifications
+        .filter(({ isDismissed }) => !isDismissed)
+        .map((notification, index) => (
+          <button key={index} onClick={() => push.tapNotification(notification)}>
+            <b>{notification.title}</b> {notification.body}
+          </button>
+        ))}
     </>
   );
 }

@@ -33,6 +33,15 @@ export function createPushStandIn(phone) {
       showDueNotifications();
       phone.setState({ scheduledNotifications: notifications.filter(isFuture) });
     },
+    async dismissNotifications(ids) {
+      phone.setState({
+        shownNotifications: phone
+          .getState()
+          .shownNotifications.map((shown) =>
+            ids.includes(shown.id) ? { ...shown, isDismissed: true } : shown,
+          ),
+      });
+    },
     clearNotifications: async () =>
       phone.setState({
         scheduledNotifications: [],

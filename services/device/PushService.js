@@ -6,11 +6,13 @@ import {
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getBadgeCountAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -102,6 +104,13 @@ export function createPushService() {
     },
 
     showNotification: (notification) => requestNotification(notification),
+
+    /** Removes those of `ids` that the system is still showing. */
+    async dismissNotifications(ids) {
+      for (const { request } of await getPresentedNotificationsAsync()) {
+        if (ids.includes(request.identifier)) await dismissNotificationAsync(request.identifier);
+      }
+    },
 
     async clearNotifications() {
       clearLastNotificationResponse();

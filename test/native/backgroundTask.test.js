@@ -38,7 +38,7 @@ testOnPhones(
 
     const state = await runBackgroundTask(phone, () => ({
       reminderTimes: notifications
-        .listRequests()
+        .listScheduled()
         .map(({ trigger }) => new Date(trigger.timestamp).toISOString()),
       eventTimes: calendar.events.map(({ startDate }) => startDate),
       fileNames: fileSystem.listPaths(fileSystem.documentDirectory).map((path) => path.split('/').pop()),
@@ -62,11 +62,12 @@ testOnPhones('the task announces a message, and its tap opens the app in the sam
   );
   server.expireAccessTokens();
 
-  const [request] = await runBackgroundTask(phone, notifications.listRequests);
+  const [request] = await runBackgroundTask(phone, notifications.listPresented);
   assert.deepEqual([request.content.title, notifications.badgeCount], ['Welcome', 1]);
   notifications.tapNotification(request, { isAppRunning: true });
   await phone.setAppState('active');
   phone.assertText('Bring your boots');
+  assert.deepEqual(notifications.listPresented(), []);
 });
 
 testOnPhones('the task finishes offline and leaves the participant signed in', async (phone) => {

@@ -49,7 +49,7 @@ testOnPhones(
     await changeSettings({ languageTags: ['nn-NO'], uses24hourClock: true });
     phone.assertText('Mine kurs');
     assert.deepEqual(
-      phone.notifications.listRequests().map(({ content }) => content.body),
+      phone.notifications.listScheduled().map(({ content }) => content.body),
       ['Starter tirsdag 9. mars kl. 09:00 · Harbour'],
     );
   },

@@ -9,7 +9,7 @@ async function scheduleReminder(phone) {
   });
   await phone.signIn({ enrolments: [enrolment] });
   await phone.pressControls('Profile', 'Course reminders');
-  return phone.notifications.listRequests()[0];
+  return phone.notifications.listScheduled()[0];
 }
 
 testOnPhones(
@@ -51,11 +51,11 @@ testOnPhones('a cancellation removes the reminder', async (phone) => {
   assert.ok(await scheduleReminder(phone));
   phone.server.active.enrolments[0].status = 'cancelled';
   await phone.launchApp();
-  assert.deepEqual(phone.notifications.listRequests(), []);
+  assert.deepEqual(phone.notifications.listScheduled(), []);
 });
 
 testOnPhones('signing out removes the reminder', async (phone) => {
   assert.ok(await scheduleReminder(phone));
   await phone.pressControls('Sign out');
-  assert.deepEqual(phone.notifications.listRequests(), []);
+  assert.deepEqual(phone.notifications.listScheduled(), []);
 });

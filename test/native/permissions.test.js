@@ -41,6 +41,6 @@ testOnPhones('a denied notification permission reverts the switch and offers the
   await phone.pressControls('Profile', 'Course reminders');
   assert.equal(phone.notifications.permission.status, 'denied');
   assert.equal(phone.getControl('Course reminders').props.accessibilityState.checked, false);
-  assert.deepEqual(phone.notifications.listRequests(), []);
+  assert.deepEqual(phone.notifications.listScheduled(), []);
   await assertSettingsOffered(phone);
 });

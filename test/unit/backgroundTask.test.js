@@ -100,6 +100,21 @@ test('a booking that arrives 14 hours before its course has one reminder, at onc
   expect(listShownTitles(phone)).toEqual(['Reminder: Welding']);
 });
 
+test('a notification is dismissed when its message is read or withdrawn, or its course moves', async () => {
+  const { phone, runTask } = await signInAndLeave();
+  const [unread, read, withdrawn] = ['Unread', 'Read', 'Withdrawn'].map((title) => buildMessage({ title }));
+  const enrolment = buildEnrolment({ title: 'Welding', ...buildInterval(14) });
+  Object.assign(phone.account, { messages: [unread, read, withdrawn], enrolments: [enrolment] });
+  await runTask();
+  phone.account.messages = [unread, { ...read, readAt: formatHoursFromNow(0) }];
+  Object.assign(enrolment.run, buildInterval(72));
+  await runTask();
+
+  const { shownNotifications } = phone.state.getState();
+  expect(shownNotifications).toHaveLength(4);
+  expect(shownNotifications.filter(({ isDismissed }) => !isDismissed)).toMatchObject([{ title: 'Unread' }]);
+});
+
 test('the task ends with the certificate on the phone, and opens no socket', async () => {
   const { phone, enrolment, runTask } = await signInAndLeave();
   phone.account.documents = [buildDocument(enrolment, { kind: 'certificate' })];

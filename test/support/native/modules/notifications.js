@@ -7,10 +7,11 @@ const UNUSED_MODULE_NAMES = [
   'NotificationsServerRegistrationModule',
 ];
 
-/** expo-notifications in a build without push configuration. `listRequests` also has those to show at once. */
+/** expo-notifications in a build without push configuration. */
 export function createNotificationStub({ platform }) {
   const permission = createPermission();
   const scheduledById = new Map();
+  const presentedById = new Map();
   const channelIds = new Set();
   let lastResponse = null;
 
@@ -29,11 +30,16 @@ export function createNotificationStub({ platform }) {
       requestPermissionsAsync: () =>
         hasChannel('default') ? permission.requestPermission() : permission.getPermission(),
     },
-    ExpoNotificationPresenter: { async dismissAllNotificationsAsync() {} },
+    ExpoNotificationPresenter: {
+      getPresentedNotificationsAsync: async () => stub.listPresented().map((request) => ({ request })),
+      dismissNotificationAsync: async (identifier) => presentedById.delete(identifier),
+      dismissAllNotificationsAsync: async () => presentedById.clear(),
+    },
     ExpoNotificationScheduler: {
       getAllScheduledNotificationsAsync: async () => [...scheduledById.values()],
       async scheduleNotificationAsync(identifier, content, trigger) {
-        if (hasChannel(trigger?.channelId)) scheduledById.set(identifier, { identifier, content, trigger });
+        const requestsById = trigger?.timestamp ? scheduledById : presentedById;
+        if (hasChannel(trigger?.channelId)) requestsById.set(identifier, { identifier, content, trigger });
       },
       cancelScheduledNotificationAsync: async (identifier) => scheduledById.delete(identifier),
       cancelAllScheduledNotificationsAsync: async () => scheduledById.clear(),
@@ -67,6 +73,12 @@ export function createNotificationStub({ platform }) {
     return { expoModules };
   }
 
-  const stub = { permission, badgeCount: 0, listRequests: () => [...scheduledById.values()], createModules };
+  const stub = {
+    permission,
+    badgeCount: 0,
+    listScheduled: () => [...scheduledById.values()],
+    listPresented: () => [...presentedById.values()],
+    createModules,
+  };
   return stub;
 }
