@@ -70,7 +70,7 @@ export function listUnreachedDocuments(database, externalIds = null) {
         WHEN kind = 'material' AND NOT documents_enabled THEN 'its run has documentsEnabled off'
         WHEN document.participant_id IS NOT NULL THEN CASE
           WHEN coalesce(owner_enrolment.status, 'cancelled') = 'cancelled' THEN 'its participant is not enrolled in its run'
-          WHEN NOT (SELECT ${CAN_SIGN_IN} FROM participant WHERE id = document.participant_id)
+          WHEN EXISTS (SELECT FROM participant WHERE id = document.participant_id AND NOT (${CAN_SIGN_IN}))
             THEN 'its participant cannot sign in'
         END
         WHEN document.run_id IS NOT NULL AND ${hasNoReachableEnrolment(isInRun)}
