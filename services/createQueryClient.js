@@ -25,6 +25,11 @@ const DEFAULT_OPTIONS = {
 /** Queries under `onlineQueryKey` expire; the others are kept until they are replaced. */
 export function createQueryClient(onlineQueryKey) {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
-  queryClient.setQueryDefaults([onlineQueryKey], { staleTime: MINUTE_MS, gcTime: 5 * MINUTE_MS });
+  queryClient.setQueryDefaults([onlineQueryKey], {
+    staleTime: MINUTE_MS,
+    gcTime: 5 * MINUTE_MS,
+    // By default only the fields read so far cause a render, so a dialog that opens later would get an old state.
+    notifyOnChangeProps: 'all',
+  });
   return queryClient;
 }

@@ -54,6 +54,16 @@ test('filters that failed to load can be retried, and are sorted by locale', asy
   ]);
 });
 
+test('filters that fail after the courses have loaded show the error, not an indicator', async () => {
+  await openExplore([{ city: 'Leeds' }], ({ interceptRequests }) =>
+    interceptRequests(/filters/, () => delayResponse(failRequest)),
+  );
+  await advanceTime(3000);
+  await pressControl('Location');
+  await advanceTime(3000);
+  expect(screen.getByText('The choices could not be loaded.')).toBeOnTheScreen();
+});
+
 test('a date-only start of today reads "Today", also in a zone east of the phone\'s', async () => {
   await openExplore([{ nextStart: '2027-02-28T23:00:00.000Z', nextStartTimeZone: 'Europe/Berlin' }]);
   expect(getControl('Welding, Trades, Today, York')).toBeOnTheScreen();
