@@ -68,8 +68,8 @@ export function listCoursePage(database, { query = '', category, city, cursor, l
       text: `
         WITH page AS MATERIALIZED (SELECT * FROM (${rankQueries.join(' UNION ALL ')}) ranked LIMIT $1 + 1)
         SELECT array_to_json(ARRAY(SELECT item FROM (SELECT ${COURSE_FIELDS} FROM page LIMIT $1) item))::text AS items,
-               (SELECT json_build_array(format_instant(next_start), title, course_id, rank) FROM page
-                WHERE (SELECT count(*) FROM page) > $1 OFFSET $1 - 1 LIMIT 1) AS "lastSortKey"`,
+               (SELECT json_build_array(format_instant(next_start), title, course_id, rank)
+                FROM (TABLE page OFFSET $1 - 1 LIMIT 1) last_row WHERE EXISTS (TABLE page OFFSET $1)) AS "lastSortKey"`,
     },
     values,
   );

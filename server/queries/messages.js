@@ -47,8 +47,8 @@ export const LIST_MESSAGES = {
              ) item)
              FROM page LIMIT $5
            )) AS items,
-           (SELECT json_build_array(format_instant(sent_at), sequence_number) FROM page
-            WHERE (SELECT count(*) FROM page) > $5 OFFSET $5 - 1 LIMIT 1) AS "lastSortKey",
+           (SELECT json_build_array(format_instant(sent_at), sequence_number)
+            FROM (TABLE page OFFSET $5 - 1 LIMIT 1) last_row WHERE EXISTS (TABLE page OFFSET $5)) AS "lastSortKey",
            (SELECT count(*)::int FROM inbox WHERE ${IS_UNREAD}) AS "unreadCount",
            ${buildLocaleField('$1')}`,
 };

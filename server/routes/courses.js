@@ -35,7 +35,9 @@ const courseDetailSchema = courseSchema.extend({
 const MAX_CACHED_PAGE_COUNT = 50;
 
 export function createCourseRoutes({ database }) {
-  const readCachedPage = createRevisionCache(MAX_CACHED_PAGE_COUNT);
+  const readRevisionCache = createRevisionCache(MAX_CACHED_PAGE_COUNT);
+  const readCachedResult = async (key, computeResult) =>
+    readRevisionCache(key, await getSharedRevision(database), computeResult);
   return [
     {
       method: 'get',
@@ -51,10 +53,8 @@ export function createCourseRoutes({ database }) {
       }),
       responses: { 200: createPageSchema(courseSchema) },
       async handle({ query }, response) {
-        const { items, lastSortKey } = await readCachedPage(
-          JSON.stringify(query),
-          await getSharedRevision(database),
-          () => listCoursePage(database, query),
+        const { items, lastSortKey } = await readCachedResult(JSON.stringify(query), () =>
+          listCoursePage(database, query),
         );
         sendJsonList(response, items, { nextCursor: encodeCursor(lastSortKey) });
       },
@@ -66,7 +66,7 @@ export function createCourseRoutes({ database }) {
       access: 'participant',
       responses: { 200: z.object({ categories: z.array(z.string()), cities: z.array(z.string()) }) },
       async handle(input, response) {
-        response.json(await listCourseFilters(database));
+        response.json(await readCachedResult('filters', () => listCourseFilters(database)));
       },
     },
     {
