@@ -28,6 +28,8 @@ const WORKLOAD_POOLS = {
     statementPool: {
       application_name: 'courseday provider',
       max: 6,
+      // An import sends a statement while the previous one runs.
+      pipeline: true,
       statement_timeout: 10 * MINUTE_MS,
       idle_in_transaction_session_timeout: 60 * MINUTE_MS,
     },

@@ -24,21 +24,24 @@ async function applyPlan(recordType, plan, context) {
   }
 }
 
-/** Plans each of `batches`, and reads the next one, while PostgreSQL writes the previous one. */
+/** Plans each of `batches` while PostgreSQL writes the previous one and looks up the next one. */
 async function importBatches(recordType, batches, plan, context) {
-  let batch = batches.next().value;
-  async function planLoadedBatch(groups) {
+  const loadBatch = async (batch) =>
+    batch && { ...batch, groups: await loadGroups(recordType, batch.groups, context) };
+
+  async function planAndReadBatch({ groups, rowCount }) {
     await yieldToEventLoop();
     await planBatch(recordType, groups, plan, context);
-    context.advanceProgress(batch.rowCount);
-    batch = batches.next().value;
+    context.advanceProgress(rowCount);
+    return batches.next().value;
   }
 
-  while (batch) {
-    const groups = await loadGroups(recordType, batch.groups, context);
-    const steps = [applyPlan(recordType, plan, context), planLoadedBatch(groups)];
-    // A failure must not roll the transaction back while the write can still send a statement.
-    await Promise.all(steps).finally(() => Promise.allSettled(steps));
+  let loadedBatch = await loadBatch(batches.next().value);
+  let nextBatch = batches.next().value;
+  while (loadedBatch) {
+    const steps = [loadBatch(nextBatch), planAndReadBatch(loadedBatch), applyPlan(recordType, plan, context)];
+    // A failure must not roll the transaction back while another step can still send a statement.
+    [loadedBatch, nextBatch] = await Promise.all(steps).finally(() => Promise.allSettled(steps));
   }
   plan.changes = plan.changes.concat(plan.deferredChanges.splice(0));
   await applyPlan(recordType, plan, context);
