@@ -14,8 +14,8 @@ export function createResourceCache({ api, reportError, storage, toasts }) {
   const getQueryOptions = (name) => ({
     queryKey: [name],
     queryFn: () => requestResource(name),
-    retryOnMount: false,
-    refetchOnMount: false,
+    // Only a sync or Retry fetches. A sync would have to discard a request that a screen had started before it.
+    enabled: false,
     structuralSharing: shareUnchangedItems,
   });
   const getResource = (name) => queryClient.getQueryData([name]);

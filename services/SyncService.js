@@ -40,17 +40,19 @@ export function createSyncService({
   async function settleOperations(operations) {
     const results = await Promise.allSettled(operations);
     const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
-    errors.forEach(reportError);
+    for (const error of new Set(errors)) reportError(error);
     return errors[0];
   }
 
-  async function fetchChangedResources() {
-    const getEtag = (name) => cache.getResource(name)?.etag;
-    const versions = RESOURCE_NAMES.some(getEtag) ? await api.sendRequest('/me/versions') : null;
-    const hasChanged = (name, etag) => !versions || versions[name] !== etag;
+  function fetchChangedResources() {
+    const hasEtags = RESOURCE_NAMES.some((name) => cache.getResource(name)?.etag);
+    const versionsRequest = hasEtags && api.sendRequest('/me/versions');
+    async function fetchIfChanged(name, data, fetchData) {
+      if (!hasEtags || !data || (await versionsRequest)[name] !== data.etag) await fetchData(name);
+    }
     return settleOperations([
-      ...RESOURCE_NAMES.filter((name) => hasChanged(name, getEtag(name))).map(cache.fetchResource),
-      hasChanged('provider', settings.store.getState().provider?.etag) && settings.refreshProvider(),
+      ...RESOURCE_NAMES.map((name) => fetchIfChanged(name, cache.getResource(name), cache.fetchResource)),
+      fetchIfChanged('provider', settings.store.getState().provider, settings.refreshProvider),
     ]);
   }
 
@@ -59,10 +61,7 @@ export function createSyncService({
     isExchanging = true;
     needsRetry = false;
     const sendError = await settleOperations(queues.map((queue) => queue.sendChanges()));
-    const fetchError = await fetchChangedResources().catch((error) => {
-      reportError(error);
-      return error;
-    });
+    const fetchError = await fetchChangedResources();
     isExchanging = false;
 
     if (sendError || fetchError) scheduleRetry();

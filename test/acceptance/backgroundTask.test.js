@@ -38,6 +38,15 @@ test('without a push sender, the background task moves the reminder and the even
   await expect.poll(app.getPhoneState).toMatchObject({ badgeCount: 1, shownNotifications: [{}, {}] });
 });
 
+test('a sign-in requests the courses once', async ({ app, server }) => {
+  const { participant } = await server.insertEnrolment();
+  const requestedUrls = [];
+  app.page.on('request', (request) => requestedUrls.push(request.url()));
+  await app.signIn(participant);
+  await expect(app.getControl(/Confirmed$/)).toBeVisible();
+  expect(requestedUrls.filter((url) => url.endsWith('/me/enrolments'))).toHaveLength(1);
+});
+
 test('with nothing changed, a return to the foreground requests only the versions', async ({
   app,
   server,
