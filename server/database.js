@@ -17,7 +17,8 @@ const CONNECTION_SETTINGS = {
 };
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// 08P01 is the exception: it reports the wrong number of parameters.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08(?!P01)|40|53|57)/;
 const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
 const failedClients = new WeakSet();

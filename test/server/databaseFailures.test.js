@@ -93,13 +93,14 @@ test('a job runner that stops while its LISTEN is unanswered does not crash the 
   assert.equal((await serverProcess.stopProcess()).exitCode, 0);
 });
 
-test('two statements with one prepared name are a defect, not an outage', async (context) => {
+test('a prepared name that two statements share, or a surplus parameter, is a defect, not an outage', async (context) => {
   const { database } = await startOwnServer(context);
   const prepareTwice = database.runTransaction(async (transaction) => {
     await transaction.query({ name: 'duplicate', text: 'SELECT 1' });
     await transaction.query({ name: 'duplicate', text: 'SELECT 2' });
   });
   await assert.rejects(prepareTwice, (error) => /must be unique/.test(error.message) && !error.status);
+  await assert.rejects(database.query('SELECT $1::int', [1, 2]), { code: '08P01' });
 });
 
 test('a defective statement is a logged 500, also in an export', async (context) => {
