@@ -10,7 +10,7 @@ import QueryContent from '@/components/QueryContent';
 import RichText from '@/components/RichText';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
-import { useEnrolment, useEnrolmentBadge, useEnrolments, useSchedule } from '@/hooks/useEnrolments';
+import { useEnrolment, useEnrolmentBadge, useOverlaps, useSchedule } from '@/hooks/useEnrolments';
 import { useTodayMs } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatOverlap } from '@/utils/scheduleText';
@@ -20,7 +20,7 @@ function CourseDetails({ enrolment }) {
   const { run } = enrolment;
   const badge = useEnrolmentBadge(enrolment);
   const schedule = useSchedule(enrolment);
-  const overlaps = useEnrolments().overlapsByRunId[run.id] ?? [];
+  const overlaps = useOverlaps(run);
   const todayMs = useTodayMs();
 
   return (

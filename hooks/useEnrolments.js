@@ -3,6 +3,7 @@ import { ENDED_BADGE, ENROLMENT_BADGES } from '@/constants/enrolmentBadges';
 import {
   ACTIVE_ENROLMENT_STATUSES,
   findNextCourseSession,
+  isEnrolmentUpcoming,
   partitionEnrolments,
 } from '@/utils/domain/enrolments';
 import { buildSchedule, hasEnded } from '@/utils/domain/schedule';
@@ -26,6 +27,15 @@ export function useEnrolments() {
     };
   }, [enrolmentsQuery.data, nowMs]);
   return { enrolmentsQuery, ...overview };
+}
+
+/** Returns the result of findOverlaps for `run`, from only the runs whose dates meet its own. */
+export function useOverlaps({ id, startsAt, endsAt }) {
+  const nowMs = useNow();
+  const concurrentEnrolments = (useResource('enrolments').data?.items ?? [])
+    .filter(({ run }) => run.startsAt <= endsAt && run.endsAt >= startsAt)
+    .filter((enrolment) => isEnrolmentUpcoming(enrolment, nowMs));
+  return findOverlaps(concurrentEnrolments, nowMs)[id] ?? [];
 }
 
 /** Returns the query whose data is the enrolment in `runId`, or null when there is none. */

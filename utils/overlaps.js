@@ -22,6 +22,21 @@ function listAttendedRanges({ enrolment: { run }, courseSession }) {
   return ranges.map((range) => ({ ...range, run, courseSession }));
 }
 
+/** Maps each of `ranges` that overlaps ranges of other runs to the earliest of them. */
+function pairOverlappingRanges(ranges) {
+  const otherRanges = new Map();
+  let openRanges = [];
+  for (const range of [...ranges].sort((left, right) => left.startMs - right.startMs)) {
+    openRanges = openRanges.filter(({ endMs }) => endMs > range.startMs);
+    for (const other of openRanges.filter(({ run, startMs }) => run !== range.run && startMs < range.endMs)) {
+      if (!otherRanges.has(range)) otherRanges.set(range, other);
+      if (!otherRanges.has(other)) otherRanges.set(other, range);
+    }
+    openRanges.push(range);
+  }
+  return otherRanges;
+}
+
 /**
  * Returns, by run id, `{ courseSession, startsAt, otherRun }` for each course session of `upcomingEnrolments` that
  * overlaps one of another run after `nowMs`. They are in the order of the course sessions.
@@ -31,10 +46,10 @@ export function findOverlaps(upcomingEnrolments, nowMs) {
     .flatMap(listAttendedRanges)
     .filter(({ endMs }) => endMs > nowMs);
   const overlapsByRunId = {};
-  for (const { run, courseSession, startMs, endMs } of ranges) {
-    const otherRange = ranges.find(
-      (other) => other.startMs < endMs && other.endMs > startMs && other.run !== run,
-    );
+  const otherRanges = pairOverlappingRanges(ranges);
+  for (const range of ranges) {
+    const { run, courseSession, startMs } = range;
+    const otherRange = otherRanges.get(range);
     if (!otherRange) continue;
     const startsAt = new Date(Math.max(startMs, otherRange.startMs)).toISOString();
     overlapsByRunId[run.id] ??= [];

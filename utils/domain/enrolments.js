@@ -43,5 +43,6 @@ export function findNextCourseSession(upcomingEnrolments, nowMs) {
   const getSortKey = ({ courseSession: { startsAt, endsAt } }) =>
     Date.parse(Date.parse(startsAt) < nowMs - DAY_MS ? endsAt : startsAt);
   const candidates = listRemainingCourseSessions(upcomingEnrolments, nowMs);
-  return candidates.sort((left, right) => getSortKey(left) - getSortKey(right))[0] ?? null;
+  const sortKeys = candidates.map(getSortKey);
+  return candidates[sortKeys.indexOf(Math.min(...sortKeys))] ?? null;
 }
