@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { connectClient } from '../../server/migrate.js';
+import { restoreDatabase } from '../support/restoreDatabase.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const SPELLINGS = [
@@ -25,13 +24,11 @@ test('each spelling of an apostrophe or an international domain signs in to the 
 });
 
 test('an address that 1.0.0 stored in another spelling still signs in', async (context) => {
-  const databaseDump = await readFile(new URL('../storedData/1.0.0/database.sql', import.meta.url), 'utf8');
   const server = await startTestServer({
-    async prepareDatabase(databaseUrl) {
-      const client = await connectClient(databaseUrl);
-      await client.query(databaseDump.replaceAll('stored@example.com', SPELLINGS[1].toLowerCase()));
-      await client.end();
-    },
+    prepareDatabase: (databaseUrl) =>
+      restoreDatabase('1.0.0', databaseUrl, (dump) =>
+        dump.replaceAll('stored@example.com', SPELLINGS[1].toLowerCase()),
+      ),
   });
   context.after(server.stop);
   await assertOneAccount(server);

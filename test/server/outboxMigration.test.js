@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { runMigrations } from 'graphile-worker';
 import { createQueueLogger } from '../../server/jobs/queueLogger.js';
 import { createLogger } from '../../server/logger.js';
 import { connectClient } from '../../server/migrate.js';
 import { INVITATION_SUBJECT, RESET_SUBJECT, startOutboxTestServer } from '../support/outbox.js';
+import { restoreDatabase } from '../support/restoreDatabase.js';
 
 // The stored database has one participant, 007, who has a password and a booking on R2.
 const PENDING_WORK = `
@@ -31,9 +31,9 @@ const PENDING_WORK = `
   FROM message WHERE title IN ('Overtaken', 'Time changed', 'Room changed') ORDER BY sequence_number`;
 
 async function prepareDatabase(databaseUrl) {
-  const client = await connectClient(databaseUrl);
-  await client.query(await readFile(new URL('../storedData/1.0.0/database.sql', import.meta.url), 'utf8'));
+  await restoreDatabase('1.0.0', databaseUrl);
   await runMigrations({ connectionString: databaseUrl, logger: createQueueLogger(createLogger('silent')) });
+  const client = await connectClient(databaseUrl);
   await client.query(PENDING_WORK).finally(() => client.end());
 }
 

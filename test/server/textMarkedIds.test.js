@@ -1,23 +1,18 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { connectClient } from '../../server/migrate.js';
+import { restoreDatabase } from '../support/restoreDatabase.js';
 import { startTestServer } from '../support/startTestServer.js';
 
-const databaseDump = await readFile(new URL('../storedData/1.0.0/database.sql', import.meta.url), 'utf8');
 const server = await startTestServer({
-  async prepareDatabase(databaseUrl) {
-    const client = await connectClient(databaseUrl);
-    await client.query(
-      databaseDump
+  prepareDatabase: (databaseUrl) =>
+    restoreDatabase('1.0.0', databaseUrl, (dump) =>
+      dump
         .replace(/'(007|R1)'/g, "'''$1'")
         .replaceAll("'form-2cf1c1d8'", "'''01'")
         .replaceAll("'useful'", "'''1'")
-        .replace('"useful"', `"''1"`),
-    );
-    await client.query("INSERT INTO public.erased_participant VALUES (sha256('''099'))");
-    await client.end();
-  },
+        .replace('"useful"', `"''1"`)
+        .concat("INSERT INTO public.erased_participant VALUES (sha256('''099'))"),
+    ),
 });
 after(server.stop);
 

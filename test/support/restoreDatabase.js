@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { connectClient } from '../../server/migrate.js';
 
-/** Loads the database that the released `version` stored into the empty database at `databaseUrl`. */
-export async function restoreDatabase(version, databaseUrl) {
+/** Loads the database that the released `version` stored into the empty database at `databaseUrl`, after `editDump`. */
+export async function restoreDatabase(version, databaseUrl, editDump = (dump) => dump) {
   const client = await connectClient(databaseUrl);
   await client.query(
-    await readFile(new URL(`../storedData/${version}/database.sql`, import.meta.url), 'utf8'),
+    editDump(await readFile(new URL(`../storedData/${version}/database.sql`, import.meta.url), 'utf8')),
   );
   await client.end();
 }
