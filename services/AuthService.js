@@ -42,8 +42,12 @@ export function createAuthService({
   });
 
   // Also runs at every signed-out start and before every sign-in, which completes an interrupted sign-out.
-  async function clearLocalData() {
+  async function clearLocalData(signOutCode) {
     await Promise.all([
+      // Kept until the next sign-in, because the background task has no screen on which to explain it.
+      signOutCode
+        ? deviceStorage.writeValue('signOutCode', signOutCode)
+        : deviceStorage.removeValue('signOutCode'),
       deviceStorage.removeValue('isSignedIn'),
       tokenStore.discardTokens(),
       clearAccountData(),
@@ -55,7 +59,7 @@ export function createAuthService({
     restoreTimer.resetRetries();
     store.getState().account?.closeAccount();
     store.setState({ status: 'signedOut', account: null, signOutCode });
-    return runTransition(clearLocalData).catch(reportError);
+    return runTransition(() => clearLocalData(signOutCode)).catch(reportError);
   }
 
   async function startAuthSession(tokens, participant) {
@@ -69,13 +73,14 @@ export function createAuthService({
       try {
         await loadSettings();
         // The iOS keychain survives an uninstall and isSignedIn does not, so both must be present.
-        const [isSignedIn, tokens] = await Promise.all([
+        const [isSignedIn, signOutCode, tokens] = await Promise.all([
           deviceStorage.readValue('isSignedIn'),
+          deviceStorage.readValue('signOutCode'),
           tokenStore.loadTokens(),
         ]);
         if (store.getState().status === 'signedOut') return;
         if (isSignedIn && tokens) await startAuthSession(tokens);
-        else signOut();
+        else signOut({ signOutCode });
       } catch (error) {
         reportError(error);
         if (store.getState().status === 'signedOut') return;

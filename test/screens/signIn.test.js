@@ -193,3 +193,21 @@ test("one participant's pending request, download and queued change never reach 
   expect(readStoredText(phone)).not.toMatch(/Private|Welding|Alex Example/);
   expect([phone.device.files.contentsByPath.size, phone.server.revoked.wishlist]).toEqual([0, []]);
 });
+
+test('a revocation that the background task finds is explained at every start until the next sign-in', async () => {
+  const phone = await renderSignedInApp();
+  await runAndSettle(() => phone.setForeground(false));
+  phone.account.participant.accessStatus = 'revoked';
+  await runAndSettle(() => phone.device.backgroundTask.runTask());
+  await runAndSettle(() => phone.setForeground(true));
+  await renderApp(phone);
+  expect(screen.getByText(REVOKED_TEXT)).toBeOnTheScreen();
+
+  phone.account.participant.accessStatus = 'active';
+  await submitSignIn('active@example.com');
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  await renderApp(phone);
+  expect(getControl('Sign in')).toBeOnTheScreen();
+  expect(screen.queryByText(REVOKED_TEXT)).toBeNull();
+});
