@@ -79,7 +79,7 @@ export const TOURS = {
     ['catalogue course', ['Safety', 'radio'], /^Working at Height/],
     ['catalogue course with error', 'Back', failRequests(/\/courses\/[\w-]{36}/), /^First Aid at Work/],
     ['wishlist', restoreRequests, 'Back', 'Wishlist'],
-    ['empty wishlist with toast', /^Remove First Aid/],
+    ['empty wishlist with toast', /^Remove First Aid/, waitForText('Your wishlist is empty')],
     [
       'search while loading',
       'Back',
