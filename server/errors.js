@@ -37,6 +37,11 @@ export class ApiError extends Error {
 /** An error that the operator can correct from its message alone. */
 export class OperatorError extends Error {}
 
+/** Returns whether the input caused `error`, rather than a failure of the server. */
+export function isRejection(error) {
+  return error instanceof OperatorError || (error instanceof ApiError && error.status < 500);
+}
+
 /** Returns `record`, or throws `not_found` when the lookup that produced it found nothing. */
 export function requireRecord(record, message) {
   if (!record) throw new ApiError('not_found', { message });

@@ -1,3 +1,4 @@
+import { getMainCourseSession } from './domain/schedule.js';
 import { formatVenueName, splitAddressLink } from './domain/venues.js';
 
 // Every `courseSession` here is an entry of buildSchedule.
@@ -31,7 +32,7 @@ export function hasOneLocation(schedule) {
 
 /** Returns the `icon` and `text` that sum up the venues of `schedule`, a physical one first. */
 export function describeVenues(i18n, schedule) {
-  const mainCourseSession = schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0];
+  const mainCourseSession = getMainCourseSession(schedule);
   const names = [...new Set([mainCourseSession, ...schedule].map((entry) => formatVenueName(i18n, entry)))];
   return {
     icon: getLocationIcon(mainCourseSession),

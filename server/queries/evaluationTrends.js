@@ -1,6 +1,6 @@
 import { buildSearchCondition } from './textSearch.js';
 
-export const MAX_GROUP_COUNT = 24;
+const MAX_GROUP_COUNT = 24;
 
 /** Lists the labels of the rating questions. Forms that word a question alike share it. */
 export async function listRatingLabels(database) {

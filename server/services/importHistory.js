@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, OperatorError } from '../errors.js';
+import { ApiError, isRejection } from '../errors.js';
 import { RECORD_TYPES } from '../import/recordTypes/recordTypes.js';
 import {
   completeImportAttempt,
@@ -30,10 +30,9 @@ function summariseReport(report) {
 }
 
 function summariseFailure(error) {
-  const isRejection = error instanceof OperatorError || (error instanceof ApiError && error.status < 500);
   const { details, errorCount } = error instanceof ApiError ? error.toJSON() : {};
   const errors = details?.[0]?.file ? details : [{ message: error.message }];
-  return { outcome: isRejection ? 'rejected' : 'failed', ...summariseErrors({ errors, errorCount }) };
+  return { outcome: isRejection(error) ? 'rejected' : 'failed', ...summariseErrors({ errors, errorCount }) };
 }
 
 /**

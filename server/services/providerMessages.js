@@ -26,12 +26,6 @@ export async function sendProviderMessage(
   }
 }
 
-export function withdrawProviderMessage(dependencies, externalId) {
-  return importRecords(dependencies, createJsonSources({ messages: [{ id: externalId, deleted: true }] }), {
-    isStaffAction: true,
-  });
-}
-
 /** Summarises the result of listMessageChannels. */
 export function formatChannelCounts(recipients) {
   const countChannel = (name) => recipients.filter(({ channel }) => channel === name).length;

@@ -126,9 +126,3 @@ export async function publishRunDocuments(dependencies, { documents, openFile, d
     ]);
   }
 }
-
-export function withdrawDocument(dependencies, externalId) {
-  return importRecords(dependencies, createJsonSources({ documents: [{ id: externalId, deleted: true }] }), {
-    isStaffAction: true,
-  });
-}

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ApiError, OperatorError } from '../errors.js';
+import { isRejection } from '../errors.js';
 import { readMapping } from '../import/readMapping.js';
 import { updateUploadProgress, updateUploadResult } from '../queries/stagedUploads.js';
 import { recordImport } from './importHistory.js';
@@ -8,8 +8,7 @@ const HEARTBEAT_INTERVAL_MS = 1000;
 // An import that ends within this time needs no progress page.
 const RESULT_WAIT_MS = 3000;
 
-export const readStaffMapping = ({ importMappingPath }) =>
-  importMappingPath && readMapping(importMappingPath);
+const readStaffMapping = ({ importMappingPath }) => importMappingPath && readMapping(importMappingPath);
 
 async function runAttempt(dependencies, upload, progressCounts) {
   const { config, importThread, logger } = dependencies;
@@ -22,7 +21,7 @@ async function runAttempt(dependencies, upload, progressCounts) {
     // An applied import has stored its own result, which updateUploadResult never replaces.
     return { state: options.dryRun ? 'checked' : 'changed', report, outcomeHash: report.outcomeHash };
   } catch (error) {
-    if (error instanceof OperatorError || (error instanceof ApiError && error.status < 500)) {
+    if (isRejection(error)) {
       const errors = error.details ?? [{ message: error.message }];
       return { state: 'rejected', report: { errors, errorCount: error.fields?.errorCount ?? errors.length } };
     }

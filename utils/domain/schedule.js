@@ -64,6 +64,11 @@ export function getSpan(schedule) {
   return { startsAt: schedule[0].startsAt, endsAt: new Date(endMs).toISOString() };
 }
 
+/** Returns the course session whose location stands for `schedule`: the first at a physical venue, if any. */
+export function getMainCourseSession(schedule) {
+  return schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0];
+}
+
 /** Returns whether `interval`, a run or a course session, is over at `nowMs`. */
 export function hasEnded(interval, nowMs) {
   return Date.parse(interval.endsAt) < nowMs;

@@ -66,7 +66,7 @@ function listLocationChanges(previous, current) {
     .map((type) => ({ type, previous, current }));
 }
 
-const doOverlap = (left, right) => left.startsAt < right.endsAt && right.startsAt < left.endsAt;
+const hasOverlap = (left, right) => left.startsAt < right.endsAt && right.startsAt < left.endsAt;
 
 function comparePair([previous, current], currentSchedule, nowMs) {
   if ([previous, current].every((courseSession) => !courseSession || hasEnded(courseSession, nowMs))) {
@@ -75,7 +75,9 @@ function comparePair([previous, current], currentSchedule, nowMs) {
   if (!previous) return [{ type: 'added', current }];
   if (!current) {
     // After a merge or a renumbering, participants are still expected at the time of the removed course session.
-    const isReplaced = currentSchedule.some((other) => doOverlap(previous, other) && !hasEnded(other, nowMs));
+    const isReplaced = currentSchedule.some(
+      (other) => hasOverlap(previous, other) && !hasEnded(other, nowMs),
+    );
     return [{ type: isReplaced ? 'replaced' : 'cancelled', previous }];
   }
   return [

@@ -1,5 +1,5 @@
 import { ACTIVE_ENROLMENT_STATUSES } from '../../../utils/domain/enrolments.js';
-import { getSpan } from '../../../utils/domain/schedule.js';
+import { getMainCourseSession, getSpan } from '../../../utils/domain/schedule.js';
 import { filterNotifiableEnrolments, filterSignedInParticipants } from '../../queries/schedules.js';
 import { loadRunVersions } from './loadRunVersions.js';
 import { summariseCourseSession, summariseRemainingSessions } from './noticeParameters.js';
@@ -34,10 +34,7 @@ async function listOpenBookings(transaction, changeSet, changes) {
 /** Creates the function that makes the notice of a booking. `previous` is the run that it has left, if any. */
 function createNoticeBuilder(context) {
   const summariseRun = ({ schedule }) => ({
-    ...summariseCourseSession(
-      schedule.find(({ hasDirections }) => hasDirections) ?? schedule[0],
-      context.config.providerTimeZone,
-    ),
+    ...summariseCourseSession(getMainCourseSession(schedule), context.config.providerTimeZone),
     ...getSpan(schedule),
     link: null,
   });

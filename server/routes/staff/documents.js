@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { buildDocumentFileName } from '../../../utils/domain/documents.js';
 import { requireRecord } from '../../errors.js';
 import { findDocument } from '../../queries/staffRuns.js';
-import { requireRunSummary, withdrawDocument } from '../../services/runDocuments.js';
+import { requireRunSummary } from '../../services/runDocuments.js';
 import { loadDocumentReview, publishStagedDocuments } from '../../services/stagedDocuments.js';
 import { stageUpload } from '../../services/stagedUploads.js';
 import { renderDocumentReviewPage } from '../../templates/staff/documentReviewPage.js';
@@ -96,7 +96,7 @@ export function createDocumentRoutes({ database, storage }) {
     defineWithdrawalRoute({
       path: '/staff/documents/withdraw',
       findRecord: (externalId) => findDocument(database, externalId),
-      withdrawRecord: withdrawDocument,
+      typeName: 'documents',
       formatSummary: ({ kind, name }) => `Withdrew the ${kind} “${name}”.`,
     }),
   ];

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 import { listMessageChannels } from '../../outbox/recipients.js';
 import { findProviderMessage } from '../../queries/staffRuns.js';
-import {
-  formatChannelCounts,
-  sendProviderMessage,
-  withdrawProviderMessage,
-} from '../../services/providerMessages.js';
+import { formatChannelCounts, sendProviderMessage } from '../../services/providerMessages.js';
 import { requireRunSummary } from '../../services/runDocuments.js';
 import { buildParticipantPath, buildRunPath } from '../../templates/staff/paths.js';
 import { buildParticipantPage, requireAccount } from './participants.js';
@@ -61,7 +57,7 @@ export function createMessageRoutes(dependencies) {
     defineWithdrawalRoute({
       path: '/staff/messages/withdraw',
       findRecord: (externalId) => findProviderMessage(database, externalId),
-      withdrawRecord: withdrawProviderMessage,
+      typeName: 'messages',
       formatSummary: ({ title }) => `Withdrew the message “${title}”.`,
     }),
   ];

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { IDENTIFIER } from '../../import/cells/columnTypes.js';
+import { withdrawRecord } from '../../services/withdrawals.js';
 
 /**
- * Defines the route that withdraws a record. `findRecord(externalId)` returns it with its `runId` and
- * `participantId`, and `withdrawRecord(dependencies, externalId)` deletes it.
+ * Defines the route that withdraws a record of `typeName`. `findRecord(externalId)` returns it with its `runId` and
+ * `participantId`.
  */
-export function defineWithdrawalRoute({ path, findRecord, withdrawRecord, formatSummary }) {
+export function defineWithdrawalRoute({ path, typeName, findRecord, formatSummary }) {
   return {
     method: 'post',
     path,
@@ -17,7 +18,7 @@ export function defineWithdrawalRoute({ path, findRecord, withdrawRecord, format
       // A record that is already gone needs no change and no error.
       await submitAction(
         action,
-        (recordingDependencies) => record && withdrawRecord(recordingDependencies, id),
+        (recordingDependencies) => record && withdrawRecord(recordingDependencies, typeName, id),
       );
     },
   };
