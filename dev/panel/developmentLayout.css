@@ -68,3 +68,11 @@
 #root div[style*='display: none'] * {
   visibility: hidden !important;
 }
+
+/*
+ * A browser anchors the scroll position on any visible element. On a list's empty footer, each appended row would
+ * move the position along, to the end of the list.
+ */
+#root div:empty {
+  overflow-anchor: none;
+}
