@@ -69,6 +69,8 @@ test('marketing stays on across sign-out and sign-in', async ({ app, server }) =
   await app.pressControl('Profile', 'tab');
   await app.pressControl('Marketing and offers', 'switch');
   await expect.poll(async () => (await participant.api.get('/me')).body.marketingOptIn).toBe(true);
+  // Until the app has the response, Sign out would ask about an unsent change.
+  await app.runBackgroundTask();
   await app.pressControl('Sign out');
   await app.signIn(participant);
   await app.pressControl('Profile', 'tab');

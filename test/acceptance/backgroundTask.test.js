@@ -21,9 +21,8 @@ test('without a push sender, the background task moves the reminder and the even
   await server.importRows({ sessions: [{ ...run.sessions[0], startsAt: '2091-03-05 11:00' }] });
   await server.insertMessage({ audience: 'run', runId: run.id, title: 'Road closed tomorrow' });
   expect((await app.getPhoneState()).shownNotifications).toEqual([]);
-  for (let runCount = 0; runCount < 2; runCount += 1) {
-    await app.page.evaluate(() => window.standIns.device.backgroundTask.runTask());
-  }
+  await app.runBackgroundTask();
+  await app.runBackgroundTask();
 
   const phoneState = await app.getPhoneState();
   expect(phoneState).toMatchObject({
@@ -57,13 +56,12 @@ test('with nothing changed, a return to the foreground requests only the version
   await expect(app.getControl('Save First Aid to wishlist')).toBeVisible();
   await app.pressControl('Courses', 'tab');
   await app.setPhoneState({ isAppInBackground: true });
-  const runTask = () => app.page.evaluate(() => window.standIns.device.backgroundTask.runTask());
-  await runTask();
+  await app.runBackgroundTask();
 
   const paths = new Set();
   app.page.on('request', (request) => paths.add(new URL(request.url()).pathname));
   await Promise.all([app.page.waitForResponse(/versions/), app.setPhoneState({ isAppInBackground: false })]);
   // Syncs do not overlap, so the foreground's has ended when this one has.
-  await runTask();
+  await app.runBackgroundTask();
   expect([...paths]).toEqual(['/me/versions']);
 });

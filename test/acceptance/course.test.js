@@ -96,5 +96,5 @@ test('practical information is readable in dark mode at full height, with links 
       .evaluate((body) => [body.scrollWidth - innerWidth, body.offsetHeight - innerHeight]);
   await expect.poll(getOverflow).toEqual([0, 0]);
   await frame.getByRole('link').click();
-  expect((await app.getPhoneState()).lastOpenedUrl).toBe('tel:+4411');
+  await expect.poll(app.getPhoneState).toMatchObject({ lastOpenedUrl: 'tel:+4411' });
 });

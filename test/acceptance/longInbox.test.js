@@ -35,7 +35,7 @@ test('the inbox keeps its scroll position when a message arrives and an old one 
   await server.insertMessage({ participantId: participant.id });
   await expect(app.getControl('Messages, 501 unread', 'tab')).toBeVisible();
   await row.click();
-  await app.page.evaluate(() => window.standIns.device.backgroundTask.runTask());
+  await app.runBackgroundTask();
   await app.pressControl('Back');
   await expect(app.getControl('Messages, 500 unread', 'tab')).toBeVisible();
   await expect(row).not.toHaveAccessibleName(/unread/);

@@ -33,7 +33,7 @@ test('directions and the calendar follow a moved venue, a cancellation and a new
   await server.importRows({ venues: [{ id: run.venue.id, address: '1 Mill Lane' }] });
   await expectEvents(app, [{ location: '1 Mill Lane' }]);
   await app.pressControl('Directions');
-  expect((await app.getPhoneState()).lastOpenedUrl).toBe('geo:0,0?q=1%20Mill%20Lane');
+  await expect.poll(app.getPhoneState).toMatchObject({ lastOpenedUrl: 'geo:0,0?q=1%20Mill%20Lane' });
 
   await server.enrolParticipant(participant, run, 'cancelled');
   await expectEvents(app, []);

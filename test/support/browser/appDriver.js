@@ -1,5 +1,7 @@
 import { TEST_PASSWORD } from '../fixtures.js';
 
+const SYNC_TIME_KEY = 'courseday/account/sync#';
+
 /** Opens the app at `appUrl` in `page`, connected to `apiUrl` and `outboxUrl`, and returns a user's actions. */
 export async function openApp(page, { appUrl, ...serverUrls }) {
   await page.addInitScript((urls) => (window.DEVELOPMENT_URLS = urls), serverUrls);
@@ -7,6 +9,13 @@ export async function openApp(page, { appUrl, ...serverUrls }) {
 
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true });
   const pressControl = (name, role) => getControl(name, role).click();
+
+  async function submitSignIn({ email, password = TEST_PASSWORD }) {
+    await getControl('E-mail', 'textbox').fill(email);
+    await getControl('Password', 'textbox').fill(password);
+    await pressControl('Sign in');
+    await getControl('My courses', 'heading').waitFor();
+  }
 
   return {
     page,
@@ -23,11 +32,12 @@ export async function openApp(page, { appUrl, ...serverUrls }) {
       await pressControl(controlName);
       return page.evaluate(async () => (await fetch(await window.openedUrl)).text());
     },
-    async signIn({ email, password = TEST_PASSWORD }) {
-      await getControl('E-mail', 'textbox').fill(email);
-      await getControl('Password', 'textbox').fill(password);
-      await pressControl('Sign in');
-      await getControl('My courses', 'heading').waitFor();
+    runBackgroundTask: () => page.evaluate(() => window.standIns.device.backgroundTask.runTask()),
+    submitSignIn,
+    /** Also waits for the first sync, which Home does not, so that a test's next step cannot interrupt it. */
+    async signIn(credentials) {
+      await submitSignIn(credentials);
+      await page.waitForFunction((key) => key in localStorage, SYNC_TIME_KEY);
     },
   };
 }

@@ -32,8 +32,11 @@ const buildRun = (day) => ({
   ...buildInterval(24 * day),
 });
 const endAuthSessions = ({ server }) => server.database.query('DELETE FROM auth_session');
-const suppressPageErrors = ({ app }) =>
-  app.page.addInitScript(() => window.addEventListener('error', (event) => event.preventDefault()));
+
+function corruptCredentials({ app }) {
+  app.allowPageError(/"not JSON"/);
+  return app.setPhoneState({ secureItems: { 'courseday.credentials': 'not JSON' } });
+}
 
 /** The TOURS of the states that the sample data does not show by itself. */
 export const STATE_TOURS = {
@@ -120,13 +123,7 @@ export const STATE_TOURS = {
       restartApp,
       waitForText('Waiting for your phone'),
     ],
-    [
-      'error',
-      setPhoneState({ secureItems: { 'courseday.credentials': 'not JSON' } }),
-      suppressPageErrors,
-      restartApp,
-      waitForText('Something went wrong'),
-    ],
+    ['error', corruptCredentials, restartApp, waitForText('Something went wrong')],
     ['start again dialog', 'Sign out and start again'],
     ['sign-in after starting again', 'Sign out anyway', waitForText('Forgot password?')],
   ],

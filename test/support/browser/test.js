@@ -3,7 +3,10 @@ import { createPushSenderStandIn, startOutboxServer } from '../../../dev/backend
 import { startTestServer } from '../startTestServer.js';
 import { openApp } from './appDriver.js';
 
-/** Gives each test a real `server` of its own and an `app` connected to it. Any page error fails the test. */
+/**
+ * Gives each test a real `server` of its own and an `app` connected to it. A page error fails the test, unless it
+ * matches a pattern given to `app.allowPageError`.
+ */
 export const test = baseTest.extend({
   hasPushSender: [false, { option: true }],
   serverSettings: [{}, { option: true }],
@@ -25,8 +28,12 @@ export const test = baseTest.extend({
 
   async app({ page, server }, provideFixture) {
     const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
-    await provideFixture(await openApp(page, server.urls));
+    const allowedPatterns = [];
+    page.on('pageerror', ({ message }) => {
+      if (!allowedPatterns.some((pattern) => pattern.test(message))) pageErrors.push(message);
+    });
+    const app = await openApp(page, server.urls);
+    await provideFixture({ ...app, allowPageError: (pattern) => allowedPatterns.push(pattern) });
 
     expect(pageErrors).toEqual([]);
   },
