@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+// Below this window width per unit of font scale, a title needs the icon's space to keep its words whole.
+const MIN_SCALED_WIDTH_FOR_ICON = 230;
 
 /** A row with an icon, titles and `details` lines. With `onPress`, `trailing` defaults to a chevron. */
 export default function ListRow({
@@ -17,6 +20,7 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const { width, fontScale } = useWindowDimensions();
   const Container = containerProps.onPress ? Touchable : View;
   const detailLines = details.filter(Boolean);
   const hasChevron = containerProps.onPress && trailing === undefined;
@@ -27,7 +31,7 @@ export default function ListRow({
       style={[styles.row, style]}
       {...containerProps}
     >
-      <IconTile icon={icon} color={color} />
+      {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && <IconTile icon={icon} color={color} />}
       <View style={styles.content}>
         <AppText variant="heading" color={color} style={styles.title}>
           {title}

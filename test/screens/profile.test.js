@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, Modal, Platform } from 'react-native';
+import IconTile from '@/components/IconTile';
 import { failRequest, stallRequest } from '../support/app/createTestPhone';
 import {
   advanceTime,
@@ -131,4 +132,17 @@ test('the chosen appearance outlasts a sign-out and a restart', async () => {
   await pressControl('Sign out');
   await renderApp(phone);
   expect(screen.getByText('Courseday')).toHaveStyle({ color: '#F3F6FB' });
+});
+
+test('a row leaves out its icon only when large text needs the width', async () => {
+  await openProfile();
+  const initialWindow = Dimensions.get('window');
+  const setWindow = (fields) =>
+    runAndSettle(() => Dimensions.set({ window: { ...initialWindow, ...fields } }));
+  const listIcons = () => within(getControl('Course reminders', 'switch')).UNSAFE_queryAllByType(IconTile);
+  await setWindow({ width: 320, fontScale: 1 });
+  expect(listIcons()).toHaveLength(1);
+  await setWindow({ width: 320, fontScale: 2 });
+  expect(listIcons()).toHaveLength(0);
+  await setWindow(initialWindow);
 });
