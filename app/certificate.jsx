@@ -16,9 +16,9 @@ export default function CertificateScreen({ navigation, route }) {
   const { FileView } = useServices().device;
   const [certificate] = useDocuments(({ id }) => id === route.params.documentId).data ?? [];
   const { isStored, isOutdated, fileUri } = useStoredFile(certificate);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failedUri, setFailedUri] = useState();
 
-  if (!isStored || hasFailed) {
+  if (!isStored || fileUri === failedUri) {
     return (
       <Screen title={t('certificates.singleTitle')}>
         <ScrollContent>
@@ -40,7 +40,9 @@ export default function CertificateScreen({ navigation, route }) {
           <Banner color="warning" message={t('documents.outdated')} />
         </View>
       )}
-      {fileUri && <FileView fileUri={fileUri} label={certificate.name} onError={() => setHasFailed(true)} />}
+      {fileUri && (
+        <FileView fileUri={fileUri} label={certificate.name} onError={() => setFailedUri(fileUri)} />
+      )}
     </Screen>
   );
 }

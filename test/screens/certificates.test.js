@@ -81,11 +81,15 @@ test('a shown certificate follows its replacement and its withdrawal', async () 
   expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
 });
 
-test('a certificate that the view cannot load says how to open it', async () => {
-  await openCertificates({});
+test('a certificate that the view cannot load says how to open it, until it is replaced', async () => {
+  const phone = await openCertificates({});
   await pressControl('Show Diploma');
   await runAndSettle(getFileView().props.onError);
   expect(screen.getByText('Go back and tap its name to open it in another app.')).toBeOnTheScreen();
+
+  phone.account.documents[0].storageKey = 'second';
+  await pullToRefresh();
+  expect(getFileView().props.fileUri).toMatch(/_second\/Diploma\.pdf$/);
 });
 
 test('only a PDF or an image has Show', async () => {
