@@ -7,7 +7,9 @@ const buildCacheKey = (path) => `${location.origin}/${path.map(encodeURIComponen
 export function createFilesStandIn(phone, network) {
   const openCache = () => caches.open(CACHE_NAME);
   const readResponse = async (path) => (await openCache()).match(buildCacheKey(path));
-  const getFileUri = async (path) => URL.createObjectURL(await (await readResponse(path)).blob());
+  // As on a phone, a missing file still has a URI, and a size of 0.
+  const readBlob = async (path) => (await readResponse(path))?.blob() ?? new Blob();
+  const getFileUri = async (path) => URL.createObjectURL(await readBlob(path));
 
   async function listFiles(directoryPath) {
     const prefix = `${buildCacheKey(directoryPath)}/`;
@@ -38,7 +40,7 @@ export function createFilesStandIn(phone, network) {
     listFiles,
     downloadFile,
     getFileUri,
-    getFileSize: async (path) => (await (await readResponse(path))?.blob())?.size ?? 0,
+    getFileSize: async (path) => (await readBlob(path)).size,
     async moveFile(sourcePath, targetPath) {
       const cache = await openCache();
       await cache.put(buildCacheKey(targetPath), await readResponse(sourcePath));

@@ -102,8 +102,13 @@ export const STATE_TOURS = {
       waitForText(/^This is an earlier version/),
     ],
     [
-      'withdrawn certificate',
+      'certificate that cannot be shown',
       restoreRequests,
+      importCertificate('fire-safety', { ...FIRE_CERTIFICATE, content: 'not a PDF' }),
+      waitForText('This certificate cannot be shown here'),
+    ],
+    [
+      'withdrawn certificate',
       importCertificate('fire-safety', { ...FIRE_CERTIFICATE, publishedAt: formatHoursFromNow(48) }),
       waitForText('This is no longer available'),
     ],
