@@ -12,7 +12,8 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useEnrolment } from '@/hooks/useEnrolments';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeExpiry, describeFileType, formatFileSize } from '@/utils/documentText';
+import { describeExpiry, describeFileType } from '@/utils/documentText';
+import { formatFileSize } from '@/utils/domain/formatFileSize';
 import { formatDay } from '@/utils/scheduleText';
 
 const STATUS_LINES = {

@@ -3,7 +3,7 @@ import ConfirmDialog from '@/components/ConfirmDialog';
 import ListRow from '@/components/ListRow';
 import { useStoredSizes } from '@/hooks/useDocuments';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatFileSize } from '@/utils/documentText';
+import { formatFileSize } from '@/utils/domain/formatFileSize';
 
 export default function DownloadsRow() {
   const { t, i18n } = useTranslation();

@@ -46,6 +46,13 @@ test('an upload past a limit or with an unusable file is refused and leaves noth
   assert.deepEqual(await server.listStoredPaths(), []);
 });
 
+test('a file has the size that the app shows', async () => {
+  const uploadPath = await stageFiles(await server.insertRun(), 'material', {
+    'a.pdf': 'a'.repeat(2_500_000),
+  });
+  assert.match(readPageText(await staff.getPage(uploadPath)), /2\.5 MB/);
+});
+
 test('a staff member keeps 10 uploads, which can be discarded and expire after 24 hours', async () => {
   const run = await server.insertRun();
   const uploadPaths = [];

@@ -1,3 +1,5 @@
+import { formatFileSize } from '../../../utils/domain/formatFileSize.js';
+import { STAFF_I18N } from '../../i18n.js';
 import { renderActions, renderBadge, renderCard, renderCollapsedList, renderRow } from './components.js';
 import {
   renderButton,
@@ -7,7 +9,7 @@ import {
   renderWithdrawButton,
 } from './forms.js';
 import { buildDocumentPath, buildRunPath } from './paths.js';
-import { capitaliseText, formatDate, formatFileSize, joinDetails } from './text.js';
+import { capitaliseText, formatDate, joinDetails } from './text.js';
 
 const UPLOAD_HINTS = {
   certificate: 'Name each file after its person, by name, address or id. You check the matches next.',
@@ -31,7 +33,7 @@ function renderDocumentRow(run, document) {
     details: [
       joinDetails(
         kind === 'certificate' ? name : audienceText,
-        formatFileSize(sizeBytes),
+        formatFileSize(STAFF_I18N, sizeBytes),
         expiresAt && `Valid until ${formatDate(expiresAt, run.timeZone, 'd LLL yyyy')}`,
       ),
     ],

@@ -1,3 +1,5 @@
+import { formatFileSize } from '../../../utils/domain/formatFileSize.js';
+import { STAFF_I18N } from '../../i18n.js';
 import { describeMatchProblem } from '../../services/fileMatching.js';
 import { encodeAudience } from '../../services/stagedDocuments.js';
 import { html } from '../html.js';
@@ -13,7 +15,7 @@ import {
 import { renderButton, renderForm, renderInput, renderOptions, renderSelect } from './forms.js';
 import { renderStaffPage } from './layout.js';
 import { buildUploadPath } from './paths.js';
-import { formatCount, formatDateSpan, formatFileSize, joinDetails } from './text.js';
+import { formatCount, formatDateSpan, joinDetails } from './text.js';
 
 // Beyond this many options in all, each list starts with its current choice and is filled in when it is used.
 const MAX_OPTION_COUNT = 10_000;
@@ -36,7 +38,7 @@ function renderFileRow({ upload, matches, choices, storedDocuments }, audienceOp
     <div>
       <a href="${buildUploadPath(upload.id)}/files/${index}">${fileName}</a>
       ${renderActions(
-        renderNote(formatFileSize(upload.files[index].sizeBytes)),
+        renderNote(formatFileSize(STAFF_I18N, upload.files[index].sizeBytes)),
         needsChoice && renderBadge(describeMatchProblem(matches[index]), 'warning'),
         isReplacement && renderBadge('Replaces the published one', 'primary'),
       )}

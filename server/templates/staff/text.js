@@ -32,9 +32,3 @@ export function formatTimeSpan({ startsAt, endsAt, timeZone }) {
   // The word joiner keeps both times on one line.
   return isSameDay ? `${start}–\u2060${endTime}` : `${start} – ${formatInstant(endsAt, timeZone)}`;
 }
-
-export function formatFileSize(sizeBytes) {
-  return sizeBytes < 2 ** 20
-    ? `${Math.ceil(sizeBytes / 1024)} KB`
-    : `${formatNumber(sizeBytes / 2 ** 20)} MB`;
-}
