@@ -13,8 +13,12 @@ export async function insertAuthSession(database, participantId) {
 export async function insertTokenPair(database, tokenPair) {
   const { authSessionId, accessHash, refreshHash, parentHash, accessLifetimeSeconds } = tokenPair;
   await database.query(
-    `INSERT INTO auth_token (auth_session_id, access_hash, refresh_hash, parent_hash, access_expires_at)
-     VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5))`,
+    {
+      name: 'insert_token_pair',
+      text: `
+        INSERT INTO auth_token (auth_session_id, access_hash, refresh_hash, parent_hash, access_expires_at)
+        VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5))`,
+    },
     [authSessionId, accessHash, refreshHash, parentHash, accessLifetimeSeconds],
   );
 }
@@ -44,19 +48,23 @@ export async function listAuthSessionsByAccessHash(database, accessHashes) {
 /** Locks the authSession that `refreshHash` belongs to, so that its refreshes run one at a time. */
 export function lockAuthSessionByRefreshHash(transaction, refreshHash) {
   return transaction.queryRow(
-    `SELECT auth_session_id AS "authSessionId", access_status AS "accessStatus"
-     FROM auth_token
-     JOIN auth_session ON auth_session.id = auth_session_id
-     JOIN participant ON participant.id = participant_id
-     WHERE refresh_hash = $1
-     FOR UPDATE OF auth_session`,
+    {
+      name: 'lock_auth_session_by_refresh_hash',
+      text: `
+        SELECT auth_session_id AS "authSessionId", access_status AS "accessStatus"
+        FROM auth_token
+        JOIN auth_session ON auth_session.id = auth_session_id
+        JOIN participant ON participant.id = participant_id
+        WHERE refresh_hash = $1
+        FOR UPDATE OF auth_session`,
+    },
     [refreshHash],
   );
 }
 
 export async function hasRefreshHash(database, refreshHash) {
-  const { rowCount } = await database.query('SELECT FROM auth_token WHERE refresh_hash = $1', [refreshHash]);
-  return rowCount > 0;
+  const text = 'SELECT FROM auth_token WHERE refresh_hash = $1';
+  return (await database.query({ name: 'has_refresh_hash', text }, [refreshHash])).rowCount > 0;
 }
 
 /**
