@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './createApp.js';
+import { createHttpServer } from './createHttpServer.js';
 import { OperatorError } from './errors.js';
 import { createImportThread } from './import/importThread.js';
 import { startWorker } from './jobs/startWorker.js';
@@ -12,8 +12,6 @@ import { refreshDerivedTables } from './services/derivedTables.js';
 import { openWorkload } from './workloads.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-// Longer than a reverse proxy's idle timeout, so the proxy never reuses a connection that is being closed.
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 // After a restart all apps reconnect within seconds, and a connection beyond the backlog waits for TCP to retry.
 const CONNECTION_BACKLOG = 4096;
 
@@ -58,8 +56,7 @@ export async function startServer({ config, logger, pushSender }) {
     countSockets: () => realtime.countSockets(),
   });
 
-  const app = createApp({ ...dependencies, metrics }, participantDependencies);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(createApp({ ...dependencies, metrics }, participantDependencies));
   try {
     // After an upgrade or a long stop, the listings must be current before the first request.
     await refreshDerivedTables(dependencies);
